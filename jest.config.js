@@ -1,0 +1,31 @@
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify/flash-list',
+  '@maplibre',
+  'color(-[a-z]+)?',
+  'immer',
+  'react-redux',
+  '@reduxjs',
+];
+
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: {defaultPlatform: platform, platforms: [platform, 'native']},
+    roots: ['<rootDir>/app', '<rootDir>/dev', '<rootDir>/test'],
+    testMatch: ['**/*.test.ts?(x)'],
+    resolver: '<rootDir>/test/setup/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+    transformIgnorePatterns: [
+      `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
+    ],
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createPlatformProject),
+};
