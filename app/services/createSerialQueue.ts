@@ -1,0 +1,13 @@
+/** Runs `task` after all earlier tasks have settled. */
+export type SerialQueue = <Result>(
+  task: () => Promise<Result>,
+) => Promise<Result>;
+
+export function createSerialQueue(): SerialQueue {
+  let tail: Promise<unknown> = Promise.resolve();
+  return task => {
+    const result = tail.then(task);
+    tail = result.catch(() => undefined);
+    return result;
+  };
+}
