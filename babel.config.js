@@ -1,9 +1,10 @@
-module.exports = {
+module.exports = api => ({
   presets: ['module:@react-native/babel-preset'],
   plugins: [
-    ['module:react-native-dotenv', {quiet: true}],
+    // Tests mock `@env`, so that a developer's .env cannot affect them.
+    ...(api.env('test') ? [] : [['module:react-native-dotenv', {quiet: true}]]),
     // Metro cannot parse zod's `export * as` without this plugin.
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
-};
+});
