@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import {PLACE_CATEGORIES, type Place} from './types';
+import {PLACE_CATEGORIES, type Place, type PlaceEntry} from './types';
 
 const nullableString = z.string().nullable();
 
@@ -22,7 +22,7 @@ export const boundingBoxSchema = z
 export const languageCodeSchema = z.string().regex(/^[a-z]+(-[a-z]+)*$/);
 const photoKeySchema = z.string().regex(/^[a-z0-9]+$/);
 
-export const placeSchema = z.object({
+export const placeEntrySchema = z.object({
   ...coordinateSchema.shape,
   pageId: z.int().positive(),
   lang: languageCodeSchema,
@@ -33,6 +33,10 @@ export const placeSchema = z.object({
   category: z.enum(PLACE_CATEGORIES),
   notability: z.number(),
   photoKey: photoKeySchema.nullable(),
+  thumbUrl: nullableString.optional(),
+}) satisfies z.ZodType<PlaceEntry>;
+
+export const placeSchema = placeEntrySchema.extend({
   summary: z.string(),
   thumbUrl: nullableString,
   thumbLocalPath: nullableString,

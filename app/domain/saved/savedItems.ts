@@ -1,0 +1,58 @@
+import {getItineraryPlaces} from '../itinerary/heldPlaces';
+import type {PlaceEntry} from '../place/types';
+import {getMarkIdentity} from './marks';
+import type {SavedItemCounts, SavedItems} from './types';
+
+function excludeDuplicates<Item>(
+  candidates: readonly Item[],
+  existing: readonly Item[],
+  getKey: (item: Item) => string,
+): Item[] {
+  const keys = new Set(existing.map(getKey));
+  return candidates.filter(candidate => {
+    const key = getKey(candidate);
+    const isNew = !keys.has(key);
+    keys.add(key);
+    return isNew;
+  });
+}
+
+/** Returns the `candidates` that `existing` lacks, each once. */
+export function getNewItems(
+  candidates: SavedItems,
+  existing: SavedItems,
+): SavedItems {
+  return {
+    favourites: excludeDuplicates(
+      candidates.favourites,
+      existing.favourites,
+      getMarkIdentity,
+    ),
+    visits: excludeDuplicates(
+      candidates.visits,
+      existing.visits,
+      getMarkIdentity,
+    ),
+    itineraries: excludeDuplicates(
+      candidates.itineraries,
+      existing.itineraries,
+      itinerary => itinerary.id,
+    ),
+  };
+}
+
+export function getItemPlaces(items: SavedItems): PlaceEntry[] {
+  return [
+    ...items.favourites.map(mark => mark.place),
+    ...items.visits.map(mark => mark.place),
+    ...items.itineraries.flatMap(getItineraryPlaces),
+  ];
+}
+
+export function countItems(items: SavedItems): SavedItemCounts {
+  return {
+    favourites: items.favourites.length,
+    visits: items.visits.length,
+    itineraries: items.itineraries.length,
+  };
+}

@@ -1,0 +1,22 @@
+const BATCH_SIZE = 16;
+
+/** Like `Promise.all`, but rejects only after every promise has settled. */
+export async function waitForAll<Result>(
+  promises: Array<Promise<Result>>,
+): Promise<Result[]> {
+  await Promise.allSettled(promises);
+  return Promise.all(promises);
+}
+
+/** Bounds the number of concurrent file operations. Stops at the first batch with a failure. */
+export async function mapInBatches<Item, Result>(
+  items: readonly Item[],
+  mapItem: (item: Item) => Promise<Result>,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for (let index = 0; index < items.length; index += BATCH_SIZE) {
+    const batch = items.slice(index, index + BATCH_SIZE);
+    results.push(...(await waitForAll(batch.map(mapItem))));
+  }
+  return results;
+}
