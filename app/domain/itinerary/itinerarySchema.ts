@@ -3,7 +3,7 @@ import * as z from 'zod';
 import {
   coordinateSchema,
   languageCodeSchema,
-  placeSchema,
+  placeEntrySchema,
 } from '../place/placeSchema';
 import {
   AVAILABLE_MINUTES_RANGE,
@@ -22,7 +22,7 @@ const availableMinutesSchema = z
   .max(AVAILABLE_MINUTES_RANGE.max);
 
 const routeStopSchema = z.object({
-  place: placeSchema,
+  place: placeEntrySchema,
   dwellMin: z.int().min(DWELL_MINUTES_RANGE.min).max(DWELL_MINUTES_RANGE.max),
 });
 
@@ -37,14 +37,14 @@ export const itinerarySchema = z.object({
   name: itineraryNameSchema,
   startLat: coordinateSchema.shape.lat,
   startLon: coordinateSchema.shape.lon,
-  startPlace: placeSchema.nullable(),
+  startPlace: placeEntrySchema.nullable(),
   startTime: localDateTimeSchema,
   availableMinutes: availableMinutesSchema,
   returnsToStart: z.boolean(),
   stops: z
     .array(
       routeStopSchema.extend({
-        pageId: placeSchema.shape.pageId,
+        pageId: placeEntrySchema.shape.pageId,
         lang: languageCodeSchema,
         order: z.int().nonnegative(),
         arriveAt: localDateTimeSchema,
@@ -63,7 +63,7 @@ const routeDraftSchema = z.object({
   start: z.discriminatedUnion('kind', [
     z.object({kind: z.literal('currentLocation')}),
     z.object({kind: z.literal('point'), coordinate: coordinateSchema}),
-    z.object({kind: z.literal('place'), place: placeSchema}),
+    z.object({kind: z.literal('place'), place: placeEntrySchema}),
   ]),
   startTime: z.iso.time({precision: -1}).nullable(),
   availableMinutes: availableMinutesSchema,

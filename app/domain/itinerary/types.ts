@@ -1,8 +1,9 @@
 import type {Coordinate} from '../geo/types';
-import type {Place} from '../place/types';
+import type {PlaceEntry} from '../place/types';
 
+/** `UserData` keeps the full Place and the thumbnail of each `place`. */
 export interface RouteStop {
-  place: Place;
+  place: PlaceEntry;
   dwellMin: number;
 }
 
@@ -10,7 +11,7 @@ export interface RouteStop {
 export type RouteStart =
   | {kind: 'currentLocation'}
   | {kind: 'point'; coordinate: Coordinate}
-  | {kind: 'place'; place: Place};
+  | {kind: 'place'; place: PlaceEntry};
 
 /** The route in the builder. It holds inputs only: times are derived. */
 export interface RouteDraft {
@@ -39,7 +40,7 @@ export interface Itinerary {
   startLat: number;
   startLon: number;
   /** Null if the route starts at a position and not at a place. */
-  startPlace: Place | null;
+  startPlace: PlaceEntry | null;
   /** ISO 8601 with the local UTC offset, so that the time of day survives travel. */
   startTime: string;
   availableMinutes: number;
