@@ -63,3 +63,25 @@ export function mergePlaces<Entry extends PlaceEntry>(
     [],
   );
 }
+
+/**
+ * Equals `mergePlaces([places, additions], lang)` for `places` that already hold
+ * one article per identity, and is faster if `additions` is the shorter list.
+ */
+export function addPlaces(
+  places: readonly PlaceEntry[],
+  additions: readonly PlaceEntry[],
+  lang: string,
+): readonly PlaceEntry[] {
+  if (additions.length === 0) {
+    return places;
+  }
+  const addedIdentities = new Set(additions.map(getPlaceIdentity));
+  const overlapping: PlaceEntry[] = [];
+  const distinct: PlaceEntry[] = [];
+  for (const place of places) {
+    const isAdded = addedIdentities.has(getPlaceIdentity(place));
+    (isAdded ? overlapping : distinct).push(place);
+  }
+  return mergeSorted(mergePlaces([overlapping, additions], lang), distinct);
+}

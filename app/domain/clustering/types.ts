@@ -1,0 +1,33 @@
+import type {PlaceEntry} from '../place/types';
+
+/** In points from the viewport's top left corner. */
+export interface Rectangle {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+export interface Cluster {
+  /** Most notable first. The cluster is drawn at the first member. */
+  members: readonly PlaceEntry[];
+}
+
+export interface PinLabel {
+  text: string;
+  width: number;
+  lineCount: number;
+}
+
+export interface Pin extends Cluster {
+  variant: 'icon' | 'photo' | 'featured' | 'selected';
+  /** Only a featured pin has a label. */
+  label: PinLabel | null;
+}
+
+export interface PinLayout {
+  /** The selected pin, then the others, most notable first. */
+  pins: readonly Pin[];
+  /** Every cluster that has no pin, including those just outside the viewport. */
+  dots: readonly Cluster[];
+}
