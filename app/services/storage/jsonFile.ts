@@ -32,6 +32,8 @@ export interface JsonFile<Value> {
 export interface JsonFileOptions<Value> extends JsonFormat<Value> {
   files: FileSystem;
   path: FilePath;
+  /** Default: true. False halves the disk use of data that can be downloaded again. */
+  keepsPreviousCopy?: boolean;
 }
 
 async function hasFile(files: FileSystem, path: StoragePath): Promise<boolean> {
@@ -57,6 +59,7 @@ async function quarantineFile(
 export function createJsonFile<Value>({
   files,
   path,
+  keepsPreviousCopy = true,
   ...format
 }: JsonFileOptions<Value>): JsonFile<Value> {
   const nextPath: FilePath = `${path}.next`;
@@ -113,12 +116,14 @@ export function createJsonFile<Value>({
     ) {
       throw new Error(`File ${path} has a newer format version`);
     }
-    const shouldRotate = hasCurrentCopy;
+    const isReplacement = hasCurrentCopy;
     hasCurrentCopy = null;
     await files.writeText(nextPath, text);
-    if (shouldRotate) {
+    if (isReplacement && keepsPreviousCopy) {
       await files.remove(previousPath);
       await files.move(path, previousPath);
+    } else if (isReplacement) {
+      await files.remove(path);
     }
     await files.move(nextPath, path);
     hasCurrentCopy = true;
