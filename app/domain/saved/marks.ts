@@ -19,8 +19,8 @@ export function compactMark(mark: Mark): Mark {
   return markSchema.parse(mark);
 }
 
-export function hasSummary(place: PlaceEntry): place is Place {
-  return 'summary' in place && place.summary !== '';
+export function isFullPlace(place: PlaceEntry): place is Place {
+  return 'summary' in place;
 }
 
 export function compareNewestFirst(first: Mark, second: Mark): number {

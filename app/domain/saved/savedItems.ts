@@ -56,3 +56,23 @@ export function countItems(items: SavedItems): SavedItemCounts {
     itineraries: items.itineraries.length,
   };
 }
+
+/** `mapPlace` must return a record of the same article. */
+export function mapItemPlaces(
+  items: SavedItems,
+  mapPlace: (place: PlaceEntry) => PlaceEntry,
+): SavedItems {
+  const mapHolder = <Holder extends {place: PlaceEntry}>(holder: Holder) => ({
+    ...holder,
+    place: mapPlace(holder.place),
+  });
+  return {
+    favourites: items.favourites.map(mapHolder),
+    visits: items.visits.map(mapHolder),
+    itineraries: items.itineraries.map(itinerary => ({
+      ...itinerary,
+      startPlace: itinerary.startPlace && mapPlace(itinerary.startPlace),
+      stops: itinerary.stops.map(mapHolder),
+    })),
+  };
+}

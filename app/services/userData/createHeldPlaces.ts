@@ -1,5 +1,5 @@
 import type {Place, PlaceEntry} from '../../domain/place/types';
-import {hasSummary} from '../../domain/saved/marks';
+import {isFullPlace} from '../../domain/saved/marks';
 import {createSerialQueue} from '../createSerialQueue';
 import type {PhotoStore} from '../photos/types';
 import type {Services} from '../Services';
@@ -51,7 +51,7 @@ export function createHeldPlaces(
 
   async function saveCopies(places: readonly PlaceEntry[]): Promise<void> {
     const records = new Map(
-      places.filter(hasSummary).map(place => [getCopyName(place), place]),
+      places.filter(isFullPlace).map(place => [getCopyName(place), place]),
     );
     await mapInBatches([...records], async ([name, place]) => {
       if (!savedNames.has(name)) {

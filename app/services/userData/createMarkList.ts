@@ -77,6 +77,10 @@ export function createMarkList(
         showAdditionalMarks(storedMarks);
       }),
     getAll: () => marks,
+    getMark(place) {
+      const identity = getPlaceIdentity(place);
+      return marks.find(mark => getMarkIdentity(mark) === identity) ?? null;
+    },
     add: mark => tasks.run(() => changeMark(mark.place, compactMark(mark))),
     remove: place => tasks.run(() => changeMark(place, null)),
     addAll: newMarks =>

@@ -32,9 +32,17 @@ export interface Merger {
   resumeMerge(): Promise<void>;
 }
 
+export function getSavedItems(lists: StoredLists): SavedItems {
+  return {
+    favourites: lists.favourites.getAll(),
+    visits: lists.visits.getAll(),
+    itineraries: lists.itineraries.getAll(),
+  };
+}
+
 export function createMerger(
   context: UserDataContext,
-  {favourites, visits, itineraries}: StoredLists,
+  lists: StoredLists,
 ): Merger {
   const {heldPlaces} = context;
   const journal = createUserFile<SavedItems>(
@@ -44,22 +52,14 @@ export function createMerger(
   );
   const enqueue = createSerialQueue();
 
-  function excludeSavedItems(items: SavedItems): SavedItems {
-    return getNewItems(items, {
-      favourites: favourites.getAll(),
-      visits: visits.getAll(),
-      itineraries: itineraries.getAll(),
-    });
-  }
-
   async function addItems(items: SavedItems): Promise<void> {
-    await favourites.addAll(items.favourites);
-    await visits.addAll(items.visits);
-    await itineraries.addAll(items.itineraries);
+    await lists.favourites.addAll(items.favourites);
+    await lists.visits.addAll(items.visits);
+    await lists.itineraries.addAll(items.itineraries);
   }
 
   async function mergeItems(items: SavedItems): Promise<SavedItemCounts> {
-    const newItems = excludeSavedItems(items);
+    const newItems = getNewItems(items, getSavedItems(lists));
     await heldPlaces.holdMany(getItemPlaces(items));
     // Parsing strips the summaries, which `holdMany` has saved.
     const compactItems = journalSchema.parse(newItems);
@@ -79,7 +79,7 @@ export function createMerger(
       const items = await journal.read();
       if (items) {
         heldPlaces.register(getItemPlaces(items));
-        await addItems(excludeSavedItems(items));
+        await addItems(getNewItems(items, getSavedItems(lists)));
         await journal.remove();
       }
     },

@@ -7,7 +7,7 @@ import {createDocuments, DOCUMENT_DIRECTORY} from './createDocuments';
 import {createHeldPlaces} from './createHeldPlaces';
 import {createItineraryList} from './createItineraryList';
 import {createMarkList} from './createMarkList';
-import {createMerger} from './createMerger';
+import {createMerger, getSavedItems} from './createMerger';
 import {createTaskTracker} from './createTaskTracker';
 import type {DataProblem, PlaceLoader, UserData} from './types';
 
@@ -87,6 +87,7 @@ export function createUserData({services, photos}: UserDataOptions): UserData {
     ...lists,
     start: loadPlace => tasks.run(() => loadLists(loadPlace)),
     stop: tasks.stop,
+    getItems: () => getSavedItems(lists),
     openDocument: documents.open,
     getPlace: heldPlaces.getPlace,
     merge: items => tasks.run(() => merger.merge(items)),

@@ -9,6 +9,8 @@ import type {Unsubscribe} from '../platform/device';
 export interface MarkList {
   /** Newest first. The array keeps its identity until the list changes. */
   getAll(): readonly Mark[];
+  /** Matches `place` by identity. */
+  getMark(place: PlaceEntry): Mark | null;
   /** Replaces any mark with the same identity. `mark.place` may be a full Place. */
   add(mark: Mark): Promise<void>;
   remove(place: PlaceEntry): Promise<void>;
@@ -60,6 +62,8 @@ export interface UserData {
   favourites: MarkList;
   visits: MarkList;
   itineraries: ItineraryList;
+  /** Returns the current content of all three lists. */
+  getItems(): SavedItems;
   /** Returns the same document for each call with the same `options.name`. */
   openDocument<Value>(options: UserDocumentOptions<Value>): UserDocument<Value>;
   /** Resolves to the held copy of the article, or to null if there is none. */
