@@ -1,45 +1,22 @@
-/**
- * Sample React Native App
- * https://github.com/facebook/react-native
- *
- * @format
- */
+import {type ReactElement, useState} from 'react';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
 
-import { NewAppScreen } from '@react-native/new-app-screen';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
-import {
-  SafeAreaProvider,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+import {initializeI18n} from './app/locales/i18n';
+import {RootNavigator} from './app/navigation/RootNavigator';
+import {SessionProvider} from './app/providers/SessionProvider';
+import {ThemeProvider} from './app/providers/ThemeProvider';
+import type {Services} from './app/services/Services';
 
-function App() {
-  const isDarkMode = useColorScheme() === 'dark';
-
+export default function App({services}: {services: Services}): ReactElement {
+  // Runs once, before any child reads a string.
+  useState(() => initializeI18n(services.device.getLocaleTags()));
   return (
     <SafeAreaProvider>
-      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
-      <AppContent />
+      <ThemeProvider>
+        <SessionProvider services={services}>
+          <RootNavigator />
+        </SessionProvider>
+      </ThemeProvider>
     </SafeAreaProvider>
   );
 }
-
-function AppContent() {
-  const safeAreaInsets = useSafeAreaInsets();
-
-  return (
-    <View style={styles.container}>
-      <NewAppScreen
-        templateFileName="App.tsx"
-        safeAreaInsets={safeAreaInsets}
-      />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-  },
-});
-
-export default App;

@@ -1,0 +1,55 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {type ReactElement, useMemo} from 'react';
+
+import {OnboardingScreen} from '../components/onboarding/OnboardingScreen';
+import {PlaceSheet} from '../components/place/PlaceSheet';
+import {RadarScreen} from '../components/radar/RadarScreen';
+import {RegionPickerScreen} from '../components/regions/RegionPickerScreen';
+import {WalkScreen} from '../components/route/WalkScreen';
+import {SearchScreen} from '../components/search/SearchScreen';
+import {AboutScreen} from '../components/settings/AboutScreen';
+import {BackupScreen} from '../components/settings/BackupScreen';
+import {useAppSelector} from '../redux/hooks';
+import {createNavigationTheme} from '../styles/libraryThemes';
+import {useTheme} from '../styles/theme';
+import {OverlayHost} from '../ui/overlay/OverlayHost';
+import {TabNavigator} from './TabNavigator';
+import type {RootStackParamList} from './types';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator(): ReactElement {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const isOnboarded = useAppSelector(state => state.settings.onboardingDone);
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <OverlayHost>
+        <Stack.Navigator screenOptions={{headerShown: false}}>
+          {isOnboarded ? (
+            <>
+              <Stack.Screen name="Tabs" component={TabNavigator} />
+              <Stack.Screen
+                name="Search"
+                component={SearchScreen}
+                options={{animation: 'fade', animationDuration: 150}}
+              />
+              <Stack.Screen name="Radar" component={RadarScreen} />
+              <Stack.Screen
+                name="RegionPicker"
+                component={RegionPickerScreen}
+              />
+              <Stack.Screen name="Walk" component={WalkScreen} />
+              <Stack.Screen name="Backup" component={BackupScreen} />
+              <Stack.Screen name="About" component={AboutScreen} />
+            </>
+          ) : (
+            <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          )}
+        </Stack.Navigator>
+        <PlaceSheet />
+      </OverlayHost>
+    </NavigationContainer>
+  );
+}

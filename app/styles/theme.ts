@@ -1,0 +1,15 @@
+import {useColorScheme} from 'react-native';
+
+import {type Colors, darkColors, lightColors} from './colors';
+
+export interface Theme {
+  isDark: boolean;
+  colors: Colors;
+}
+
+const lightTheme: Theme = {isDark: false, colors: lightColors};
+const darkTheme: Theme = {isDark: true, colors: darkColors};
+
+export function useTheme(): Theme {
+  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+}

@@ -1,0 +1,90 @@
+import type {ReactElement} from 'react';
+import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
+import {ActivityIndicator} from 'react-native-paper';
+
+import type {ColorName} from '../styles/colors';
+import {useTheme} from '../styles/theme';
+import {radii, sizes, spacing} from '../styles/tokens';
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+const VARIANT_COLORS = {
+  filled: {background: 'accent', foreground: 'onAccent'},
+  secondary: {background: 'surfaceVariant', foreground: 'textPrimary'},
+  destructive: {background: 'errorSoft', foreground: 'error'},
+  text: {background: 'transparent', foreground: 'accentText'},
+} satisfies Record<string, {background: ColorName; foreground: ColorName}>;
+
+export interface ButtonProps {
+  label: string;
+  onPress(): void;
+  /** A view has one `filled` button at most. */
+  variant?: keyof typeof VARIANT_COLORS;
+  icon?: IconName;
+  isCompact?: boolean;
+  isDisabled?: boolean;
+  isLoading?: boolean;
+  /** Replaces `label` for screen readers. */
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'filled',
+  icon,
+  isCompact = false,
+  isDisabled = false,
+  isLoading = false,
+  accessibilityLabel = label,
+  style,
+}: ButtonProps): ReactElement {
+  const {colors} = useTheme();
+  const {background, foreground} = VARIANT_COLORS[variant];
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={onPress}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        variant === 'text' && styles.text,
+        {backgroundColor: colors[background]},
+        style,
+      ]}>
+      {isLoading && (
+        <ActivityIndicator aria-hidden size={18} color={colors[foreground]} />
+      )}
+      {!isLoading && icon && (
+        <Icon name={icon} size={isCompact ? 17 : 20} color={foreground} />
+      )}
+      <Text
+        variant={isCompact ? 'secondaryStrong' : 'bodyStrong'}
+        color={foreground}
+        style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.button,
+    minWidth: sizes.touchTarget,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  compact: {minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg},
+  text: {paddingHorizontal: spacing.sm},
+  label: {flexShrink: 1, textAlign: 'center'},
+});

@@ -1,0 +1,78 @@
+import type {ReactElement} from 'react';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+
+import {useTheme} from '../styles/theme';
+import {radii, sizes, spacing} from '../styles/tokens';
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+import {type Tone, TONE_COLORS} from './tones';
+import {Touchable} from './Touchable';
+import type {Action} from './types';
+
+interface NoticeProps {
+  message: string;
+  icon?: IconName;
+  tone?: Tone;
+  action?: Action;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** An inline message. Its action wraps below the text when space is short. */
+export function Notice({
+  message,
+  icon,
+  tone = 'neutral',
+  action,
+  style,
+}: NoticeProps): ReactElement {
+  const {colors} = useTheme();
+  const {background, foreground} = TONE_COLORS[tone];
+  return (
+    <View
+      aria-live="polite"
+      style={[styles.notice, {backgroundColor: colors[background]}, style]}>
+      <View style={styles.content}>
+        {icon && <Icon name={icon} size={18} color={foreground} />}
+        <Text variant="secondary" color={foreground} style={styles.message}>
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <Text
+            variant="secondaryStrong"
+            color={tone === 'neutral' ? 'accentText' : foreground}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.card,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 130,
+    paddingVertical: 10,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  message: {flex: 1},
+  action: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,108 @@
+import type {ReactElement, ReactNode} from 'react';
+import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {Portal} from 'react-native-paper';
+import Animated, {FadeIn} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {useTheme} from '../../styles/theme';
+import {durationsMs, radii, spacing} from '../../styles/tokens';
+import {Button, type ButtonProps} from '../Button';
+import {Text} from '../Text';
+import {useBackButton} from '../useBackButton';
+import {useKeyboardHeight} from '../useKeyboardHeight';
+import {useOverlayFocus} from './OverlayHost';
+
+export interface DialogProps {
+  isOpen: boolean;
+  onClose(): void;
+  title: string;
+  message?: string;
+  buttons: readonly ButtonProps[];
+  /** Set it to false while a stray tap would discard typed text. */
+  closesOnBackdrop?: boolean;
+  children?: ReactNode;
+}
+
+function OpenDialog({
+  onClose,
+  title,
+  message,
+  buttons,
+  closesOnBackdrop = true,
+  children,
+}: DialogProps): ReactElement {
+  const {colors} = useTheme();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  useBackButton(true, onClose);
+  useOverlayFocus(true);
+  return (
+    <Animated.View
+      entering={FadeIn.duration(durationsMs.short)}
+      style={[
+        styles.backdrop,
+        {
+          backgroundColor: colors.backdrop,
+          paddingTop: insets.top,
+          paddingBottom: insets.bottom + keyboardHeight,
+        },
+      ]}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={closesOnBackdrop ? onClose : undefined}
+        style={StyleSheet.absoluteFill}
+      />
+      <View
+        role="dialog"
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={[styles.dialog, {backgroundColor: colors.surface}]}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}>
+          <Text role="heading" variant="sheetTitle">
+            {title}
+          </Text>
+          {message !== undefined && (
+            <Text color="textSecondary">{message}</Text>
+          )}
+          {children}
+          <View style={styles.buttons}>
+            {buttons.map(button => (
+              <Button key={button.label} {...button} style={styles.button} />
+            ))}
+          </View>
+        </ScrollView>
+      </View>
+    </Animated.View>
+  );
+}
+
+/** A dialog that stays above the keyboard. */
+export function Dialog(props: DialogProps): ReactElement | null {
+  return props.isOpen ? (
+    <Portal>
+      <OpenDialog {...props} />
+    </Portal>
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  backdrop: {flex: 1, alignItems: 'center', justifyContent: 'center'},
+  dialog: {
+    width: '88%',
+    maxWidth: 380,
+    flexShrink: 1,
+    marginVertical: spacing.sm,
+    borderRadius: radii.sheet,
+  },
+  content: {padding: 20, gap: spacing.md},
+  buttons: {
+    marginTop: spacing.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+  },
+  button: {flexGrow: 1, flexShrink: 1},
+});

@@ -1,0 +1,62 @@
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+  type BottomSheetProps,
+} from '@gorhom/bottom-sheet';
+import type {ReactElement, Ref} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {useTheme} from '../../styles/theme';
+import {durationsMs, radii, shadows, spacing} from '../../styles/tokens';
+
+const ANIMATION = {duration: durationsMs.medium};
+
+export type SheetFrameProps = BottomSheetProps & {ref?: Ref<BottomSheet>};
+
+function SheetBackground({style}: BottomSheetBackgroundProps): ReactElement {
+  const {colors} = useTheme();
+  return (
+    <View
+      style={[style, styles.background, {backgroundColor: colors.surface}]}
+    />
+  );
+}
+
+function SheetHandle(): ReactElement {
+  const {colors} = useTheme();
+  return (
+    <View style={styles.handle}>
+      <View style={[styles.indicator, {backgroundColor: colors.track}]} />
+    </View>
+  );
+}
+
+/** A bottom sheet in the app's style, inside its parent. `Sheet` is the modal form. */
+export function SheetFrame(props: SheetFrameProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <BottomSheet
+      // By default the library merges the sheet into one "adjustable" element,
+      // which hides its controls from screen readers.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      animationConfigs={ANIMATION}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      topInset={insets.top + spacing.sm}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    boxShadow: shadows.sheet,
+    pointerEvents: 'none',
+  },
+  handle: {paddingVertical: spacing.sm, alignItems: 'center'},
+  indicator: {width: 38, height: 5, borderRadius: 3},
+});

@@ -1,0 +1,94 @@
+import type {ReactElement} from 'react';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast, {type ToastConfigParams} from 'react-native-toast-message';
+
+import {useTheme} from '../styles/theme';
+import {radii, shadows, sizes, spacing} from '../styles/tokens';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+import type {Action} from './types';
+
+const TOAST_DURATION_MS = 4000;
+const ACTION_TOAST_DURATION_MS = 7000;
+/** Clears the tab bar and the Place sheet's actions. */
+const BOTTOM_OFFSET = 80;
+
+function ToastView({
+  text1,
+  props: {action},
+  isVisible,
+  hide,
+}: ToastConfigParams<{action?: Action}>): ReactElement | null {
+  const {colors} = useTheme();
+  if (!isVisible) {
+    return null;
+  }
+  return (
+    <View
+      role="alert"
+      style={[styles.toast, {backgroundColor: colors.inverseSurface}]}>
+      <Text variant="secondary" color="onInverseSurface" style={styles.message}>
+        {text1}
+      </Text>
+      {action && (
+        <Touchable
+          style={styles.action}
+          onPress={() => {
+            hide();
+            action.onPress();
+          }}>
+          <Text variant="secondaryStrong" color="inverseAccentText">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const TOAST_CONFIG = {
+  message: (params: ToastConfigParams<{action?: Action}>) => (
+    <ToastView {...params} />
+  ),
+};
+
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="message"
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
+  );
+}
+
+export function showToast(message: string, action?: Action): void {
+  AccessibilityInfo.announceForAccessibility(message);
+  Toast.show({
+    text1: message,
+    props: {action},
+    visibilityTime: action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
+  });
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    maxWidth: '92%',
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.field,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    boxShadow: shadows.floating,
+  },
+  message: {flexShrink: 1, paddingVertical: spacing.md},
+  action: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
