@@ -3,6 +3,8 @@ export interface RateLimit {
   maxConcurrency: number;
   /** Minimum time between the starts of two requests. */
   minIntervalMs: number;
+  /** Time to wait after a request that took more than a second. */
+  slowReplyPauseMs?: number;
 }
 
 export interface AppConfig {

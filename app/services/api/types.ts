@@ -12,6 +12,13 @@ export interface RequestOptions {
 
 export type UserRequestOptions = Omit<RequestOptions, 'priority'>;
 
+export interface AreaCoverage {
+  /** Geosearch cut its reply, so the area holds more places than were loaded. */
+  isTruncated: boolean;
+  /** Every place within this distance of the area's centre was loaded. */
+  completeRadiusM: number;
+}
+
 /**
  * Places from Wikipedia, in `lang` or else in English, one per identity, behind
  * a bounded in-memory cache.
@@ -26,7 +33,7 @@ export interface OnlinePlaces {
     lang: string,
     sort: 'distance' | 'relevance',
     options: UserRequestOptions,
-  ): Promise<{isTruncated: boolean}>;
+  ): Promise<AreaCoverage>;
   /** Returns cached places only, most notable first. */
   queryBoundingBox(bbox: BoundingBox, lang: string): readonly PlaceEntry[];
   /** Resolves to null if the article was deleted. Includes the photo credit. */

@@ -22,6 +22,8 @@ export interface GeosearchResult {
   isTruncated: boolean;
 }
 
+export type ArticleEntry = PlaceEntry & Pick<Place, 'lastRevisionId'>;
+
 export type PhotoDetails = Pick<Place, 'photoCredit' | 'imageUrl'>;
 
 /**
@@ -50,7 +52,7 @@ export interface WikipediaClient {
     hits: readonly GeoHit[],
     lang: string,
     options: RequestOptions,
-  ): Promise<Map<string, PlaceEntry>>;
+  ): Promise<Map<string, ArticleEntry>>;
   /**
    * Fetches each article in its own language, 20 per request, without the photo
    * details. An entry passes on what it took from its English article. Deleted
