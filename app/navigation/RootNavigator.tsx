@@ -1,6 +1,9 @@
-import {NavigationContainer} from '@react-navigation/native';
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {type ReactElement, useMemo} from 'react';
+import {type ReactElement, useMemo, useState} from 'react';
 
 import {OnboardingScreen} from '../components/onboarding/OnboardingScreen';
 import {PlaceSheet} from '../components/place/PlaceSheet';
@@ -15,7 +18,7 @@ import {createNavigationTheme} from '../styles/libraryThemes';
 import {useTheme} from '../styles/theme';
 import {OverlayHost} from '../ui/overlay/OverlayHost';
 import {TabNavigator} from './TabNavigator';
-import type {RootStackParamList} from './types';
+import type {RootStackParamList, TabParamList} from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -23,8 +26,17 @@ export function RootNavigator(): ReactElement {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const isOnboarded = useAppSelector(state => state.settings.onboardingDone);
+  const navigationRef = useNavigationContainerRef<
+    RootStackParamList & TabParamList
+  >();
+  const [isMapVisible, setIsMapVisible] = useState(true);
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      onStateChange={() =>
+        setIsMapVisible(navigationRef.getCurrentRoute()?.name === 'Map')
+      }>
       <OverlayHost>
         <Stack.Navigator screenOptions={{headerShown: false}}>
           {isOnboarded ? (
@@ -48,7 +60,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Onboarding" component={OnboardingScreen} />
           )}
         </Stack.Navigator>
-        <PlaceSheet />
+        <PlaceSheet isOverMap={isMapVisible} />
       </OverlayHost>
     </NavigationContainer>
   );

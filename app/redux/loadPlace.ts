@@ -2,25 +2,24 @@ import type {Place, PlaceEntry} from '../domain/place/types';
 import {selectIsOnline} from './deviceSlice';
 import type {AppThunk} from './store';
 
-export type PlaceResult =
-  {status: 'loaded'; place: Place} | {status: 'offline' | 'deleted'};
-
-/** Prefers the device's copies to Wikipedia. Rejects if the request fails. */
+/**
+ * Prefers the device's copies to Wikipedia. Resolves to null if the article was
+ * deleted; rejects if there is no copy and Wikipedia is unreachable.
+ */
 export function loadPlace(
   entry: PlaceEntry,
   signal?: AbortSignal,
-): AppThunk<Promise<PlaceResult>> {
+): AppThunk<Promise<Place | null>> {
   return async (_dispatch, getState, runtime) => {
     const localPlace =
       (await runtime.storedPlaces.getPlace(entry)) ??
       (await runtime.userData.getPlace(entry));
     if (localPlace) {
-      return {status: 'loaded', place: localPlace};
+      return localPlace;
     }
     if (!selectIsOnline(getState())) {
-      return {status: 'offline'};
+      throw new Error(`Offline, and pageId ${entry.pageId} is not stored`);
     }
-    const place = await runtime.onlinePlaces.fetchPlace(entry, {signal});
-    return place ? {status: 'loaded', place} : {status: 'deleted'};
+    return runtime.onlinePlaces.fetchPlace(entry, {signal});
   };
 }

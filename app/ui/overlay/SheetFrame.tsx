@@ -1,8 +1,16 @@
 import BottomSheet, {
   type BottomSheetBackgroundProps,
+  BottomSheetFooter,
+  type BottomSheetFooterProps,
   type BottomSheetProps,
 } from '@gorhom/bottom-sheet';
-import type {ReactElement, Ref} from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useContext,
+} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -11,7 +19,19 @@ import {durationsMs, radii, shadows, spacing} from '../../styles/tokens';
 
 const ANIMATION = {duration: durationsMs.medium};
 
-export type SheetFrameProps = BottomSheetProps & {ref?: Ref<BottomSheet>};
+export type SheetFrameProps = BottomSheetProps & {
+  ref?: Ref<BottomSheet>;
+  /** Stays at the bottom at every snap point. */
+  footer?: ReactNode;
+};
+
+// The library takes a footer component and remounts it when its identity changes.
+const FooterContext = createContext<ReactNode>(null);
+
+function SheetFooter(props: BottomSheetFooterProps): ReactElement {
+  const footer = useContext(FooterContext);
+  return <BottomSheetFooter {...props}>{footer}</BottomSheetFooter>;
+}
 
 function SheetBackground({style}: BottomSheetBackgroundProps): ReactElement {
   const {colors} = useTheme();
@@ -32,21 +52,24 @@ function SheetHandle(): ReactElement {
 }
 
 /** A bottom sheet in the app's style, inside its parent. `Sheet` is the modal form. */
-export function SheetFrame(props: SheetFrameProps): ReactElement {
+export function SheetFrame({footer, ...props}: SheetFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <BottomSheet
-      // By default the library merges the sheet into one "adjustable" element,
-      // which hides its controls from screen readers.
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      animationConfigs={ANIMATION}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
-      topInset={insets.top + spacing.sm}
-      {...props}
-    />
+    <FooterContext value={footer}>
+      <BottomSheet
+        // By default the library merges the sheet into one "adjustable" element,
+        // which hides its controls from screen readers.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animationConfigs={ANIMATION}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        topInset={insets.top + spacing.sm}
+        footerComponent={footer ? SheetFooter : undefined}
+        {...props}
+      />
+    </FooterContext>
   );
 }
 

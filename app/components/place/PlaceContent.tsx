@@ -1,0 +1,40 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import type {PlaceEntry} from '../../domain/place/types';
+import {spacing} from '../../styles/tokens';
+import {PlaceHeading} from './PlaceHeading';
+import {PlaceHero} from './PlaceHero';
+import {PlaceLinks} from './PlaceLinks';
+import {PlaceSummary} from './PlaceSummary';
+import {usePlaceDetails} from './usePlaceDetails';
+
+interface PlaceContentProps {
+  entry: PlaceEntry;
+  onClose(): void;
+}
+
+export function PlaceContent({
+  entry,
+  onClose,
+}: PlaceContentProps): ReactElement {
+  const details = usePlaceDetails(entry);
+  const place = details.status === 'loaded' ? details.place : null;
+  const summary = {text: place?.summary ?? '', lang: entry.lang};
+  return (
+    <View style={styles.content}>
+      <PlaceHero entry={entry} place={place} onClose={onClose} />
+      <PlaceHeading entry={entry} summary={summary} />
+      <PlaceSummary details={details} summary={summary} />
+      <PlaceLinks entry={entry} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+    gap: spacing.sm,
+  },
+});

@@ -1,0 +1,113 @@
+import {type ReactElement, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+
+import {getArticleUrl} from '../../domain/language';
+import type {Place, PlaceEntry} from '../../domain/place/types';
+import {useExternalActions} from '../../providers/useExternalActions';
+import {radii, spacing} from '../../styles/tokens';
+import {IconButton} from '../../ui/IconButton';
+import {PhotoCreditLabel} from './photo/PhotoCreditLabel';
+import {PhotoViewer} from './photo/PhotoViewer';
+import {useSharpPhoto} from './photo/useSharpPhoto';
+import {ZoomableImage} from './photo/ZoomableImage';
+import {PlacePhoto} from './PlacePhoto';
+import {usePlacePhoto} from './usePlacePhoto';
+import {usePlaceSheetHeight} from './usePlaceSheetHeight';
+
+const PHOTO_SHARE_OF_SHEET = 0.35;
+const ICON_BANNER_HEIGHT = 96;
+
+interface PlaceHeroProps {
+  entry: PlaceEntry;
+  /** Null until the details are loaded. */
+  place: Place | null;
+  onClose(): void;
+}
+
+/** The sheet's photo, or a category banner, with the sheet's corner buttons. */
+export function PlaceHero({
+  entry,
+  place,
+  onClose,
+}: PlaceHeroProps): ReactElement {
+  const {t} = useTranslation(['place', 'common']);
+  const {shareLink} = useExternalActions();
+  const {uri, isLoading} = usePlacePhoto(entry);
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
+  const [hasZoomed, setHasZoomed] = useState(false);
+  const sharpUri = useSharpPhoto(hasZoomed || isViewerOpen ? place : null);
+  const uris = [uri, sharpUri].filter(source => source !== null);
+  const photoHeight = Math.round(usePlaceSheetHeight() * PHOTO_SHARE_OF_SHEET);
+  const height = uri !== null || isLoading ? photoHeight : ICON_BANNER_HEIGHT;
+  return (
+    <View style={[styles.hero, {height}]}>
+      {uri === null ? (
+        <PlacePhoto
+          place={entry}
+          iconSize={40}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <ZoomableImage
+          uris={uris}
+          onZoomStart={() => setHasZoomed(true)}
+          resizeMode="cover"
+          label={t('photo.label', {title: entry.title})}
+          onTap={() => setIsViewerOpen(true)}
+        />
+      )}
+      {uri !== null && place !== null && (
+        <PhotoCreditLabel credit={place.photoCredit} style={styles.credit} />
+      )}
+      {uri !== null && (
+        <IconButton
+          variant="floating"
+          icon="expand-outline"
+          label={t('photo.open')}
+          onPress={() => setIsViewerOpen(true)}
+          style={styles.expand}
+        />
+      )}
+      <View style={styles.buttons}>
+        <IconButton
+          variant="floating"
+          icon="share-outline"
+          label={t('share')}
+          onPress={() => shareLink(entry.title, getArticleUrl(entry))}
+        />
+        <IconButton
+          variant="floating"
+          icon="close"
+          label={t('common:close')}
+          onPress={onClose}
+        />
+      </View>
+      {isViewerOpen && uri !== null && (
+        <PhotoViewer
+          title={entry.title}
+          uris={uris}
+          credit={place?.photoCredit ?? null}
+          onClose={() => setIsViewerOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    marginHorizontal: -spacing.xs,
+    borderRadius: radii.card,
+    overflow: 'hidden',
+  },
+  credit: {position: 'absolute', left: spacing.sm, bottom: 0, maxWidth: '75%'},
+  expand: {position: 'absolute', right: spacing.sm, bottom: spacing.sm},
+  buttons: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.sm,
+    flexDirection: 'row',
+    gap: spacing.sm,
+  },
+});
