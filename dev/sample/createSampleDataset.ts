@@ -1,5 +1,10 @@
-import {generatePhoto} from '../server/dataset/photos';
+import {createSvgPhoto} from '../server/dataset/photos';
 import type {Article, Dataset, Photo} from '../server/dataset/types';
+import {
+  drawIllustration,
+  ILLUSTRATION_SIZE,
+  type Illustration,
+} from './art/drawIllustration';
 import {CASTRO_PLACES} from './places/castro';
 import {EUROPEAN_LANDMARKS} from './places/europe';
 import {GOLDEN_GATE_PARK_PLACES} from './places/goldenGatePark';
@@ -24,8 +29,8 @@ const FIRST_PAGE_ID = {en: 1001, es: 5001};
 const FIRST_ITEM_ID = 900_000_001;
 const CREDIT = {author: 'Wayside sample (model-drawn)', license: 'CC0'};
 
-function getPhotoFile({illustration}: SamplePlace): string | undefined {
-  return illustration && `${illustration.join('_')}.jpg`;
+function getPhotoFile(illustration: Illustration): string {
+  return `${illustration.join('_')}.jpg`;
 }
 
 function createArticles(place: SamplePlace, index: number): Article[] {
@@ -44,17 +49,23 @@ function createArticles(place: SamplePlace, index: number): Article[] {
       type: place.type ?? 'landmark',
       langlinkscount: place.languageCount,
       length: 2000 + 900 * place.languageCount,
-      photoFile: getPhotoFile(place),
+      photoFile: place.illustration && getPhotoFile(place.illustration),
     };
   });
 }
 
 function createPhotos(): Map<string, Photo> {
   const photos = new Map<string, Photo>();
-  for (const place of SAMPLE_PLACES) {
-    const photoFile = getPhotoFile(place);
-    if (photoFile) {
-      photos.set(photoFile, generatePhoto(photoFile, CREDIT));
+  for (const {illustration} of SAMPLE_PLACES) {
+    if (illustration) {
+      photos.set(
+        getPhotoFile(illustration),
+        createSvgPhoto(
+          () => drawIllustration(illustration),
+          ILLUSTRATION_SIZE,
+          CREDIT,
+        ),
+      );
     }
   }
   return photos;

@@ -1,4 +1,5 @@
 import type {Article, Position} from '../server/dataset/types';
+import type {Illustration} from './art/drawIllustration';
 
 export type SampleText = Pick<Article, 'title' | 'description' | 'extract'>;
 
@@ -11,5 +12,5 @@ export interface SamplePlace {
   type?: string;
   /** A model-made estimate of the number of other language editions. */
   languageCount: number;
-  illustration?: [scene: string, palette: string];
+  illustration?: Illustration;
 }

@@ -30,7 +30,7 @@ export function isOnEarth<Page extends Article>(
   );
 }
 
-/** Returns the median position of `places` and the box that encloses them. */
+/** Returns the place nearest the median, and the box that encloses all. */
 export function measureExtent(places: readonly Article[]): {
   startPosition: Position;
   boundingBox: BoundingBox;
@@ -41,8 +41,14 @@ export function measureExtent(places: readonly Article[]): {
   const lons = Float64Array.from(positions, position => position.lon).sort();
   const medianIndex = Math.floor(positions.length / 2);
   const lastIndex = positions.length - 1;
+  const median = {lat: lats[medianIndex], lon: lons[medianIndex]};
+  const {lat, lon} = positions.reduce((nearest, position) =>
+    measureDistance(median, position) < measureDistance(median, nearest)
+      ? position
+      : nearest,
+  );
   return {
-    startPosition: {lat: lats[medianIndex], lon: lons[medianIndex]},
+    startPosition: {lat, lon},
     boundingBox: [lons[0], lats[0], lons[lastIndex], lats[lastIndex]],
   };
 }

@@ -16,7 +16,7 @@ export const TWIN_PEAKS_PLACES: SamplePlace[] = [
     },
     position: {lat: 37.75526, lon: -122.45285},
     languageCount: 16,
-    illustration: ['sutroTower', 'sunset'],
+    illustration: ['sutroTower', 'dusk'],
   },
   {
     en: {
@@ -101,7 +101,7 @@ export const TWIN_PEAKS_PLACES: SamplePlace[] = [
     },
     position: {lat: 37.76307, lon: -122.4574},
     languageCount: 4,
-    illustration: ['skyline', 'fog'],
+    illustration: ['microscope', 'rose'],
   },
   {
     en: {

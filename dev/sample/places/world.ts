@@ -89,7 +89,7 @@ export const WORLD_LANDMARKS: SamplePlace[] = [
     },
     position: {lat: -22.95194, lon: -43.21056},
     languageCount: 90,
-    illustration: ['christTheRedeemer', 'morning'],
+    illustration: ['christTheRedeemer', 'noon'],
   },
   {
     en: {

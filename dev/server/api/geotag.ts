@@ -25,7 +25,9 @@ const DIMENSION_BY_TYPE: Record<string, number> = {
 
 /** Returns the approximate size of the object in metres. */
 export function getDimension(article: Article): number {
-  return DIMENSION_BY_TYPE[article.type ?? ''] ?? DEFAULT_DIMENSION;
+  return (
+    article.dim ?? DIMENSION_BY_TYPE[article.type ?? ''] ?? DEFAULT_DIMENSION
+  );
 }
 
 export function formatGeotag(

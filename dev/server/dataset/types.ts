@@ -25,6 +25,8 @@ export interface Article extends Partial<Position> {
   photoFile?: string;
   /** GeoData type, such as `landmark`, `city` or `event`. */
   type?: string;
+  /** Size of the object in metres. Default: depends on `type`. */
+  dim?: number;
   globe?: string;
   /** Size of the wikitext in bytes. */
   length?: number;
