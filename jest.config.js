@@ -20,6 +20,10 @@ function createPlatformProject(platform) {
     testMatch: ['**/*.test.ts?(x)'],
     resolver: '<rootDir>/test/setup/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setup/failOnConsole.ts',
+      '<rootDir>/test/setup/uiLibraries.ts',
+    ],
     transformIgnorePatterns: [
       `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
     ],
@@ -28,4 +32,6 @@ function createPlatformProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createPlatformProject),
+  // The first screen test of a cold run also transforms React Native's lazy modules.
+  testTimeout: 120_000,
 };

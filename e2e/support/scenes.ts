@@ -1,0 +1,74 @@
+import path from 'node:path';
+
+import type {AppDriver} from './AppDriver';
+import {test} from './fixtures';
+
+const OUTPUT_DIRECTORY = 'screenshots';
+const REGULAR_SIZE = {width: 390, height: 844};
+const SMALL_SIZE = {width: 320, height: 568};
+// In this order, each variant differs from the previous one in one setting.
+const VARIANTS = [
+  {name: 'light', colorScheme: 'light', size: REGULAR_SIZE},
+  {name: 'dark', colorScheme: 'dark', size: REGULAR_SIZE},
+  {name: 'dark-small', colorScheme: 'dark', size: SMALL_SIZE},
+  {name: 'light-small', colorScheme: 'light', size: SMALL_SIZE},
+] as const;
+const QUIET_PERIOD_MS = 400;
+const MAX_SETTLE_MS = 8000;
+
+/** Waits until the map is idle and the DOM stops changing, or for `MAX_SETTLE_MS` if it animates. */
+async function waitUntilSettled({page}: AppDriver): Promise<void> {
+  await page.evaluate(
+    async ({quietPeriodMs, maxSettleMs}) => {
+      const deadlineMs = Date.now() + maxSettleMs;
+      let isChanging = true;
+      const observer = new MutationObserver(() => (isChanging = true));
+      observer.observe(document.body, {
+        subtree: true,
+        childList: true,
+        attributes: true,
+      });
+      while (isChanging && Date.now() < deadlineMs) {
+        isChanging = false;
+        await new Promise(resolve => setTimeout(resolve, quietPeriodMs));
+        await new Promise(requestAnimationFrame);
+        const map = window.wayside.getVisibleMap();
+        isChanging ||= map !== null && (!map.loaded() || map.isMoving());
+      }
+      observer.disconnect();
+    },
+    {quietPeriodMs: QUIET_PERIOD_MS, maxSettleMs: MAX_SETTLE_MS},
+  );
+}
+
+async function showVariant(
+  app: AppDriver,
+  {colorScheme, size}: (typeof VARIANTS)[number],
+): Promise<void> {
+  await app.page.emulateMedia({colorScheme});
+  await app.page.setViewportSize(size);
+  await waitUntilSettled(app);
+}
+
+/** A Playwright test whose `capture(name)` saves the current screen as `screenshots/VARIANT/name.png`. */
+export const scene = test.extend<{capture(name: string): Promise<void>}>({
+  serverOptions: {datasetDirectory: process.env.DATASET_DIRECTORY},
+  async capture({app}, provide, {project}) {
+    const variants = VARIANTS.filter(({name}) =>
+      ['all', name].includes(project.name),
+    );
+    await provide(async name => {
+      for (const variant of variants) {
+        await showVariant(app, variant);
+        await app.page.screenshot({
+          path: path.join(OUTPUT_DIRECTORY, variant.name, `${name}.png`),
+        });
+      }
+      if (variants.at(-1) !== VARIANTS[0]) {
+        await showVariant(app, VARIANTS[0]);
+      }
+    });
+  },
+});
+
+export {expect} from './fixtures';

@@ -1,0 +1,19 @@
+import {defineConfig} from '@playwright/test';
+
+import {createPlaywrightConfig} from './e2e/support/createPlaywrightConfig';
+
+// A project selects the variants that `capture` saves; `all` saves the four in one pass.
+const REQUESTED_PROJECTS = process.argv.some(argument =>
+  argument.startsWith('--project'),
+);
+process.env.SCREENSHOT_PROJECTS ??= REQUESTED_PROJECTS
+  ? 'all,light,dark,light-small,dark-small'
+  : 'all';
+
+export default defineConfig(createPlaywrightConfig(), {
+  testDir: 'e2e/screenshots',
+  testMatch: '**/*.scenes.ts',
+  timeout: 600_000,
+  use: {deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1)},
+  projects: process.env.SCREENSHOT_PROJECTS.split(',').map(name => ({name})),
+});
