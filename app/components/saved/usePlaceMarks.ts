@@ -18,6 +18,8 @@ export interface PlaceMarks {
   isSeen: boolean;
   toggleFavourite(): void;
   toggleSeen(): void;
+  /** For a list that drops the row, so that no toggle remains to press again. */
+  markSeenWithUndo(): void;
 }
 
 /** Pass the full Place where it is loaded, so that it is saved with the mark. */
@@ -62,5 +64,12 @@ export function usePlaceMarks(place: PlaceEntry): PlaceMarks {
     isSeen,
     toggleFavourite: () => toggleMark('favourites', isFavourite),
     toggleSeen: () => toggleMark('visits', isSeen),
+    markSeenWithUndo() {
+      showToast(t('visits.added'), {
+        label: tCommon('undo'),
+        onPress: () => dispatch(removeMark('visits', place)).catch(showFailure),
+      });
+      toggleMark('visits', false);
+    },
   };
 }

@@ -13,6 +13,7 @@ import {settingsSchema} from '../settings/settings';
 export const BACKUP_FORMAT = 'wayside-backup';
 export const BACKUP_VERSION = 1;
 export const MAX_BACKUP_BYTES = 20_000_000;
+const MAX_REGION_COUNT = 1000;
 
 // `lang` becomes part of a host name and of a file name.
 const lang = z.enum(LANGUAGES.map(language => language.code));
@@ -27,6 +28,13 @@ const backupStopSchema = itinerarySchema.shape.stops.element.extend({
   place: backupPlaceSchema,
 });
 
+const backupRegionSchema = z.object({
+  name: z.string().trim().min(1),
+  bbox: boundingBoxSchema,
+  lang,
+  sizeBytes: z.number().nonnegative(),
+});
+
 export const backupHeaderSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
   version: z.unknown().optional(),
@@ -39,9 +47,7 @@ export const backupSchema = z.object({
   settings: settingsSchema
     .omit({analyticsEnabled: true, onboardingDone: true})
     .extend({lang}),
-  regions: z.array(
-    z.object({name: z.string().trim().min(1), bbox: boundingBoxSchema, lang}),
-  ),
+  regions: z.array(backupRegionSchema).max(MAX_REGION_COUNT),
   favourites: z.array(
     z.object({createdAt: z.iso.datetime(), place: backupPlaceSchema}),
   ),

@@ -44,7 +44,7 @@ export interface UserDocument<Value> {
 /** `rolledBack`: a file's previous copy is in use. `unreadable`: no copy is usable. */
 export type DataProblem = 'rolledBack' | 'unreadable';
 
-/** Resolves to null if the article no longer exists. */
+/** Resolves to null if the article no longer exists. After a rejection it is called again later. */
 export type PlaceLoader = (
   entry: PlaceEntry,
   signal: AbortSignal,

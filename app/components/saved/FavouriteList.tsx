@@ -1,0 +1,28 @@
+import type {ReactElement} from 'react';
+
+import {useAppSelector} from '../../redux/hooks';
+import {selectFavourites} from '../../redux/savedSlice';
+import {Button} from '../../ui/Button';
+import {useRouteFromFavourites} from '../route/useRouteFromFavourites';
+import {MarkList} from './MarkList';
+
+export function FavouriteList(): ReactElement {
+  const favourites = useAppSelector(selectFavourites);
+  const routeAction = useRouteFromFavourites();
+  return (
+    <MarkList
+      kind="favourites"
+      marks={favourites}
+      headerAction={
+        routeAction && (
+          <Button
+            {...routeAction}
+            variant="text"
+            icon="walk-outline"
+            isCompact
+          />
+        )
+      }
+    />
+  );
+}
