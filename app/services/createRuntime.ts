@@ -29,7 +29,7 @@ export interface Runtime {
 
 export function createRuntime(services: Services): Runtime {
   const wikipedia = createWikipediaClient(services);
-  const onlinePlaces = createOnlinePlaces({services, wikipedia});
+  const onlinePlaces = createOnlinePlaces({wikipedia});
   const placeStore = createPlaceStore(services);
   const photos = createPhotoStore({services, storedPlaces: placeStore});
   const mapSource = createMapSourceStore(services);

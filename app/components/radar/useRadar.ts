@@ -1,0 +1,115 @@
+import {useMemo, useState} from 'react';
+
+import {containsCoordinate} from '../../domain/geo/boundingBox';
+import type {Circle} from '../../domain/geo/types';
+import {
+  findPlacesInRange,
+  isWithinRefreshDistance,
+  type RadarHit,
+  sortByDistance,
+} from '../../domain/radar/findPlacesInRange';
+import type {RadarRadius} from '../../domain/settings/settings';
+import {useRuntime} from '../../providers/hooks';
+import {
+  selectIsOnline,
+  selectLocationStatus,
+  selectPosition,
+} from '../../redux/deviceSlice';
+import {useAppSelector} from '../../redux/hooks';
+import {usePlacesInArea} from '../map/usePlacesInArea';
+
+export const RADAR_ORDERS = ['distance', 'notability'] as const;
+export type RadarOrder = (typeof RADAR_ORDERS)[number];
+
+export type RadarStatus =
+  | 'denied'
+  | 'locating'
+  | 'noFix'
+  | 'searching'
+  | 'failed'
+  | 'outsideRegions'
+  | 'empty'
+  | 'listing';
+
+export interface Radar {
+  status: RadarStatus;
+  /** Its centre follows the user in steps of 50 m. */
+  range: Circle | null;
+  /** Most notable first. */
+  hits: readonly RadarHit[];
+  /** `hits` in the chosen order. */
+  rows: readonly RadarHit[];
+  isCountPartial: boolean;
+  hasFailed: boolean;
+  radiusM: RadarRadius;
+  order: RadarOrder;
+  setRadiusM(radiusM: RadarRadius): void;
+  setOrder(order: RadarOrder): void;
+  retry(): void;
+}
+
+export function useRadar(): Radar {
+  const {regions} = useRuntime();
+  const locationStatus = useAppSelector(selectLocationStatus);
+  const isOnline = useAppSelector(selectIsOnline);
+  const origin = useAppSelector(selectPosition, isWithinRefreshDistance);
+  const defaultRadiusM = useAppSelector(state => state.settings.radarRadiusM);
+  const [radiusM, setRadiusM] = useState(defaultRadiusM);
+  const [order, setOrder] = useState<RadarOrder>('distance');
+
+  const range = useMemo(
+    () => origin && {center: origin, radiusM},
+    [origin, radiusM],
+  );
+  const {places, isLoading, isTruncated, hasFailed, retry} = usePlacesInArea({
+    circle: range,
+    sort: order === 'distance' ? 'distance' : 'relevance',
+  });
+  const hits = useMemo(
+    () => (range ? findPlacesInRange(places, range) : []),
+    [places, range],
+  );
+  const rows = useMemo(
+    () => (order === 'distance' ? sortByDistance(hits) : hits),
+    [hits, order],
+  );
+
+  function isInsideRegion(): boolean {
+    return regions
+      .getRegions()
+      .some(
+        ({bbox, isUsableOffline}) =>
+          isUsableOffline && origin && containsCoordinate(bbox, origin),
+      );
+  }
+
+  function getStatus(): RadarStatus {
+    if (locationStatus !== 'located') {
+      return locationStatus;
+    }
+    if (hits.length > 0) {
+      return 'listing';
+    }
+    if (isLoading) {
+      return 'searching';
+    }
+    if (hasFailed) {
+      return 'failed';
+    }
+    return isOnline || isInsideRegion() ? 'empty' : 'outsideRegions';
+  }
+
+  return {
+    status: getStatus(),
+    range,
+    hits,
+    rows,
+    isCountPartial: isTruncated || hasFailed || (isOnline && isLoading),
+    hasFailed,
+    radiusM,
+    order,
+    setRadiusM,
+    setOrder,
+    retry,
+  };
+}
