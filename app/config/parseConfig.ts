@@ -11,7 +11,7 @@ const DEFAULT_WIKIPEDIA_API_URL = 'https://{lang}.wikipedia.org/w/api.php';
  */
 export const WIKIMEDIA_RATE_LIMITS: AppConfig['rateLimits'] = {
   api: {maxConcurrency: 3, minIntervalMs: 300},
-  apiDownload: {maxConcurrency: 1, minIntervalMs: 600},
+  apiDownload: {maxConcurrency: 1, minIntervalMs: 600, slowReplyPauseMs: 5000},
   media: {maxConcurrency: 2, minIntervalMs: 100},
 };
 

@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import sharp, {type OverlayOptions, type Sharp} from 'sharp';
 
 /** The SVGs in assets/icon share one square canvas, sized for Android's 108 dp layers. */
 const CANVAS_SIZE = 1536;
@@ -32,11 +32,11 @@ function createCircleMask(size: number): Buffer {
 export async function renderArtwork(
   {layers, cropSize, isRound = false, marginRatio = 0}: Artwork,
   sizePx: number,
-): Promise<sharp.Sharp> {
+): Promise<Sharp> {
   const [bottomPath, ...upperPaths] = layers.map(
     name => `assets/icon/${name}.svg`,
   );
-  const overlays: sharp.OverlayOptions[] = upperPaths.map(input => ({input}));
+  const overlays: OverlayOptions[] = upperPaths.map(input => ({input}));
   const canvas = await sharp(bottomPath).composite(overlays).png().toBuffer();
 
   const offset = (CANVAS_SIZE - cropSize) / 2;
