@@ -57,6 +57,7 @@ export function layOutPins(
   const occupancy = createOccupancy(obstacles);
   const pins: Pin[] = [];
   const dots: Cluster[] = [];
+  const visibleClusters: Cluster[] = [];
   let featuredCount = 0;
 
   function addPin(pin: Pin, point: Point): void {
@@ -97,33 +98,32 @@ export function layOutPins(
     return hasRoom;
   }
 
-  function tryAddPin(cluster: Cluster): boolean {
-    if (pins.length >= maxPinCount) {
-      return false;
-    }
-    const point = getViewportPoint(viewport, cluster.members[0]);
-    const isInView =
-      point.x >= 0 && point.x <= width && point.y >= 0 && point.y <= height;
-    return (
-      isInView &&
-      (tryAddFeaturedPin(cluster, point) || tryAddPlainPin(cluster, point))
-    );
-  }
-
   if (selectedPlace !== null) {
+    const members = [selectedPlace];
     addPin(
-      {members: [selectedPlace], variant: 'selected', label: null},
+      {members, variant: 'selected', label: null},
       getViewportPoint(viewport, selectedPlace),
     );
+    visibleClusters.push({members});
   }
   const otherClusters =
     selectedPlace === null
       ? clusters
       : detachPlace(clusters, selectedPlace, viewport);
   for (const cluster of otherClusters) {
-    if (!tryAddPin(cluster)) {
+    const point = getViewportPoint(viewport, cluster.members[0]);
+    const isVisible =
+      point.x >= 0 && point.x <= width && point.y >= 0 && point.y <= height;
+    if (isVisible) {
+      visibleClusters.push(cluster);
+    }
+    const hasPin =
+      isVisible &&
+      pins.length < maxPinCount &&
+      (tryAddFeaturedPin(cluster, point) || tryAddPlainPin(cluster, point));
+    if (!hasPin) {
       dots.push(cluster);
     }
   }
-  return {pins, dots};
+  return {pins, dots, visibleClusters};
 }

@@ -3,7 +3,7 @@ import type {Pin, PinLabel, Rectangle} from './types';
 
 /** In points, including the ring. */
 export const PIN_DIAMETERS: Record<Pin['variant'], number> = {
-  icon: 28,
+  icon: 30,
   photo: 42,
   featured: 54,
   selected: 64,

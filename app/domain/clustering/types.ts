@@ -30,4 +30,6 @@ export interface PinLayout {
   pins: readonly Pin[];
   /** Every cluster that has no pin, including those just outside the viewport. */
   dots: readonly Cluster[];
+  /** The clusters inside the viewport, whether they have a pin or a dot. */
+  visibleClusters: readonly Cluster[];
 }

@@ -65,16 +65,16 @@ export function mergePlaces<Entry extends PlaceEntry>(
 }
 
 /**
- * Equals `mergePlaces([places, additions], lang)` for `places` that already hold
- * one article per identity, and is faster if `additions` is the shorter list.
+ * Equals `mergePlaces([places, additions], lang)` for lists that each hold one
+ * article per identity, and is faster if `additions` is the shorter list.
  */
 export function addPlaces(
   places: readonly PlaceEntry[],
   additions: readonly PlaceEntry[],
   lang: string,
 ): readonly PlaceEntry[] {
-  if (additions.length === 0) {
-    return places;
+  if (places.length === 0 || additions.length === 0) {
+    return additions.length === 0 ? places : additions;
   }
   const addedIdentities = new Set(additions.map(getPlaceIdentity));
   const overlapping: PlaceEntry[] = [];

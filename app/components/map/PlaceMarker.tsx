@@ -1,0 +1,98 @@
+import {type ReactElement, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {
+  getLabelHeight,
+  PIN_DIAMETERS,
+} from '../../domain/clustering/pinGeometry';
+import type {Pin, PinLabel} from '../../domain/clustering/types';
+import {getPlaceKey} from '../../domain/place/identity';
+import type {PlaceEntry} from '../../domain/place/types';
+import {useServices} from '../../providers/hooks';
+import {useTheme} from '../../styles/theme';
+import {PhotoPin} from './PhotoPin';
+import {PinCountBadge, PinMarkBadge} from './pins/PinBadges';
+import {PinTitle} from './pins/PinTitle';
+import {SelectionAnimation} from './pins/SelectionAnimation';
+
+/** Room for the badges and the shadow, as Android clips a marker to its layout box. */
+const PIN_PADDING = 7;
+
+// A featured pin is lowest, so that its label's box takes no taps from neighbours.
+const Z_INDEXES: Record<Pin['variant'], number> = {
+  featured: 1,
+  icon: 2,
+  photo: 3,
+  selected: 20,
+};
+
+interface PlaceMarkerProps {
+  place: PlaceEntry;
+  accessibilityLabel: string;
+  /** Unique within the map. Defaults to the place's key. */
+  id?: string;
+  variant?: Pin['variant'];
+  /** A cluster's size or a stop's number. */
+  badge?: string;
+  label?: PinLabel | null;
+  isFavourite?: boolean;
+  isSeen?: boolean;
+  onPress?(): void;
+}
+
+/** A PhotoPin at its place on a BaseMap. */
+export function PlaceMarker({
+  place,
+  accessibilityLabel,
+  id = getPlaceKey(place),
+  variant = 'photo',
+  badge,
+  label = null,
+  isFavourite = false,
+  isSeen = false,
+  onPress,
+}: PlaceMarkerProps): ReactElement {
+  const {map} = useServices();
+  const {isDark} = useTheme();
+  const [photoLoadCount, setPhotoLoadCount] = useState(0);
+  const isSelected = variant === 'selected';
+  const appearance = [variant, badge, label?.text, isFavourite, isSeen, isDark];
+  return (
+    <map.Marker
+      id={id}
+      coordinate={place}
+      zIndex={Z_INDEXES[variant]}
+      accessibilityLabel={accessibilityLabel}
+      contentRevision={[...appearance, place.photoKey, photoLoadCount].join()}
+      onPress={onPress}>
+      {/* Equal padding above and below keeps the photo on the coordinate. */}
+      <View
+        aria-hidden
+        style={[
+          styles.frame,
+          label && {
+            minWidth: label.width,
+            paddingVertical: getLabelHeight(label),
+          },
+        ]}>
+        <SelectionAnimation isSelected={isSelected} style={styles.pin}>
+          <PhotoPin
+            place={place}
+            diameter={PIN_DIAMETERS[variant]}
+            isSelected={isSelected}
+            onPhotoLoad={() => setPhotoLoadCount(count => count + 1)}
+          />
+          {badge !== undefined && <PinCountBadge text={badge} />}
+          {isFavourite && <PinMarkBadge mark="favourite" />}
+          {isSeen && <PinMarkBadge mark="seen" />}
+        </SelectionAnimation>
+        {label && <PinTitle label={label} bottom={PIN_PADDING} />}
+      </View>
+    </map.Marker>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {alignItems: 'center'},
+  pin: {padding: PIN_PADDING},
+});

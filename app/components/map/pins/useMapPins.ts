@@ -1,0 +1,66 @@
+import {useNavigation} from '@react-navigation/native';
+import {createSelector} from '@reduxjs/toolkit';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {PlaceFilter} from '../../../domain/clustering/filterPlaces';
+import {getClusteringArea} from '../../../domain/clustering/getClusteringArea';
+import type {PinLayout, Rectangle} from '../../../domain/clustering/types';
+import {getViewportCircle} from '../../../domain/geo/getViewportCircle';
+import type {Viewport} from '../../../domain/geo/types';
+import {useAppSelector} from '../../../redux/hooks';
+import {selectCategories, selectMarkFilter} from '../../../redux/mapSlice';
+import {
+  selectFavouriteIdentities,
+  selectSeenIdentities,
+} from '../../../redux/savedSlice';
+import {selectSelectedPlace} from '../../../redux/selectionSlice';
+import {showToast} from '../../../ui/toast';
+import {type PlacesInArea, usePlacesInArea} from '../usePlacesInArea';
+import {createPinSelector} from './createPinSelector';
+
+const NO_PINS: PinLayout = {pins: [], dots: [], visibleClusters: []};
+
+const selectPlaceFilter = createSelector(
+  [
+    selectMarkFilter,
+    selectCategories,
+    selectFavouriteIdentities,
+    selectSeenIdentities,
+  ],
+  (mark, categories, favouriteIdentities, seenIdentities): PlaceFilter => ({
+    mark,
+    categories,
+    favouriteIdentities,
+    seenIdentities,
+  }),
+);
+
+/** Loads the places around `viewport`, which is null before the map's first layout. */
+export function useMapPins(
+  viewport: Viewport | null,
+  obstacles: readonly Rectangle[],
+): {layout: PinLayout; area: PlacesInArea} {
+  const {t} = useTranslation('map');
+  const filter = useAppSelector(selectPlaceFilter);
+  const selectedPlace = useAppSelector(selectSelectedPlace);
+  const navigation = useNavigation();
+  const [selectPins] = useState(createPinSelector);
+  const area = usePlacesInArea({
+    circle: viewport && getViewportCircle(viewport),
+    bbox: viewport ? getClusteringArea(viewport) : undefined,
+    sort: 'relevance',
+    onRetry() {
+      if (navigation.isFocused()) {
+        showToast(t('retrying'));
+      }
+    },
+  });
+  const {places} = area;
+  return {
+    area,
+    layout: viewport
+      ? selectPins({places, filter, viewport, obstacles, selectedPlace})
+      : NO_PINS,
+  };
+}

@@ -1,0 +1,38 @@
+import {useMemo, useSyncExternalStore} from 'react';
+
+import type {Viewport} from '../../domain/geo/types';
+import {getPackTemplate} from '../../domain/region/getPackTemplate';
+import {useRuntime} from '../../providers/hooks';
+import {selectIsOnline} from '../../redux/deviceSlice';
+import {useAppSelector} from '../../redux/hooks';
+import type {MapSource} from '../../services/mapSource/types';
+import {createMapStyle, type MapStyle} from '../../styles/map/createMapStyle';
+import {
+  DARK_MAP_PALETTE,
+  LIGHT_MAP_PALETTE,
+} from '../../styles/map/mapPalettes';
+import {useTheme} from '../../styles/theme';
+
+/** The result keeps its identity while its content is equal, as a new style reloads the map. */
+export function useMapStyle(
+  source: MapSource | null,
+  viewport: Viewport,
+): MapStyle {
+  const {regions} = useRuntime();
+  const {isDark} = useTheme();
+  const isOnline = useAppSelector(selectIsOnline);
+  const packTemplate = useSyncExternalStore(regions.subscribe, () =>
+    getPackTemplate(regions.getRegions(), viewport, isOnline),
+  );
+  const sourceJson = JSON.stringify(
+    source && {...source, tileTemplate: packTemplate ?? source.tileTemplate},
+  );
+  return useMemo(
+    () =>
+      createMapStyle(
+        isDark ? DARK_MAP_PALETTE : LIGHT_MAP_PALETTE,
+        JSON.parse(sourceJson),
+      ),
+    [isDark, sourceJson],
+  );
+}
