@@ -16,6 +16,8 @@ export const STREET_BOUNDING_BOX: BoundingBox = [
 ];
 /** The zoom 14 tiles that the bounding box touches. */
 const STREET_TILE_RANGE = {minX: 2618, maxX: 2619, minY: 6332, maxY: 6333};
+/** Up to this zoom, two more tiles on each side show the coast. */
+const MAX_COAST_ZOOM = 12;
 
 // Each table maps a Mapbox Streets class to OpenMapTiles properties.
 const LANDCOVER: Record<string, Properties> = {
@@ -139,18 +141,19 @@ const STREET_LAYERS: LayerSource[] = [
 
 function isCovered({z, x, y}: TileId): boolean {
   const scale = 2 ** (MAX_TILE_ZOOM - z);
+  const margin = z <= MAX_COAST_ZOOM ? 2 : 0;
   const {minX, maxX, minY, maxY} = STREET_TILE_RANGE;
   return (
     z > MAX_WORLD_ZOOM &&
     z <= MAX_TILE_ZOOM &&
-    x >= Math.floor(minX / scale) &&
-    x <= Math.floor(maxX / scale) &&
-    y >= Math.floor(minY / scale) &&
-    y <= Math.floor(maxY / scale)
+    x >= Math.floor(minX / scale) - margin &&
+    x <= Math.floor(maxX / scale) + margin &&
+    y >= Math.floor(minY / scale) - margin &&
+    y <= Math.floor(maxY / scale) + margin
   );
 }
 
-/** Covers the tiles that touch the bounding box, above the world view's zooms. */
+/** Covers the tiles around the bounding box, above the world view's zooms. */
 export function readStreetTile(tileId: TileId): Uint8Array | undefined {
   return isCovered(tileId) ? encodeTile(STREET_LAYERS, tileId) : undefined;
 }

@@ -35,6 +35,27 @@ export function getCoastlines(atlas: Atlas): Position[][] {
     .map(([outerRing]) => outerRing);
 }
 
+/** The area is in square degrees. */
+export function measureRing(ring: Position[]): {
+  area: number;
+  centroid: Position;
+} {
+  let doubleArea = 0;
+  let lonMoment = 0;
+  let latMoment = 0;
+  ring.slice(1).forEach(([lon, lat], index) => {
+    const [previousLon, previousLat] = ring[index];
+    const cross = previousLon * lat - lon * previousLat;
+    doubleArea += cross;
+    lonMoment += (previousLon + lon) * cross;
+    latMoment += (previousLat + lat) * cross;
+  });
+  return {
+    area: Math.abs(doubleArea / 2),
+    centroid: [lonMoment / (3 * doubleArea), latMoment / (3 * doubleArea)],
+  };
+}
+
 /** Removes the jumps of 360 degrees at the antimeridian. */
 export function unwrapRing(ring: Position[]): Position[] {
   let previousLon = ring[0][0];
@@ -65,12 +86,19 @@ function splitAtAntimeridian(sphericalRing: Position[]): Position[][] {
 
 /** OpenMapTiles has no land layer: land is a hole in the ocean. */
 export function createOcean(coastlines: Position[][]): Feature {
+  // Rounding can reverse the winding of a tiny ring, which a renderer then
+  // takes for the start of a new polygon. So the large holes come first.
+  const holes = coastlines
+    .flatMap(splitAtAntimeridian)
+    .map(ring => ({ring, area: measureRing(ring).area}))
+    .sort((first, second) => second.area - first.area)
+    .map(({ring}) => ring);
   return {
     type: 'Feature',
     properties: {class: 'ocean'},
     geometry: {
       type: 'Polygon',
-      coordinates: [WORLD_RING, ...coastlines.flatMap(splitAtAntimeridian)],
+      coordinates: [WORLD_RING, ...holes],
     },
   };
 }

@@ -1,4 +1,4 @@
-import type {Feature, Position} from 'geojson';
+import type {Feature} from 'geojson';
 import {feature, mesh} from 'topojson-client';
 import type {TileId} from '../dataset/types';
 import {encodeTile, type LayerSource} from './vectorTiles';
@@ -7,29 +7,13 @@ import {
   getCoastlines,
   getPolygons,
   loadAtlas,
+  measureRing,
   unwrapRing,
 } from './worldAtlas';
 
 export const MAX_WORLD_ZOOM = 5;
 /** The least area, in square degrees, of a country labelled at each zoom. */
 const MIN_LABEL_AREA_BY_ZOOM = [600, 200, 40, 8, 1, 0];
-
-function measureRing(ring: Position[]): {area: number; centroid: Position} {
-  let doubleArea = 0;
-  let lonMoment = 0;
-  let latMoment = 0;
-  ring.slice(1).forEach(([lon, lat], index) => {
-    const [previousLon, previousLat] = ring[index];
-    const cross = previousLon * lat - lon * previousLat;
-    doubleArea += cross;
-    lonMoment += (previousLon + lon) * cross;
-    latMoment += (previousLat + lat) * cross;
-  });
-  return {
-    area: Math.abs(doubleArea / 2),
-    centroid: [lonMoment / (3 * doubleArea), latMoment / (3 * doubleArea)],
-  };
-}
 
 function createCountryLabel(country: Feature): Feature {
   const {area, centroid} = getPolygons(country)
