@@ -2,29 +2,34 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {StyleProp, ViewStyle} from 'react-native';
 
+import {useRuntime} from '../../providers/hooks';
 import {useAppSelector} from '../../redux/hooks';
 import {selectDataProblem} from '../../redux/savedSlice';
 import {Notice} from '../../ui/Notice';
-import type {Action} from '../../ui/types';
-
-interface DataProblemNoticeProps {
-  action?: Action;
-  style?: StyleProp<ViewStyle>;
-}
 
 /** Renders nothing unless a file of the user's data was damaged or unreadable. */
-export function DataProblemNotice(
-  props: DataProblemNoticeProps,
-): ReactElement | null {
+export function DataProblemNotice({
+  style,
+}: {
+  style?: StyleProp<ViewStyle>;
+}): ReactElement | null {
   const {t} = useTranslation('saved');
+  const {userData} = useRuntime();
   const problem = useAppSelector(selectDataProblem);
+
+  function dismissProblem(): void {
+    // If the dismissal is not saved, the next launch shows the notice again.
+    userData.dismissProblem().catch(() => undefined);
+  }
+
   return (
     problem && (
       <Notice
-        {...props}
         icon="warning-outline"
         tone="warning"
         message={t(`problem.${problem}`)}
+        action={{label: t('problem.dismiss'), onPress: dismissProblem}}
+        style={style}
       />
     )
   );

@@ -2,7 +2,6 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {spacing} from '../../styles/tokens';
 import {Screen} from '../../ui/Screen';
 import {HeadingProvider} from '../place/HeadingProvider';
@@ -26,7 +25,6 @@ const TAB_CONTENTS = {
 
 export function SavedScreen(): ReactElement {
   const {t} = useTranslation('saved');
-  const {openScreen} = useAppNavigation();
   const [tab, setTab] = useState<SavedTab>('favourites');
   const TabContent = TAB_CONTENTS[tab];
   return (
@@ -36,13 +34,7 @@ export function SavedScreen(): ReactElement {
         value={tab}
         onChange={setTab}
       />
-      <DataProblemNotice
-        action={{
-          label: t('problem.restore'),
-          onPress: () => openScreen('Backup'),
-        }}
-        style={styles.notice}
-      />
+      <DataProblemNotice style={styles.notice} />
       <HeadingProvider>
         <TabContent />
       </HeadingProvider>

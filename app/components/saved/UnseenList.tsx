@@ -20,7 +20,7 @@ export function UnseenList(): ReactElement {
         icon="alert-circle-outline"
         title={t('unseen.errorTitle')}
         message={t('unseen.errorMessage')}
-        action={{label: tCommon('retry'), onPress: () => void refetch()}}
+        action={{label: tCommon('retry'), onPress: () => refetch()}}
       />
     );
   }

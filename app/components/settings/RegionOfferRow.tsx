@@ -71,7 +71,7 @@ export function RegionOfferRow({region}: {region: BackupRegion}): ReactElement {
           label={t('backup.regions.download')}
           accessibilityLabel={t('backup.regions.downloadLabel', {name})}
           isLoading={status === 'starting'}
-          onPress={() => void downloadRegion()}
+          onPress={downloadRegion}
         />
       )}
     </View>

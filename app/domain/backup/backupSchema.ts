@@ -18,6 +18,12 @@ const MAX_REGION_COUNT = 1000;
 // `lang` becomes part of a host name and of a file name.
 const lang = z.enum(LANGUAGES.map(language => language.code));
 
+// Converted to UTC, because marks are sorted by comparing these strings.
+const timestamp = z.iso
+  .datetime({offset: true})
+  .transform(text => new Date(text).toISOString())
+  .pipe(z.iso.datetime());
+
 /** A place whose summary was never loaded is exported as an entry. */
 const backupPlaceSchema = z.union([
   placeSchema.extend({lang}),
@@ -43,19 +49,18 @@ export const backupHeaderSchema = z.object({
 export const backupSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
   version: z.literal(BACKUP_VERSION),
-  createdAt: z.iso.datetime(),
+  createdAt: timestamp,
   settings: settingsSchema
     .omit({analyticsEnabled: true, onboardingDone: true})
     .extend({lang}),
   regions: z.array(backupRegionSchema).max(MAX_REGION_COUNT),
   favourites: z.array(
-    z.object({createdAt: z.iso.datetime(), place: backupPlaceSchema}),
+    z.object({createdAt: timestamp, place: backupPlaceSchema}),
   ),
-  visits: z.array(
-    z.object({visitedAt: z.iso.datetime(), place: backupPlaceSchema}),
-  ),
+  visits: z.array(z.object({visitedAt: timestamp, place: backupPlaceSchema})),
   itineraries: z.array(
     itinerarySchema.extend({
+      updatedAt: timestamp,
       startPlace: backupPlaceSchema.nullable(),
       stops: z.array(backupStopSchema).min(MIN_STOP_COUNT).max(MAX_STOP_COUNT),
     }),

@@ -137,6 +137,18 @@ test('a file with a BOM and CRLF restores like a clean one', async () => {
   expect(target.userData.getItems()).toEqual(source.userData.getItems());
 });
 
+test('a date with a UTC offset restores as the same instant', async () => {
+  const target = await startUserData();
+  const text = await exportText();
+
+  await restoreText(
+    target,
+    text.replace(MARK_TIME, '2027-01-02T15:30:00+05:30'),
+  );
+
+  expect(target.userData.favourites.getAll()[0].markedAt).toBe(MARK_TIME);
+});
+
 test.each([
   ['an empty file', 'foreign', () => ''],
   ['a GPX file', 'foreign', () => '<?xml version="1.0"?><gpx/>'],

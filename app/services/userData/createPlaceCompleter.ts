@@ -131,7 +131,9 @@ export function createPlaceCompleter({
       );
       completeBacklog();
     },
-    completeNow: entry => void attemptCompletion(entry),
+    completeNow(entry) {
+      void attemptCompletion(entry);
+    },
     completeBacklog,
   };
 }

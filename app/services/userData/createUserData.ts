@@ -1,42 +1,28 @@
 import {createEmitter} from '../createEmitter';
 import type {PhotoStore} from '../photos/types';
-import type {FileSystem} from '../platform/storage';
 import type {Services} from '../Services';
 import type {UserDataContext} from './context';
-import {createDocuments, DOCUMENT_DIRECTORY} from './createDocuments';
+import {createDocuments} from './createDocuments';
 import {createHeldPlaces} from './createHeldPlaces';
 import {createItineraryList} from './createItineraryList';
 import {createMarkList} from './createMarkList';
 import {createMerger, getSavedItems} from './createMerger';
+import {createProblemLog} from './createProblemLog';
 import {createTaskTracker} from './createTaskTracker';
-import type {DataProblem, PlaceLoader, UserData} from './types';
+import type {PlaceLoader, UserData} from './types';
 
 export type {UserData} from './types';
-
-const LIST_DIRECTORIES = [
-  'user',
-  'user/favourites',
-  'user/visits',
-  DOCUMENT_DIRECTORY,
-] as const;
 
 interface UserDataOptions {
   services: Pick<Services, 'files' | 'lifecycle' | 'network'>;
   photos: PhotoStore;
 }
 
-async function hasQuarantinedFile(files: FileSystem): Promise<boolean> {
-  const listings = await Promise.all(
-    LIST_DIRECTORIES.map(directory => files.listDirectory(directory)),
-  );
-  return listings.flat().some(entry => entry.name.includes('.corrupt-'));
-}
-
 export function createUserData({services, photos}: UserDataOptions): UserData {
   const changes = createEmitter();
   const tasks = createTaskTracker();
   const heldPlaces = createHeldPlaces(services, photos, tasks);
-  let problem: DataProblem | null = null;
+  const problems = createProblemLog(services.files, changes.emit);
   let areListsLoaded = false;
 
   const context: UserDataContext = {
@@ -44,10 +30,7 @@ export function createUserData({services, photos}: UserDataOptions): UserData {
     tasks,
     heldPlaces,
     notifyChange: changes.emit,
-    reportProblem(newProblem) {
-      problem = problem === 'unreadable' ? problem : newProblem;
-      changes.emit();
-    },
+    reportProblem: problems.report,
   };
   const lists = {
     favourites: createMarkList(context, 'favourites'),
@@ -62,8 +45,7 @@ export function createUserData({services, photos}: UserDataOptions): UserData {
     if (
       areListsLoaded &&
       (await documents.areAllLoaded()) &&
-      !(await hasQuarantinedFile(services.files)) &&
-      problem === null
+      (await problems.isEverythingReadable())
     ) {
       await heldPlaces.removeUnheld();
     }
@@ -76,8 +58,9 @@ export function createUserData({services, photos}: UserDataOptions): UserData {
 
   async function loadLists(loadPlace: PlaceLoader): Promise<void> {
     await Promise.all(Object.values(lists).map(list => list.load()));
-    // After a failure the journal stays, and the next launch tries again.
+    // Neither failure prevents the launch, and the next launch repeats both steps.
     await merger.resumeMerge().catch(() => undefined);
+    await problems.load().catch(() => undefined);
     areListsLoaded = true;
     scheduleCleanup();
     heldPlaces.startCompletion(loadPlace);
@@ -91,7 +74,8 @@ export function createUserData({services, photos}: UserDataOptions): UserData {
     openDocument: documents.open,
     getPlace: heldPlaces.getPlace,
     merge: items => tasks.run(() => merger.merge(items)),
-    getProblem: () => problem,
+    getProblem: problems.getProblem,
+    dismissProblem: () => tasks.run(problems.dismiss),
     subscribe: changes.subscribe,
   };
 }

@@ -70,8 +70,9 @@ export interface UserData {
   getPlace(entry: PlaceEntry): Promise<Place | null>;
   /** Adds the items that are not saved yet, and resolves to their counts. */
   merge(items: SavedItems): Promise<SavedItemCounts>;
-  /** Returns the worst problem found since the launch. */
+  /** Returns the worst problem that was not dismissed, also from earlier launches. */
   getProblem(): DataProblem | null;
+  dismissProblem(): Promise<void>;
   /** Reports each change of a list or of the problem. */
   subscribe(listener: () => void): Unsubscribe;
 }
