@@ -4,10 +4,10 @@ import {VectorTile} from '@mapbox/vector-tile';
 import type {Feature} from 'geojson';
 import Pbf from 'pbf';
 import {getPackagePath} from '../server/map/packageFiles';
-import {memoize} from '../server/memoize';
+import {cacheResults} from '../server/cacheResults';
 
 /** The fixtures are zoom 15 tiles in the Mapbox Streets schema. */
-const loadFixtureTiles = memoize(() => {
+const loadFixtureTiles = cacheResults(() => {
   const directory = getPackagePath(
     '@mapbox/mvt-fixtures',
     'real-world/sanfrancisco',

@@ -1,6 +1,6 @@
 import type {Article, Position} from '../dataset/types';
 import {isOnEarth, measureDistance} from '../geometry';
-import {memoize} from '../memoize';
+import {cacheResults} from '../cacheResults';
 import {getRelevance} from './ranking';
 
 type Predicate = (article: Article) => boolean;
@@ -19,7 +19,7 @@ const IDEOGRAPHS_AND_KANA = /[\u3040-\u9fff]/g;
 const SEPARATORS = /[\s!-/:-@[-`{-~\u2010-\u2027]+/g;
 
 /** Returns the unaccented lower-case words of `text`, each after a space. */
-export const tokenizeText = memoize((text: string): string =>
+export const tokenizeText = cacheResults((text: string): string =>
   ` ${text}`
     .normalize('NFD')
     .replace(COMBINING_MARKS, '')

@@ -1,4 +1,4 @@
-import {memoize} from '../memoize';
+import {cacheResults} from '../cacheResults';
 import {createArticle, type PlaceInput} from './createDataset';
 import {getFileName, normalizeTitle} from './titles';
 import type {Article, Dataset, Photo} from './types';
@@ -18,11 +18,13 @@ function getEnglishTitle(article: Article): string | undefined {
 function indexArticles(articles: StoredArticle[]) {
   return {
     articles,
-    getById: memoize(() => new Map(articles.map(item => [item.pageId, item]))),
-    getByTitle: memoize(
+    getById: cacheResults(
+      () => new Map(articles.map(item => [item.pageId, item])),
+    ),
+    getByTitle: cacheResults(
       () => new Map(articles.map(item => [normalizeTitle(item.title), item])),
     ),
-    getByEnglishTitle: memoize(
+    getByEnglishTitle: cacheResults(
       () => new Map(articles.map(item => [getEnglishTitle(item), item])),
     ),
   };

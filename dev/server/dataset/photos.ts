@@ -1,6 +1,6 @@
 import {createHash} from 'node:crypto';
 import sharp from 'sharp';
-import {memoize} from '../memoize';
+import {cacheResults} from '../cacheResults';
 import type {ImageSize, Photo, PhotoCredit} from './types';
 
 const GENERATED_SIZE = {width: 1600, height: 1000};
@@ -13,11 +13,11 @@ function resizeToJpeg(input: string | Buffer, width: number): Promise<Buffer> {
 export function createFilePhoto(path: string, credit: PhotoCredit): Photo {
   return {
     credit,
-    getSize: memoize(async () => {
+    getSize: cacheResults(async () => {
       const {width, height} = await sharp(path).metadata();
       return {width, height};
     }),
-    renderJpeg: memoize((width: number) => resizeToJpeg(path, width)),
+    renderJpeg: cacheResults((width: number) => resizeToJpeg(path, width)),
   };
 }
 
@@ -30,7 +30,7 @@ export function createSvgPhoto(
   return {
     credit,
     getSize: async () => size,
-    renderJpeg: memoize((width: number) =>
+    renderJpeg: cacheResults((width: number) =>
       resizeToJpeg(Buffer.from(drawSvg()), width),
     ),
   };

@@ -2,7 +2,7 @@ import type {Feature} from 'geojson';
 import geojsonvt from 'geojson-vt';
 import {fromGeojsonVt} from 'vt-pbf';
 import type {TileId} from '../dataset/types';
-import {memoize} from '../memoize';
+import {cacheResults} from '../cacheResults';
 
 /** The highest zoom of OpenMapTiles; clients overzoom beyond it. */
 export const MAX_TILE_ZOOM = 14;
@@ -15,7 +15,7 @@ export interface LayerSource {
   loadFeatures(): Feature[];
 }
 
-const getTileIndex = memoize((source: LayerSource) =>
+const getTileIndex = cacheResults((source: LayerSource) =>
   geojsonvt(
     {type: 'FeatureCollection', features: source.loadFeatures()},
     {maxZoom: MAX_TILE_ZOOM, indexMaxZoom: 0},

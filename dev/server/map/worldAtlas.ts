@@ -2,7 +2,7 @@ import {readFileSync} from 'node:fs';
 import type {Feature, MultiPolygon, Polygon, Position} from 'geojson';
 import {feature} from 'topojson-client';
 import type {GeometryCollection, Topology} from 'topojson-specification';
-import {memoize} from '../memoize';
+import {cacheResults} from '../cacheResults';
 import {getPackagePath} from './packageFiles';
 
 type Atlas = Topology<{
@@ -18,7 +18,7 @@ const WORLD_RING = [
   [-180, -90],
 ];
 
-export const loadAtlas = memoize(
+export const loadAtlas = cacheResults(
   (fileName: 'countries-50m.json' | 'land-10m.json'): Atlas =>
     JSON.parse(readFileSync(getPackagePath('world-atlas', fileName), 'utf8')),
 );

@@ -1,5 +1,5 @@
 /** Returns a function that calls `compute` once for each distinct key. */
-export function memoize<Value, Key = void>(
+export function cacheResults<Value, Key = void>(
   compute: (key: Key) => Value,
 ): (key: Key) => Value {
   const values = new Map<Key, Value>();
