@@ -15,7 +15,11 @@ import {wrapDegrees} from '../../../app/domain/geo/sphere';
 import type {Camera, Viewport} from '../../../app/domain/geo/types';
 import {MAX_MAP_ZOOM} from '../../../app/services/platform/map';
 import {mountedMaps} from './mapRegistry';
-import {transformRequest, UNAVAILABLE_MESSAGE} from './mapResources';
+import {
+  airplaneModeChanges,
+  transformRequest,
+  UNAVAILABLE_MESSAGE,
+} from './mapResources';
 
 setWorkerUrl(workerUrl);
 
@@ -57,7 +61,10 @@ export class MapController {
       this.isStyleLoaded = true;
       this.overlays.forEach(overlay => this.drawOverlay(overlay));
     });
-    this.map.on('networkchange', () => this.loadStyle());
+    this.map.on(
+      'remove',
+      airplaneModeChanges.subscribe(() => this.loadStyle()),
+    );
     this.map.on('error', ({error}) => {
       if (error.message !== UNAVAILABLE_MESSAGE) {
         console.error(error);
@@ -125,7 +132,12 @@ export class MapController {
   private drawOverlay({layer, data}: Overlay): void {
     const source = this.map.getSource<GeoJSONSource>(layer.id);
     if (!source) {
-      this.map.addSource(layer.id, {type: 'geojson', data}).addLayer(layer);
+      const firstDotLayerId = this.map
+        .getLayersOrder()
+        .find(id => this.overlays.get(id)?.layer.type === 'circle');
+      this.map
+        .addSource(layer.id, {type: 'geojson', data})
+        .addLayer(layer, layer.type === 'line' ? firstDotLayerId : undefined);
       return;
     }
     void source.setData(data);

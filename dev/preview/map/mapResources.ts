@@ -1,11 +1,14 @@
 import {addProtocol, type RequestParameters} from 'maplibre-gl';
 
+import {createEmitter} from '../../../app/services/createEmitter';
 import type {FakeServices} from '../../fakes/createFakeServices';
-import {mountedMaps} from './mapRegistry';
 
 const PROTOCOL = 'resource';
 const PREFIX = `${PROTOCOL}://`;
 export const UNAVAILABLE_MESSAGE = 'The map resource is unavailable';
+
+/** A map then drops the tiles in its memory, so that airplane mode shows only what packs hold. */
+export const airplaneModeChanges = createEmitter();
 
 /** Sends every request of a map through the handler that `connectMapResources` installs. */
 export function transformRequest(url: string): RequestParameters {
@@ -48,9 +51,5 @@ export function connectMapResources(fake: FakeServices): void {
     }
     throw new Error(UNAVAILABLE_MESSAGE);
   });
-  // Drops the tiles in memory, so that airplane mode shows only what packs hold.
-  fake.device.subscribe(
-    () => mountedMaps.forEach(map => map.fire('networkchange')),
-    ['isAirplaneMode'],
-  );
+  fake.device.subscribe(airplaneModeChanges.emit, ['isAirplaneMode']);
 }
