@@ -17,24 +17,8 @@ export interface RegionRequest extends Pick<Region, 'name' | 'bbox' | 'lang'> {
 export type StorageProblem =
   'regionUnreadable' | 'newerFormat' | 'cleanupFailed';
 
-/**
- * Owns the region list and runs one download or update at a time. A command
- * that does not apply to the region's state, or to an unknown id, does nothing.
- */
-export interface RegionManager {
-  /** Loads the region list; repairs storage and resumes jobs in the background. */
-  start(): Promise<void>;
-  /** Resolves once no job reads or writes any more. */
-  stop(): Promise<void>;
-  /** Resolves once no job, repair or cleanup is running. Suspended jobs do not count. */
-  waitUntilIdle(): Promise<void>;
-  /** Oldest first. The list and each region keep their identity while unchanged. */
-  getRegions(): readonly Region[];
-  /** Problems found since `start`. The list keeps its identity while unchanged. */
-  getProblems(): readonly StorageProblem[];
-  dismissProblems(): void;
-  /** Reports changes to the regions and the problems. */
-  subscribe(listener: () => void): Unsubscribe;
+/** A command that does not apply to the region's state, or to an unknown id, does nothing. */
+export interface RegionCommands {
   /** Resolves to the new region once it is queued; rejects with RegionRequestError. */
   download(request: RegionRequest): Promise<Region>;
   /** For a `ready` region. A `lang` other than the region's own switches the region to it. */
@@ -54,6 +38,23 @@ export interface RegionManager {
     regionId: string,
     translation: Pick<Region, 'translateLang' | 'translateState'>,
   ): Promise<void>;
+}
+
+/** Owns the region list and runs one download or update at a time. */
+export interface RegionManager extends RegionCommands {
+  /** Loads the region list; repairs storage and resumes jobs in the background. */
+  start(): Promise<void>;
+  /** Resolves once no job reads or writes any more. */
+  stop(): Promise<void>;
+  /** Resolves once no job, repair or cleanup is running. Suspended jobs do not count. */
+  waitUntilIdle(): Promise<void>;
+  /** Oldest first. The list and each region keep their identity while unchanged. */
+  getRegions(): readonly Region[];
+  /** Problems found since `start`. The list keeps its identity while unchanged. */
+  getProblems(): readonly StorageProblem[];
+  dismissProblems(): void;
+  /** Reports changes to the regions and the problems. */
+  subscribe(listener: () => void): Unsubscribe;
   /** Counts places and photos that regions share once. */
   getUsedBytes(): Promise<number>;
 }

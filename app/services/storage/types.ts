@@ -1,6 +1,12 @@
 import type {BoundingBox} from '../../domain/geo/types';
 import type {Place, PlaceEntry, PlaceReference} from '../../domain/place/types';
+import type {Region} from '../../domain/region/types';
 import type {Unsubscribe} from '../platform/device';
+import type {Services} from '../Services';
+import type {PlaceShards} from './placeShards';
+import type {RegionManifest} from './regionManifest';
+
+export type StorageServices = Pick<Services, 'files' | 'clock'>;
 
 /** Parallel arrays, most notable first. */
 export interface TitleIndex {
@@ -30,4 +36,26 @@ export interface StoredPlaces {
   /** Increases whenever the stored places change. */
   getRevision(): number;
   subscribe(listener: () => void): Unsubscribe;
+}
+
+/** Adds the write side. The region manager runs one write at a time. */
+export interface PlaceStore extends StoredPlaces {
+  shards: PlaceShards;
+  /** The regions that have a directory, with or without a manifest. */
+  listRegionIds(): Promise<string[]>;
+  /** Resolves to null if the manifest is missing or unreadable. */
+  getManifest(regionId: string): Promise<RegionManifest | null>;
+  /**
+   * Makes `places` the region's members in one step. They must be in the shards
+   * already, with one article per identity. `jobId` must differ from the manifest's.
+   */
+  publishRegion(
+    region: Region,
+    jobId: string,
+    places: readonly Place[],
+  ): Promise<void>;
+  /** Removes the region's directory, but no shared place. */
+  removeRegion(regionId: string): Promise<void>;
+  /** Reports that a read found an invalid shard or index chunk. */
+  subscribeToDamage(listener: () => void): Unsubscribe;
 }

@@ -1,0 +1,91 @@
+import type {FailureCause} from '../../../domain/region/types';
+import type {TilePackStatus} from '../../platform/tilePacks';
+import {waitForDelay} from '../../timing';
+import type {JobContext} from './JobContext';
+import {isDiskFullMessage, JobError} from './jobFailure';
+
+const FIRST_POLL_DELAY_MS = 10;
+const MAX_POLL_DELAY_MS = 500;
+/** The engine has no failed state, so this much time without progress counts as a failure. */
+export const STALL_TIMEOUT_MS = 30_000;
+const HTTP_STATUS_PATTERN = /\b[45]\d\d\b/;
+
+function getStallCause(errorMessage: string | null): FailureCause {
+  if (errorMessage === null) {
+    return 'mapUnavailable';
+  }
+  if (isDiskFullMessage(errorMessage)) {
+    return 'notEnoughSpace';
+  }
+  const status = errorMessage.match(HTTP_STATUS_PATTERN)?.[0];
+  if (status === undefined) {
+    return 'connection';
+  }
+  return status === '404' || status.startsWith('5')
+    ? 'mapUnavailable'
+    : 'mapRefused';
+}
+
+/** Resolves to the status once the pack completes or stalls. */
+async function pollUntilSettled(
+  {services: {tilePacks, clock}, signal, reportProgress}: JobContext,
+  packId: string,
+): Promise<TilePackStatus | null> {
+  let delayMs = FIRST_POLL_DELAY_MS;
+  let lastCount = -1;
+  // A sum of delays, not clock time, so that a suspended app does not count as stalled.
+  let stalledMs = 0;
+  for (;;) {
+    await waitForDelay(clock, delayMs, signal);
+    const status = await tilePacks.getStatus(packId);
+    if (status === null || status.state === 'complete') {
+      return status;
+    }
+    if (status.completedResourceCount === lastCount) {
+      stalledMs += delayMs;
+    } else {
+      stalledMs = 0;
+      lastCount = status.completedResourceCount;
+      await reportProgress({
+        phase: 'map',
+        completedCount: lastCount,
+        totalCount: status.requiredResourceCount,
+      });
+    }
+    if (stalledMs >= STALL_TIMEOUT_MS) {
+      return status;
+    }
+    delayMs = Math.min(MAX_POLL_DELAY_MS, delayMs * 2);
+  }
+}
+
+/** Resolves when the running pack is complete; pauses it and rejects otherwise. */
+export async function waitForTilePack(
+  context: JobContext,
+  packId: string,
+): Promise<TilePackStatus> {
+  const {tilePacks} = context.services;
+  let errorMessage: string | null = null;
+  const unsubscribe = tilePacks.subscribeToErrors((id, message) => {
+    errorMessage = id === packId ? message : errorMessage;
+  });
+  try {
+    const status = await pollUntilSettled(context, packId);
+    if (status?.state === 'active') {
+      throw new JobError(
+        getStallCause(errorMessage),
+        `Tile pack ${packId} stalled; last error: ${errorMessage}`,
+      );
+    }
+    if (status === null || status.completedTileBytes === 0) {
+      throw new JobError('mapUnavailable', `Tile pack ${packId} has no tiles`);
+    }
+    // `inactive` counts too: the engine stopped by itself, after skipping a missing glyph range.
+    return status;
+  } catch (error) {
+    await tilePacks.pause(packId).catch(() => undefined);
+    throw error;
+  } finally {
+    unsubscribe();
+  }
+}

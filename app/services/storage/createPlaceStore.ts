@@ -1,0 +1,114 @@
+import {getPlaceKey} from '../../domain/place/identity';
+import {mergePlaces} from '../../domain/place/mergePlaces';
+import {createEmitter} from '../createEmitter';
+import {createAsyncCache} from './asyncCache';
+import type {IndexEntry} from './indexChunk';
+import {getRegionDirectory, REGIONS_DIRECTORY} from './paths';
+import {createPlaceShards} from './placeShards';
+import {openRegionIndex, type RegionIndex} from './regionIndex';
+import {createManifestFile} from './regionManifest';
+import type {PlaceStore, StorageServices, TitleIndex} from './types';
+import {writeRegionIndex} from './writeRegionIndex';
+
+function mergeRegionEntries(
+  lists: ReadonlyArray<readonly IndexEntry[]>,
+  lang: string,
+): readonly IndexEntry[] {
+  const nonEmptyLists = lists.filter(list => list.length > 0);
+  // One region's list already holds one article per identity.
+  return nonEmptyLists.length === 1
+    ? nonEmptyLists[0]
+    : mergePlaces(nonEmptyLists, lang);
+}
+
+/** Reads nothing until the first call, and then only what the call needs. */
+export function createPlaceStore(services: StorageServices): PlaceStore {
+  const {files} = services;
+  const changes = createEmitter();
+  const damage = createEmitter();
+  const shards = createPlaceShards(services, damage.emit);
+  let revision = 0;
+
+  const indexes = createAsyncCache<RegionIndex | null>(async regionId => {
+    const result = await createManifestFile(files, regionId).read();
+    return result.status === 'ok'
+      ? openRegionIndex(services, result.value, damage.emit)
+      : null;
+  });
+
+  async function listRegionIds(): Promise<string[]> {
+    const entries = await files.listDirectory(REGIONS_DIRECTORY);
+    return entries
+      .filter(entry => entry.isDirectory)
+      .map(entry => entry.name)
+      .sort();
+  }
+
+  const indexLists = createAsyncCache(async () => {
+    const regionIds = await listRegionIds();
+    const opened = await Promise.all(regionIds.map(indexes.get));
+    return opened.filter(index => index !== null);
+  });
+
+  async function collectEntries(
+    lang: string,
+    getEntries: (index: RegionIndex) => Promise<readonly IndexEntry[]>,
+  ): Promise<readonly IndexEntry[]> {
+    const lists: Array<readonly IndexEntry[]> = [];
+    for (const index of await indexLists.get('all')) {
+      lists.push(await getEntries(index));
+    }
+    return mergeRegionEntries(lists, lang);
+  }
+
+  const titleIndexes = createAsyncCache<TitleIndex>(async lang => {
+    const entries = await collectEntries(lang, index => index.getAllEntries());
+    return {
+      entries,
+      normalizedTitles: entries.map(entry => entry.normalizedTitle),
+    };
+  });
+
+  function replaceIndex(regionId: string, index: RegionIndex | null): void {
+    indexes.set(regionId, index);
+    indexLists.clear();
+    titleIndexes.clear();
+    revision += 1;
+    changes.emit();
+  }
+
+  return {
+    shards,
+    listRegionIds,
+    queryBoundingBox: (bbox, lang) =>
+      collectEntries(lang, index => index.queryBoundingBox(bbox)),
+    getTitleIndex: titleIndexes.get,
+    getRegionEntries: async regionId =>
+      (await indexes.get(regionId))?.getAllEntries() ?? [],
+    getPlace: async reference =>
+      (await shards.readPlaces([reference])).get(getPlaceKey(reference)) ??
+      null,
+    scanPlaces: shards.scanPlaces,
+    getRevision: () => revision,
+    subscribe: changes.subscribe,
+    subscribeToDamage: damage.subscribe,
+    getManifest: async regionId =>
+      (await indexes.get(regionId))?.manifest ?? null,
+    async publishRegion(region, jobId, places) {
+      // Loaded first, so that no reader opens the manifest during its write.
+      await indexes.get(region.id);
+      const manifest = await writeRegionIndex(
+        services,
+        {...region, placeCount: places.length},
+        jobId,
+        places,
+      );
+      await createManifestFile(files, region.id).write(manifest);
+      replaceIndex(region.id, openRegionIndex(services, manifest, damage.emit));
+    },
+    async removeRegion(regionId) {
+      replaceIndex(regionId, null);
+      await files.remove(getRegionDirectory(regionId));
+    },
+  };
+}

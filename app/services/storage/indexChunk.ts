@@ -1,0 +1,84 @@
+import * as z from 'zod';
+
+import type {Place, PlaceEntry} from '../../domain/place/types';
+import {normalizeSearchText} from '../../domain/search/normalizeSearchText';
+import type {JsonFormat} from './jsonDocument';
+
+export interface IndexEntry extends PlaceEntry {
+  normalizedTitle: string;
+}
+
+/** `rank` is the place's index in its region's list, most notable first. */
+export interface RankedPlace {
+  rank: number;
+  place: Place;
+}
+
+type IndexRow = Omit<IndexEntry, 'thumbUrl'> & {rank: number};
+
+/** One array per field, which is smaller and parses faster than one object per place. */
+export type IndexChunk = {[Field in keyof IndexRow]: IndexRow[Field][]};
+
+function createColumnSchema<Value>(): z.ZodType<Value[]> {
+  return z.custom<Value[]>(Array.isArray);
+}
+
+// Cells are not checked one by one, because this runs before the first pins appear.
+export const INDEX_CHUNK_FORMAT: JsonFormat<IndexChunk> = {
+  schema: z
+    .object({
+      rank: createColumnSchema<number>(),
+      pageId: createColumnSchema<number>(),
+      lang: createColumnSchema<string>(),
+      lat: createColumnSchema<number>(),
+      lon: createColumnSchema<number>(),
+      title: createColumnSchema<string>(),
+      normalizedTitle: createColumnSchema<string>(),
+      description: createColumnSchema<string | null>(),
+      wikidataId: createColumnSchema<string | null>(),
+      englishTitle: createColumnSchema<string | null>(),
+      category: createColumnSchema<PlaceEntry['category']>(),
+      notability: createColumnSchema<number>(),
+      photoKey: createColumnSchema<string | null>(),
+    })
+    .refine(chunk =>
+      Object.values(chunk).every(({length}) => length === chunk.rank.length),
+    ),
+};
+
+export function createIndexChunk(rows: readonly RankedPlace[]): IndexChunk {
+  const getColumn = <Field extends keyof Place>(field: Field) =>
+    rows.map(({place}) => place[field]);
+  return {
+    rank: rows.map(({rank}) => rank),
+    pageId: getColumn('pageId'),
+    lang: getColumn('lang'),
+    lat: getColumn('lat'),
+    lon: getColumn('lon'),
+    title: getColumn('title'),
+    normalizedTitle: getColumn('title').map(normalizeSearchText),
+    description: getColumn('description'),
+    wikidataId: getColumn('wikidataId'),
+    englishTitle: getColumn('englishTitle'),
+    category: getColumn('category'),
+    notability: getColumn('notability'),
+    photoKey: getColumn('photoKey'),
+  };
+}
+
+export function getChunkEntry(chunk: IndexChunk, row: number): IndexEntry {
+  return {
+    pageId: chunk.pageId[row],
+    lang: chunk.lang[row],
+    lat: chunk.lat[row],
+    lon: chunk.lon[row],
+    title: chunk.title[row],
+    normalizedTitle: chunk.normalizedTitle[row],
+    description: chunk.description[row],
+    wikidataId: chunk.wikidataId[row],
+    englishTitle: chunk.englishTitle[row],
+    category: chunk.category[row],
+    notability: chunk.notability[row],
+    photoKey: chunk.photoKey[row],
+  };
+}

@@ -1,0 +1,142 @@
+import * as z from 'zod';
+
+import {groupBy} from '../../domain/collections';
+import {getPlaceKey} from '../../domain/place/identity';
+import type {Place, PlaceReference} from '../../domain/place/types';
+import {createTimeSlicer} from '../createTimeSlicer';
+import {throwIfAborted} from '../timing';
+import {createJsonFile, type JsonFile} from './jsonFile';
+import {SHARDS_DIRECTORY} from './paths';
+import type {StorageServices} from './types';
+
+/** Part of the storage format. */
+export const SHARD_COUNT = 128;
+const SHARD_FILE_PATTERN = /^(\d+)\.json(\.next)?$/;
+
+// The rows passed `placeSchema` when they were fetched. Checking every field again would cost more than parsing them.
+function isPlaceRow(row: Partial<Place> | null): boolean {
+  return (
+    typeof row?.pageId === 'number' &&
+    typeof row.lang === 'string' &&
+    typeof row.title === 'string' &&
+    typeof row.summary === 'string'
+  );
+}
+
+const shardSchema = z.custom<Place[]>(
+  rows => Array.isArray(rows) && rows.every(isPlaceRow),
+);
+
+/** The full places that all regions share, in one file per `pageId % SHARD_COUNT`. */
+export interface PlaceShards {
+  /** Maps place keys to places. Articles that are not stored are absent. */
+  readPlaces(
+    references: readonly PlaceReference[],
+  ): Promise<Map<string, Place>>;
+  /** Adds or replaces `places`, writing each of their shards once. */
+  savePlaces(places: readonly Place[]): Promise<void>;
+  removePlaces(references: readonly PlaceReference[]): Promise<void>;
+  scanPlaces(
+    visit: (places: readonly Place[]) => void,
+    signal?: AbortSignal,
+  ): Promise<void>;
+  /** Removes what interrupted writes left. No write may be in progress. */
+  removeTemporaryFiles(): Promise<void>;
+}
+
+function groupByShard<Item extends PlaceReference>(
+  items: readonly Item[],
+): Map<number, Item[]> {
+  return groupBy(items, ({pageId}) => pageId % SHARD_COUNT);
+}
+
+export function createPlaceShards(
+  {files, clock}: StorageServices,
+  onDamage: () => void,
+): PlaceShards {
+  const shardFiles: JsonFile<Place[]>[] = [];
+
+  function getShardFile(shardNumber: number): JsonFile<Place[]> {
+    shardFiles[shardNumber] ??= createJsonFile({
+      files,
+      path: `${SHARDS_DIRECTORY}/${shardNumber}.json`,
+      schema: shardSchema,
+      keepsPreviousCopy: false,
+    });
+    return shardFiles[shardNumber];
+  }
+
+  async function readShard(shardNumber: number): Promise<Place[]> {
+    const result = await getShardFile(shardNumber).read();
+    if (result.status === 'newerFormat') {
+      throw new Error(`Shard ${shardNumber} has a newer format version`);
+    }
+    if (result.status === 'unreadable') {
+      onDamage();
+    }
+    return 'value' in result ? result.value : [];
+  }
+
+  /** Removes `items` from their shards, and adds `getAdditions` of each shard's items. */
+  async function rewriteShards<Item extends PlaceReference>(
+    items: readonly Item[],
+    getAdditions: (shardItems: Item[]) => Place[],
+  ): Promise<void> {
+    const yieldIfDue = createTimeSlicer(clock);
+    for (const [shardNumber, shardItems] of groupByShard(items)) {
+      const keys = new Set(shardItems.map(getPlaceKey));
+      const places = (await readShard(shardNumber))
+        .filter(place => !keys.has(getPlaceKey(place)))
+        .concat(getAdditions(shardItems));
+      const file = getShardFile(shardNumber);
+      await (places.length > 0 ? file.write(places) : file.remove());
+      await yieldIfDue();
+    }
+  }
+
+  async function listShardFiles(): Promise<string[]> {
+    return (await files.listDirectory(SHARDS_DIRECTORY))
+      .map(({name}) => name)
+      .filter(name => SHARD_FILE_PATTERN.test(name));
+  }
+
+  return {
+    async readPlaces(references) {
+      const yieldIfDue = createTimeSlicer(clock);
+      const placesByKey = new Map<string, Place>();
+      for (const [shardNumber, shardItems] of groupByShard(references)) {
+        if (placesByKey.size > 0) {
+          await yieldIfDue();
+        }
+        const keys = new Set(shardItems.map(getPlaceKey));
+        (await readShard(shardNumber))
+          .filter(place => keys.has(getPlaceKey(place)))
+          .forEach(place => placesByKey.set(getPlaceKey(place), place));
+      }
+      return placesByKey;
+    },
+    savePlaces: places => rewriteShards(places, shardPlaces => shardPlaces),
+    removePlaces: references => rewriteShards(references, () => []),
+    async scanPlaces(visit, signal) {
+      const yieldIfDue = createTimeSlicer(clock);
+      const shardNumbers = (await listShardFiles())
+        .map(name => parseInt(name, 10))
+        .sort((first, second) => first - second);
+      for (const shardNumber of new Set(shardNumbers)) {
+        const places = await readShard(shardNumber);
+        throwIfAborted(signal);
+        visit(places);
+        await yieldIfDue();
+      }
+    },
+    async removeTemporaryFiles() {
+      for (const name of await listShardFiles()) {
+        if (name.endsWith('.next')) {
+          // Reading first completes a write that only lacked its rename.
+          await readShard(parseInt(name, 10));
+          await files.remove(`${SHARDS_DIRECTORY}/${name}`);
+        }
+      }
+    },
+  };
+}
