@@ -117,6 +117,6 @@ export function usePlacesInArea({
     ),
     isTooWide: circle !== null && isOnline && searchArea === null,
     hasFailed: failedQueries.length > 0,
-    retry: () => failedQueries.forEach(query => void query.refetch()),
+    retry: () => failedQueries.forEach(query => query.refetch()),
   };
 }
