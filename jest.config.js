@@ -5,6 +5,8 @@ const UNTRANSPILED_PACKAGES = [
   '@gorhom',
   '@shopify/flash-list',
   '@maplibre',
+  '@mhpdev',
+  '@sayem314',
   'color(-[a-z]+)?',
   'immer',
   'react-redux',

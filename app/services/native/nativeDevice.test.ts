@@ -1,0 +1,49 @@
+import '../../../test/native/nativeModules';
+
+import {Platform} from 'react-native';
+
+import {deviceModules} from '../../../test/native/modules/device';
+import {nativeDevice} from './nativeDevice';
+
+const {ReactNativeKCKeepAwake, RNBootSplash, RNDeviceInfo, RNHapticFeedback} =
+  deviceModules;
+const isIos = Platform.OS === 'ios';
+
+it('reads the locale settings', () => {
+  expect(nativeDevice.getLocaleTags()).toEqual(['en-GB', 'it-IT']);
+  expect(nativeDevice.getTimeZone()).toBe('Europe/Rome');
+});
+
+it('counts purgeable space as free on iOS', async () => {
+  expect(await nativeDevice.getFreeBytes()).toBe(20e9);
+  expect(RNDeviceInfo.getFreeDiskStorage.mock.calls).toEqual([
+    isIos ? ['important'] : [],
+  ]);
+});
+
+it("converts the platform's failure value for free space to null", async () => {
+  RNDeviceInfo.getFreeDiskStorage.mockResolvedValueOnce(isIos ? 0 : -1);
+
+  expect(await nativeDevice.getFreeBytes()).toBeNull();
+});
+
+it.each([
+  [true, 'activate'],
+  [false, 'deactivate'],
+])('setKeepAwake(%s) calls %s', (isEnabled, method) => {
+  nativeDevice.setKeepAwake(isEnabled);
+
+  expect(ReactNativeKCKeepAwake[method]).toHaveBeenCalledTimes(1);
+});
+
+it('triggers a light haptic', () => {
+  nativeDevice.triggerHaptic();
+
+  expect(RNHapticFeedback.trigger.mock.calls[0][0]).toBe('impactLight');
+});
+
+it('fades out the splash screen', async () => {
+  await nativeDevice.hideSplashScreen();
+
+  expect(RNBootSplash.hide).toHaveBeenCalledWith(true);
+});

@@ -1,0 +1,26 @@
+import {Linking, Platform} from 'react-native';
+
+import {nativeLinks} from './nativeLinks';
+
+beforeEach(() => jest.clearAllMocks());
+
+it('opens a web URL', async () => {
+  await nativeLinks.openUrl('https://wiki.example/Pantheon');
+
+  expect(Linking.openURL).toHaveBeenCalledWith('https://wiki.example/Pantheon');
+});
+
+it('refuses any other scheme', async () => {
+  await expect(nativeLinks.openUrl('tel:123')).rejects.toThrow('http or https');
+  expect(Linking.openURL).not.toHaveBeenCalled();
+});
+
+it('opens directions with a decimal position and an escaped label', async () => {
+  await nativeLinks.openDirections({lat: 51.5, lon: -1e-7}, 'V&A (East)');
+
+  expect(Linking.openURL).toHaveBeenCalledWith(
+    Platform.OS === 'ios'
+      ? 'maps://?daddr=51.500000,-0.000000&dirflg=w&q=V%26A%20%28East%29'
+      : 'geo:51.500000,-0.000000?q=51.500000,-0.000000(V%26A%20%28East%29)',
+  );
+});

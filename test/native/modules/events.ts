@@ -1,0 +1,18 @@
+import {createEmitter} from '../../../app/services/createEmitter';
+
+/** Returns an event property of a TurboModule, with an `emit` method for tests. */
+export function createModuleEvent<Event>() {
+  const {subscribe, emit} = createEmitter<Event>();
+  return Object.assign(
+    (listener: (event: Event) => void) => ({remove: subscribe(listener)}),
+    {emit},
+  );
+}
+
+/** The methods that `NativeEventEmitter` requires of a module. */
+export const EVENT_EMITTER_METHODS = {addListener() {}, removeListeners() {}};
+
+/** Resolves after all pending promise callbacks have run. */
+export function flushPromises(): Promise<void> {
+  return new Promise(jest.requireActual('node:timers').setImmediate);
+}
