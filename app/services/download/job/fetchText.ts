@@ -37,9 +37,7 @@ async function applyLanguage(
     items: hits.filter(hit => hit.lang === FALLBACK_LANGUAGE),
     getKey: getPlaceKey,
     batchSize: MAX_PAGES_PER_REQUEST,
-    resultSchema: placeEntrySchema.extend({
-      lastRevisionId: z.number().optional(),
-    }),
+    resultSchema: placeEntrySchema.extend({lastRevisionId: z.number()}),
     fetchBatch: async batch => [
       ...(
         await wikipedia.fetchEntries(batch, job.lang, requestOptions)

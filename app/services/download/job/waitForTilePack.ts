@@ -8,7 +8,11 @@ const FIRST_POLL_DELAY_MS = 10;
 const MAX_POLL_DELAY_MS = 500;
 /** The engine has no failed state, so this much time without progress counts as a failure. */
 export const STALL_TIMEOUT_MS = 30_000;
-const HTTP_STATUS_PATTERN = /\b[45]\d\d\b/;
+
+function getHttpStatus(errorMessage: string): number | null {
+  const match = errorMessage.match(/status code (\d{3})/);
+  return match && Number(match[1]);
+}
 
 function getStallCause(errorMessage: string | null): FailureCause {
   if (errorMessage === null) {
@@ -17,13 +21,11 @@ function getStallCause(errorMessage: string | null): FailureCause {
   if (isDiskFullMessage(errorMessage)) {
     return 'notEnoughSpace';
   }
-  const status = errorMessage.match(HTTP_STATUS_PATTERN)?.[0];
-  if (status === undefined) {
+  const status = getHttpStatus(errorMessage);
+  if (status === null) {
     return 'connection';
   }
-  return status === '404' || status.startsWith('5')
-    ? 'mapUnavailable'
-    : 'mapRefused';
+  return status === 404 || status >= 500 ? 'mapUnavailable' : 'mapRefused';
 }
 
 /** Resolves to the status once the pack completes or stalls. */
@@ -66,21 +68,28 @@ export async function waitForTilePack(
 ): Promise<TilePackStatus> {
   const {tilePacks} = context.services;
   let errorMessage: string | null = null;
+  let hasSkippedFile = false;
   const unsubscribe = tilePacks.subscribeToErrors((id, message) => {
-    errorMessage = id === packId ? message : errorMessage;
+    if (id === packId) {
+      errorMessage = message;
+      hasSkippedFile ||= getHttpStatus(message) === 404;
+    }
   });
   try {
     const status = await pollUntilSettled(context, packId);
-    if (status?.state === 'active') {
+    // After skipping a missing glyph range, the engine stops without reporting completion.
+    const isFinished =
+      status?.state === 'complete' ||
+      (status?.state === 'inactive' && hasSkippedFile);
+    if (!status || !isFinished) {
       throw new JobError(
         getStallCause(errorMessage),
         `Tile pack ${packId} stalled; last error: ${errorMessage}`,
       );
     }
-    if (status === null || status.completedTileBytes === 0) {
+    if (status.completedTileBytes === 0) {
       throw new JobError('mapUnavailable', `Tile pack ${packId} has no tiles`);
     }
-    // `inactive` counts too: the engine stopped by itself, after skipping a missing glyph range.
     return status;
   } catch (error) {
     await tilePacks.pause(packId).catch(() => undefined);
