@@ -1,8 +1,8 @@
 import type {Page} from '@playwright/test';
 
-// Chromium's own reports: an HTTP error status, and the speed of software WebGL.
+// Reports about the browser itself: an HTTP error status, software WebGL, and no native animation module.
 const BROWSER_MESSAGE_PATTERN =
-  /^Failed to load resource|GL Driver Message|software WebGL/;
+  /^Failed to load resource|GL Driver Message|software WebGL|`useNativeDriver` is not supported/;
 
 /** Returns a list that collects page errors, console warnings and requests that leave loopback. */
 export function watchPageProblems(page: Page): string[] {

@@ -39,7 +39,7 @@ export function PermissionsSection({
         }
       />
       <Select
-        label="Answer to prompts"
+        label="Prompt answer"
         value={state.promptAnswer}
         options={{allow: 'Allow', deny: 'Deny'}}
         onChange={promptAnswer => device.setState({promptAnswer})}

@@ -24,6 +24,7 @@ export function PreviewPage(): JSX.Element {
     size: 'regular',
     isDark: matchMedia('(prefers-color-scheme: dark)').matches,
   });
+  const colorScheme = display.isDark ? 'dark' : 'light';
   useEffect(() => {
     void fetchServerState(serverUrl).then(setServer);
   }, []);
@@ -40,11 +41,11 @@ export function PreviewPage(): JSX.Element {
 
   return (
     <main>
-      <div
-        className={`phone ${display.size} ${display.isDark ? 'dark' : 'light'}`}>
+      <div className={`phone ${display.size}`} style={{colorScheme}}>
         <iframe
           ref={frameRef}
           title="Wayside"
+          data-color-scheme={colorScheme}
           src={`app.html${location.search}`}
         />
         {phone && <PhoneOverlays fake={phone.fake} />}

@@ -81,7 +81,7 @@ export function SystemSection({
       <Buttons
         actions={{
           'Skip 1 hour': () => clock.skipTime(HOUR_MS),
-          'Skip to next notification': skipToNextNotification,
+          'Next notification': skipToNextNotification,
         }}
       />
     </Section>

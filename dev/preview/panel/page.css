@@ -70,15 +70,6 @@ h1 {
   border-radius: 44px / 56px;
 }
 
-/* The page in the iframe reads this as its prefers-color-scheme. */
-.phone.light {
-  color-scheme: light;
-}
-
-.phone.dark {
-  color-scheme: dark;
-}
-
 .phone iframe {
   display: block;
   width: 100%;

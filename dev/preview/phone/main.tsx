@@ -1,3 +1,5 @@
+import './followFrameColorScheme';
+
 import {createRoot} from 'react-dom/client';
 
 import App from '../../../App';
