@@ -1,6 +1,8 @@
 // Import this file before any adapter. It registers a mock of each third-party
 // native module, so that the libraries' own JavaScript runs unchanged.
-import {AppState, NativeModules} from 'react-native';
+import './modules/appState';
+
+import {NativeModules} from 'react-native';
 
 import {blobUtilModule} from './modules/blobUtil';
 import {deviceModules} from './modules/device';
@@ -26,7 +28,4 @@ Object.assign(NativeModules, {
   WaysideTranslator: translatorModule,
 });
 
-beforeEach(() => {
-  jest.clearAllMocks();
-  AppState.currentState = 'active';
-});
+beforeEach(() => jest.clearAllMocks());

@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import BlobUtil, {type ReactNativeBlobUtilStat} from 'react-native-blob-util';
 
 import {createUuid} from '../createUuid';
@@ -36,10 +37,22 @@ export async function removePath(path: string): Promise<void> {
   await ignoreMissingFile(path, BlobUtil.fs.unlink(path));
 }
 
+/** Android decodes invalid bytes to U+FFFD, which changes the text's size in UTF-8. */
+async function hasSubstitutedBytes(
+  path: string,
+  text: string,
+): Promise<boolean> {
+  if (Platform.OS !== 'android' || !text.includes('\uFFFD')) {
+    return false;
+  }
+  const textSizeBytes = encodeURIComponent(text).replace(/%../g, '_').length;
+  return textSizeBytes !== (await BlobUtil.fs.stat(path)).size;
+}
+
 export async function readUtf8File(path: string): Promise<string> {
   const text: unknown = await BlobUtil.fs.readFile(path, 'utf8');
-  // iOS resolves without a string for invalid UTF-8; Android substitutes U+FFFD.
-  if (typeof text !== 'string') {
+  // iOS resolves without a string for invalid UTF-8.
+  if (typeof text !== 'string' || (await hasSubstitutedBytes(path, text))) {
     throw new TextDecodingError(path);
   }
   return text;

@@ -1,6 +1,6 @@
 import '../../../test/native/nativeModules';
 
-import {flushPromises} from '../../../test/native/modules/events';
+import {flushEvents} from '../../../test/contracts/flushEvents';
 import {
   compassMethods,
   emitHeading,
@@ -35,7 +35,7 @@ it('reports nothing if the compass fails to start', async () => {
   compassMethods.start.mockRejectedValueOnce(new Error('No sensor'));
   const listener = jest.fn();
   const unsubscribe = createNativeHeading().subscribe(listener);
-  await flushPromises();
+  await flushEvents();
   unsubscribe();
 
   expect(listener).not.toHaveBeenCalled();

@@ -5,7 +5,7 @@ import {
   setConnection,
   WIFI,
 } from '../../../test/native/modules/device';
-import {flushPromises} from '../../../test/native/modules/events';
+import {flushEvents} from '../../../test/contracts/flushEvents';
 import {createNativeNetwork} from './createNativeNetwork';
 
 const fetchSpy = jest.spyOn(globalThis, 'fetch').mockResolvedValue({});
@@ -13,7 +13,7 @@ const fetchSpy = jest.spyOn(globalThis, 'fetch').mockResolvedValue({});
 it('sends no reachability probe', async () => {
   await createNativeNetwork().getState();
   setConnection(WIFI);
-  await flushPromises();
+  await flushEvents();
 
   expect(fetchSpy).not.toHaveBeenCalled();
 });
@@ -40,7 +40,7 @@ it.each([
 ])('reports a change to %s', async (_name, connection, expectedState) => {
   const listener = jest.fn();
   createNativeNetwork().subscribe(listener);
-  await flushPromises();
+  await flushEvents();
   setConnection(connection);
 
   expect(listener).toHaveBeenLastCalledWith(expectedState);

@@ -3,7 +3,7 @@ import '../../../test/native/nativeModules';
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {Platform} from 'react-native';
 
-import {flushPromises} from '../../../test/native/modules/events';
+import {flushEvents} from '../../../test/contracts/flushEvents';
 import {
   notifeeModule,
   pendingNotifications,
@@ -24,7 +24,7 @@ function launchNotifier() {
 async function collectTaps(source) {
   const payloads = [];
   source.onOpen(payload => payloads.push(payload));
-  await flushPromises();
+  await flushEvents();
   return payloads;
 }
 

@@ -2,7 +2,7 @@ import '../../../test/native/nativeModules';
 
 import {Platform} from 'react-native';
 
-import {flushPromises} from '../../../test/native/modules/events';
+import {flushEvents} from '../../../test/contracts/flushEvents';
 import {speechModule} from '../../../test/native/modules/speech';
 import {createNativeSpeech} from './createNativeSpeech';
 
@@ -14,11 +14,11 @@ it('resolves when its own utterance ends, not when it is queued', async () => {
   const handleEnd = jest.fn();
   speech.speak('second', 'it').then(handleEnd);
   speechModule.onFinish.emit({id: 'first'});
-  await flushPromises();
+  await flushEvents();
   expect(handleEnd).not.toHaveBeenCalled();
 
   speechModule.onFinish.emit({id: 'second'});
-  await flushPromises();
+  await flushEvents();
   expect(handleEnd).toHaveBeenCalled();
 });
 

@@ -21,6 +21,16 @@ export const nativeTranslator: Translator = {
     );
   },
   async translateBatch(texts, sourceLang, targetLang) {
+    // Without the languages, iOS would report each text as failed.
+    const availability = await nativeTranslator.getAvailability(
+      sourceLang,
+      targetLang,
+    );
+    if (availability !== 'installed') {
+      throw new Error(
+        `Translation from ${sourceLang} to ${targetLang} is ${availability}`,
+      );
+    }
     const results = await requireModule().translateBatch(
       texts,
       sourceLang,

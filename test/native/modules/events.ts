@@ -11,8 +11,3 @@ export function createModuleEvent<Event>() {
 
 /** The methods that `NativeEventEmitter` requires of a module. */
 export const EVENT_EMITTER_METHODS = {addListener() {}, removeListeners() {}};
-
-/** Resolves after all pending promise callbacks have run. */
-export function flushPromises(): Promise<void> {
-  return new Promise(jest.requireActual('node:timers').setImmediate);
-}

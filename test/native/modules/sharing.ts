@@ -29,3 +29,9 @@ export function offerFile(
     return [{status: 'success', localUri: pathToFileURL(path).href}];
   });
 }
+
+/** The library passes `urls` to iOS and `url` to Android. */
+export function getSharedFileUrl(): string {
+  const {url, urls} = shareModule.open.mock.lastCall[0];
+  return url ?? urls[0];
+}
