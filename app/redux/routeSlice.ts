@@ -1,18 +1,26 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
+import {getDistanceM} from '../domain/geo/sphere';
+import type {Coordinate} from '../domain/geo/types';
 import {createEmptyDraft} from '../domain/itinerary/draft';
 import {getRouteDocumentPlaces} from '../domain/itinerary/heldPlaces';
 import {routeDocumentSchema} from '../domain/itinerary/itinerarySchema';
 import type {RouteDocument, RouteDraft} from '../domain/itinerary/types';
 import type {Unsubscribe} from '../services/platform/device';
 import type {UserData, UserDocument} from '../services/userData/types';
+import {positionChanged} from './deviceSlice';
 import type {AppThunk} from './hooks';
+
+/** Under a minute's walk, so that GPS jitter does not re-time and redraw the route. */
+const MIN_START_MOVE_M = 40;
 
 interface RouteState extends RouteDocument {
   /** Replaces `draft` once the user has decided about its unsaved changes. */
   pendingDraft: RouteDraft | null;
   /** True if the latest draft and walk would not survive a restart. */
   hasWriteFailed: boolean;
+  /** The user's position, updated after each move of `MIN_START_MOVE_M`. */
+  coarsePosition: Coordinate | null;
 }
 
 const initialState: RouteState = {
@@ -20,6 +28,7 @@ const initialState: RouteState = {
   walk: null,
   pendingDraft: null,
   hasWriteFailed: false,
+  coarsePosition: null,
 };
 
 export const routeSlice = createSlice({
@@ -36,6 +45,15 @@ export const routeSlice = createSlice({
       state.pendingDraft = payload;
     },
   },
+  extraReducers: builder =>
+    builder.addCase(positionChanged, (state, {payload}) => {
+      if (
+        state.coarsePosition === null ||
+        getDistanceM(state.coarsePosition, payload) >= MIN_START_MOVE_M
+      ) {
+        state.coarsePosition = payload;
+      }
+    }),
   selectors: {
     selectDraft: state => state.draft,
     selectWalk: state => state.walk,

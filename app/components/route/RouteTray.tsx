@@ -15,6 +15,8 @@ import {Touchable} from '../../ui/Touchable';
 import {useSurfaceStyle} from '../../ui/useSurfaceStyle';
 import {PhotoStack} from './PhotoStack';
 
+export const TRAY_HEIGHT = 58;
+
 interface TrayProps {
   title: string;
   details: string;
@@ -105,7 +107,7 @@ export function RouteTray(): ReactElement {
 
 const styles = StyleSheet.create({
   tray: {
-    minHeight: 58,
+    minHeight: TRAY_HEIGHT,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.field,

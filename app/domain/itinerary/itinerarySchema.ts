@@ -74,6 +74,7 @@ const routeDraftSchema = z.object({
 const walkSchema = z.object({
   start: coordinateSchema,
   returnsToStart: z.boolean(),
+  hasReturned: z.boolean(),
   stops: z.array(
     routeStopSchema.extend({
       arriveAtMs: z.number(),

@@ -63,6 +63,8 @@ export interface WalkStop extends RouteStop {
 export interface Walk {
   start: Coordinate;
   returnsToStart: boolean;
+  /** The user has finished the leg back to `start`. */
+  hasReturned: boolean;
   stops: WalkStop[];
   /** The planned end, in milliseconds since the Unix epoch. */
   endAtMs: number;

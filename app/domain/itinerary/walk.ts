@@ -1,7 +1,7 @@
 import {addMinutes} from 'date-fns/addMinutes';
 import {differenceInMinutes} from 'date-fns/differenceInMinutes';
 
-import {getDistanceM} from '../geo/sphere';
+import {getBearing, getDistanceM} from '../geo/sphere';
 import type {Coordinate} from '../geo/types';
 import {getLeg, scheduleRoute, type RoutePlan} from './schedule';
 import type {RouteStop, Walk, WalkStop} from './types';
@@ -13,6 +13,9 @@ const SCHEDULE_TOLERANCE_MINUTES = 3;
 export interface WalkProgress {
   /** The straight-line distance to the destination. */
   distanceM: number;
+  /** Degrees clockwise from north. */
+  bearing: number;
+  isWalkable: boolean;
   hasArrived: boolean;
   /** Positive if behind schedule, negative if ahead, and 0 within the tolerance. */
   delayMinutes: number;
@@ -30,7 +33,10 @@ export function getDepartureMs({arriveAtMs, dwellMin}: WalkStop): number {
 /** Returns the next stop, then the start if the walk returns to it, and then null. */
 export function getDestination(walk: Walk): Coordinate | null {
   const nextStop = walk.stops.find(stop => stop.status === 'pending');
-  return nextStop?.place ?? (walk.returnsToStart ? walk.start : null);
+  return (
+    nextStop?.place ??
+    (walk.returnsToStart && !walk.hasReturned ? walk.start : null)
+  );
 }
 
 /** Returns the last stop that was visited, or else the start. */
@@ -86,6 +92,7 @@ export function createWalk(
   const untimedWalk: Walk = {
     start: {lat: start.lat, lon: start.lon},
     returnsToStart,
+    hasReturned: false,
     stops: stops.map(stop => ({...stop, arriveAtMs: nowMs, status: 'pending'})),
     endAtMs: nowMs,
   };
@@ -125,12 +132,13 @@ export function getWalkProgress(
     stop && hasArrived
       ? Math.min(Math.max(nowMs, arriveAtMs), getDepartureMs(stop))
       : arriveAtMs;
-  const remainingMinutes = hasArrived
-    ? 0
-    : getLeg(position, destination).minutes;
-  const delayMinutes = differenceInMinutes(nowMs, dueAtMs) + remainingMinutes;
+  const {minutes, isWalkable} = getLeg(position, destination);
+  const delayMinutes =
+    differenceInMinutes(nowMs, dueAtMs) + (hasArrived ? 0 : minutes);
   return {
     distanceM,
+    bearing: getBearing(position, destination),
+    isWalkable,
     hasArrived,
     delayMinutes:
       Math.abs(delayMinutes) < SCHEDULE_TOLERANCE_MINUTES ? 0 : delayMinutes,

@@ -12,9 +12,17 @@ import type {RootState} from '../hooks';
 import {selectDraft} from '../routeSlice';
 import {selectItineraries} from '../savedSlice';
 
+/** The user's position, which changes only after a move that affects walking times. */
+export function selectCoarsePosition(state: RootState): Coordinate | null {
+  return selectPosition(state) && state.route.coarsePosition;
+}
+
 /** Null while the route starts at the current location and that is unknown. */
 export function selectStartCoordinate(state: RootState): Coordinate | null {
-  return getStartCoordinate(selectDraft(state).start, selectPosition(state));
+  return getStartCoordinate(
+    selectDraft(state).start,
+    selectCoarsePosition(state),
+  );
 }
 
 /** Null without stops. Until the start is known, the first stop is used as the start. */

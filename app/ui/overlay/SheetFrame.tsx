@@ -42,7 +42,7 @@ function SheetBackground({style}: BottomSheetBackgroundProps): ReactElement {
   );
 }
 
-function SheetHandle(): ReactElement {
+export function SheetHandle(): ReactElement {
   const {colors} = useTheme();
   return (
     <View style={styles.handle}>

@@ -1,0 +1,52 @@
+import type {ReactElement, ReactNode} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+
+import {useTheme} from '../../styles/theme';
+import {radii, shadows, spacing} from '../../styles/tokens';
+import type {ButtonProps} from '../../ui/Button';
+import {ButtonBar} from './ButtonBar';
+
+interface MapPanelProps {
+  /** Reports the height of the map that the panel covers. */
+  onHeightChange(height: number): void;
+  /** They stay visible while `children` scroll. */
+  buttons: readonly ButtonProps[];
+  bottomInset?: number;
+  children: ReactNode;
+}
+
+/** A panel over the bottom of a map. It is as tall as its content, up to most of the screen. */
+export function MapPanel({
+  onHeightChange,
+  buttons,
+  bottomInset = 0,
+  children,
+}: MapPanelProps): ReactElement {
+  const {colors} = useTheme();
+  return (
+    <View
+      onLayout={event => onHeightChange(event.nativeEvent.layout.height)}
+      style={[
+        styles.panel,
+        {backgroundColor: colors.surface, paddingBottom: bottomInset},
+      ]}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+      <ButtonBar buttons={buttons} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    maxHeight: '68%',
+    marginTop: 'auto',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    boxShadow: shadows.sheet,
+  },
+  content: {padding: spacing.lg, paddingBottom: spacing.xs, gap: spacing.md},
+});

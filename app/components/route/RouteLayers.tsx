@@ -1,0 +1,64 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {getRouteLine, type RoutePlan} from '../../domain/itinerary/schedule';
+import type {RouteStop} from '../../domain/itinerary/types';
+import type {PlaceEntry} from '../../domain/place/types';
+import {useServices} from '../../providers/hooks';
+import {useAppDispatch} from '../../redux/hooks';
+import {placeSelected} from '../../redux/selectionSlice';
+import {useTheme} from '../../styles/theme';
+import {PlaceMarker} from '../map/PlaceMarker';
+
+const LINE_WIDTH = 4;
+const START_RADIUS = 6;
+
+/** The polyline and a dot at its start. */
+export function RouteLine({plan}: {plan: RoutePlan<RouteStop>}): ReactElement {
+  const {map} = useServices();
+  const {colors} = useTheme();
+  return (
+    <>
+      <map.LineLayer
+        id="route"
+        lines={[getRouteLine(plan)]}
+        color={colors.accent}
+        width={LINE_WIDTH}
+      />
+      <map.DotLayer
+        id="route-start"
+        coordinates={[plan.start]}
+        color={colors.textPrimary}
+        strokeColor={colors.surface}
+        radius={START_RADIUS}
+      />
+    </>
+  );
+}
+
+interface StopMarkerProps {
+  place: PlaceEntry;
+  number: number;
+  isNext?: boolean;
+  isVisited?: boolean;
+}
+
+export function StopMarker({
+  place,
+  number,
+  isNext = false,
+  isVisited = false,
+}: StopMarkerProps): ReactElement {
+  const {t} = useTranslation('route');
+  const dispatch = useAppDispatch();
+  return (
+    <PlaceMarker
+      place={place}
+      accessibilityLabel={t('stop.marker', {number, title: place.title})}
+      variant={isNext ? 'selected' : 'photo'}
+      badge={String(number)}
+      isSeen={isVisited}
+      onPress={() => dispatch(placeSelected(place))}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+
+import {getEnclosingBoundingBox} from '../../domain/geo/boundingBox';
+import type {Camera, Coordinate} from '../../domain/geo/types';
+import {useAppStore} from '../../redux/hooks';
+import {selectLastCamera} from '../../redux/mapSlice';
+import {BaseMap, type BaseMapHandle, CREDITS_HEIGHT} from '../map/BaseMap';
+import {UserLocationMarker} from '../map/UserLocationMarker';
+
+/** Keeps a whole pin inside the visible area. */
+const PIN_MARGIN = 34;
+const MAX_FIT_ZOOM = 16;
+const WORLD_CAMERA: Camera = {center: {lat: 20, lon: 0}, zoom: 0};
+
+interface RouteMapProps {
+  /** The points to keep in view. With none, the camera stays where it is. */
+  focusPoints: readonly Coordinate[];
+  /** The camera is fitted again when this or an inset changes, and otherwise follows the user's gestures. */
+  focusKey: string;
+  topInset: number;
+  bottomInset: number;
+  children: ReactNode;
+}
+
+/** Fills its parent, behind its siblings. */
+export function RouteMap({
+  focusPoints,
+  focusKey,
+  topInset,
+  bottomInset,
+  children,
+}: RouteMapProps): ReactElement {
+  const {t} = useTranslation('route');
+  const store = useAppStore();
+  const map = useRef<BaseMapHandle>(null);
+  const [initialCamera] = useState(() =>
+    focusPoints.length > 0
+      ? {center: focusPoints[0], zoom: MAX_FIT_ZOOM - 2}
+      : (selectLastCamera(store.getState()) ?? WORLD_CAMERA),
+  );
+
+  const fitFocusPoints = useEffectEvent(() => {
+    if (focusPoints.length > 0) {
+      const padding = {
+        top: topInset + PIN_MARGIN,
+        right: PIN_MARGIN,
+        bottom: bottomInset + CREDITS_HEIGHT + PIN_MARGIN / 2,
+        left: PIN_MARGIN,
+      };
+      map.current?.fitBoundingBox(
+        getEnclosingBoundingBox(focusPoints),
+        padding,
+        MAX_FIT_ZOOM,
+      );
+    }
+  });
+  useEffect(() => fitFocusPoints(), [focusKey, topInset, bottomInset]);
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <BaseMap
+        ref={map}
+        initialCamera={initialCamera}
+        accessibilityLabel={t('mapLabel')}
+        bottomInset={bottomInset}>
+        {children}
+        <UserLocationMarker />
+      </BaseMap>
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import {useIsFocused} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+
+import type {Coordinate} from '../../../domain/geo/types';
+import {getLeg, type RoutePlan} from '../../../domain/itinerary/schedule';
+import type {RouteStop} from '../../../domain/itinerary/types';
+import {getPlaceKey} from '../../../domain/place/identity';
+import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
+import {selectStartCoordinate} from '../../../redux/route/selectors';
+import {selectDraft} from '../../../redux/routeSlice';
+import {placeSelected} from '../../../redux/selectionSlice';
+import {PlaceMarker} from '../../map/PlaceMarker';
+import {RouteLine, StopMarker} from '../RouteLayers';
+import {RouteMap} from '../RouteMap';
+import {useNearbySights} from '../useNearbySights';
+
+const PREVIEW_SIGHT_COUNT = 7;
+
+interface BuilderMapProps {
+  plan: RoutePlan<RouteStop> | null;
+  topInset: number;
+  bottomInset: number;
+}
+
+/** A start in another city is left out, as it would shrink the stops to one point. */
+function getPlanPoints({start, stops}: RoutePlan): Coordinate[] {
+  const points = stops.map(stop => stop.place);
+  return getLeg(start, points[0]).isWalkable ? [...points, start] : points;
+}
+
+/** Draws `plan`, or without one the top sights around the start. */
+export function BuilderMap({plan, ...insets}: BuilderMapProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
+  const start = useAppSelector(selectStartCoordinate);
+  const startChoice = useAppSelector(state => selectDraft(state).start);
+  const {sights} = useNearbySights(
+    plan === null && isFocused ? start : null,
+    PREVIEW_SIGHT_COUNT,
+  );
+  const places = plan?.stops.map(stop => stop.place) ?? sights;
+  const focusKey = [
+    start !== null,
+    startChoice.kind === 'place'
+      ? getPlaceKey(startChoice.place)
+      : startChoice.kind,
+    ...places.map(getPlaceKey).sort(),
+  ].join();
+  return (
+    <RouteMap
+      {...insets}
+      focusPoints={
+        plan ? getPlanPoints(plan) : [...(start ? [start] : []), ...sights]
+      }
+      focusKey={focusKey}>
+      {plan && <RouteLine plan={plan} />}
+      {plan?.stops.map(({place}, index) => (
+        <StopMarker key={getPlaceKey(place)} place={place} number={index + 1} />
+      ))}
+      {sights.map(place => (
+        <PlaceMarker
+          key={getPlaceKey(place)}
+          place={place}
+          accessibilityLabel={place.title}
+          onPress={() => dispatch(placeSelected(place))}
+        />
+      ))}
+    </RouteMap>
+  );
+}

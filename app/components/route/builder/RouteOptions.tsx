@@ -1,0 +1,72 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+
+import {useFormatters} from '../../../providers/useFormatters';
+import {selectLocationStatus} from '../../../redux/deviceSlice';
+import {useAppSelector} from '../../../redux/hooks';
+import {selectDraft} from '../../../redux/routeSlice';
+import {spacing} from '../../../styles/tokens';
+import {Chip} from '../../../ui/Chip';
+import type {BuilderOverlay} from './useRouteBuilder';
+import {useRouteClock} from './useRouteClock';
+
+/** The chips for the start point, the start time and the available time. */
+export function RouteOptions({
+  onOpen,
+}: {
+  onOpen(overlay: BuilderOverlay): void;
+}): ReactElement {
+  const {t} = useTranslation('route');
+  const {formatDuration} = useFormatters();
+  const getClockTime = useRouteClock();
+  const {start, startTime, availableMinutes} = useAppSelector(selectDraft);
+  const isLocationDenied = useAppSelector(selectLocationStatus) === 'denied';
+
+  function getStartLabel(): string {
+    switch (start.kind) {
+      case 'place':
+        return start.place.title;
+      case 'point':
+        return t('start.savedPoint');
+      case 'currentLocation':
+        return t(isLocationDenied ? 'start.choose' : 'start.currentLocation');
+    }
+  }
+
+  const chips = [
+    {
+      overlay: 'start',
+      icon:
+        start.kind === 'currentLocation' ? 'locate-outline' : 'flag-outline',
+      label: getStartLabel(),
+    },
+    {
+      overlay: 'time',
+      icon: 'time-outline',
+      label: startTime === null ? t('time.now') : getClockTime(0).time,
+    },
+    {
+      overlay: 'hours',
+      icon: 'hourglass-outline',
+      label: formatDuration(availableMinutes),
+    },
+  ] as const;
+  return (
+    <View style={styles.chips}>
+      {chips.map(({overlay, icon, label}) => (
+        <Chip
+          key={overlay}
+          icon={icon}
+          label={label}
+          accessibilityLabel={t(`${overlay}.chip`, {value: label})}
+          onPress={() => onOpen(overlay)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs + 2},
+});

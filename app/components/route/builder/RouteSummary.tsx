@@ -1,0 +1,86 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+
+import type {Schedule} from '../../../domain/itinerary/schedule';
+import {useFormatters} from '../../../providers/useFormatters';
+import {useAppSelector} from '../../../redux/hooks';
+import {
+  selectDraftItinerary,
+  selectHasUnsavedChanges,
+} from '../../../redux/route/selectors';
+import {spacing} from '../../../styles/tokens';
+import {Button} from '../../../ui/Button';
+import {IconButton} from '../../../ui/IconButton';
+import {Tag} from '../../../ui/Tag';
+import {Text} from '../../../ui/Text';
+import type {RouteBuilder} from './useRouteBuilder';
+import {useRouteClock} from './useRouteClock';
+
+interface RouteSummaryProps {
+  builder: RouteBuilder;
+  schedule: Schedule;
+}
+
+export function RouteSummary({
+  builder,
+  schedule,
+}: RouteSummaryProps): ReactElement {
+  const {t} = useTranslation('route');
+  const {t: tCommon} = useTranslation();
+  const {formatDistance, formatDuration} = useFormatters();
+  const getClockTime = useRouteClock();
+  const name = useAppSelector(selectDraftItinerary)?.name;
+  const hasUnsavedChanges = useAppSelector(selectHasUnsavedChanges);
+  const details = [
+    formatDistance(schedule.distanceM),
+    t('stopCount', {count: schedule.stops.length}),
+    t('summary.until', {time: getClockTime(schedule.totalMinutes).text}),
+  ];
+  return (
+    <View style={styles.summary}>
+      <View style={styles.text}>
+        {name !== undefined && (
+          <Text variant="captionStrong" color="accentText" numberOfLines={1}>
+            {name}
+          </Text>
+        )}
+        <Text role="heading" variant="sheetTitle">
+          {formatDuration(schedule.totalMinutes)}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {details.join(' · ')}
+        </Text>
+      </View>
+      {hasUnsavedChanges ? (
+        <Button
+          variant="text"
+          isCompact
+          label={tCommon('save')}
+          accessibilityLabel={t('summary.saveLabel')}
+          isDisabled={!builder.hasEnoughStops}
+          onPress={builder.saveRoute}
+        />
+      ) : (
+        <Tag tone="success" icon="checkmark" label={t('summary.saved')} />
+      )}
+      <IconButton
+        icon="ellipsis-horizontal"
+        color="textSecondary"
+        label={t('summary.more')}
+        onPress={() => builder.setOverlay('menu')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingBottom: spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  text: {flex: 1},
+});

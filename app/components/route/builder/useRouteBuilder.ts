@@ -1,0 +1,147 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {
+  MAX_NAME_LENGTH,
+  MIN_STOP_COUNT,
+} from '../../../domain/itinerary/limits';
+import type {RouteStop} from '../../../domain/itinerary/types';
+import {getPlaceKey} from '../../../domain/place/identity';
+import {useAppNavigation} from '../../../navigation/useAppNavigation';
+import {useFormatters} from '../../../providers/useFormatters';
+import {useAppSelector, useAppStore} from '../../../redux/hooks';
+import {editDraft, optimizeDraft} from '../../../redux/route/draftThunks';
+import {planDraft} from '../../../redux/route/planDraft';
+import {
+  selectDraftItinerary,
+  selectHasUnsavedChanges,
+  selectStartCoordinate,
+} from '../../../redux/route/selectors';
+import {startWalk} from '../../../redux/route/walkThunks';
+import {selectDraft, selectWalk} from '../../../redux/routeSlice';
+import {showToast} from '../../../ui/toast';
+import {useItineraryActions} from '../useItineraryActions';
+
+export type BuilderOverlay =
+  | 'start'
+  | 'time'
+  | 'timePicker'
+  | 'hours'
+  | 'addStop'
+  | 'menu'
+  | 'name'
+  | 'replaceWalk';
+
+export interface RouteBuilder {
+  overlay: BuilderOverlay | null;
+  setOverlay(overlay: BuilderOverlay | null): void;
+  /** The saved name, or else one made from the first and the last stop. */
+  name: string;
+  hasEnoughStops: boolean;
+  /** The order was optimized, planned or saved, and has not changed since. */
+  isOrderSettled: boolean;
+  isPlanning: boolean;
+  planDay(): void;
+  optimizeOrder(): void;
+  saveRoute(): void;
+  /** Asks first if another walk is in progress. */
+  requestWalk(): void;
+  openNewWalk(): void;
+}
+
+function getOrderKey(stops: readonly RouteStop[]): string {
+  return stops.map(stop => getPlaceKey(stop.place)).join();
+}
+
+export function useRouteBuilder(): RouteBuilder {
+  const {t} = useTranslation('route');
+  const {t: tCommon} = useTranslation();
+  const {formatDistance} = useFormatters();
+  const {openScreen} = useAppNavigation();
+  const {saveDraftAs} = useItineraryActions();
+  const {dispatch, getState} = useAppStore();
+  const {stops} = useAppSelector(selectDraft);
+  const itinerary = useAppSelector(selectDraftItinerary);
+  const isSaved = !useAppSelector(selectHasUnsavedChanges);
+  const [overlay, setOverlay] = useState<BuilderOverlay | null>(null);
+  const [settledOrderKey, setSettledOrderKey] = useState<string | null>(null);
+  const [isPlanning, setIsPlanning] = useState(false);
+
+  /** Returns a handler that runs `action`, or asks for a start point while there is none. */
+  function requireStart(action: () => void): () => void {
+    return () =>
+      selectStartCoordinate(getState()) ? action() : setOverlay('start');
+  }
+
+  function settleOrder(): void {
+    setSettledOrderKey(getOrderKey(selectDraft(getState()).stops));
+  }
+
+  function showUndoToast(message: string): void {
+    showToast(message, {
+      label: tCommon('undo'),
+      onPress: () => dispatch(editDraft({stops})),
+    });
+  }
+
+  async function planDay(): Promise<void> {
+    setIsPlanning(true);
+    const outcome = await dispatch(planDraft());
+    setIsPlanning(false);
+    if (outcome.status === 'noStart') {
+      setOverlay('start');
+    } else if (outcome.status === 'loadFailed') {
+      showToast(t('plan.loadFailed'), {
+        label: tCommon('retry'),
+        onPress: planDay,
+      });
+    } else if (outcome.status !== 'planned') {
+      showToast(t(`plan.${outcome.status}`));
+    } else if (stops.length > 0) {
+      showUndoToast(t('plan.planned', {count: outcome.addedCount}));
+    } else {
+      settleOrder();
+    }
+  }
+
+  function optimizeOrder(): void {
+    const savedDistanceM = dispatch(optimizeDraft());
+    settleOrder();
+    if (savedDistanceM > 0) {
+      showUndoToast(
+        t('optimize.shorter', {
+          distance: formatDistance(Math.max(10, savedDistanceM)),
+        }),
+      );
+    } else {
+      showToast(t('optimize.unchanged'));
+    }
+  }
+
+  function openNewWalk(): void {
+    dispatch(startWalk());
+    openScreen('Walk');
+  }
+
+  const defaultName = t('itinerary.defaultName', {
+    first: stops[0]?.place.title,
+    last: stops[stops.length - 1]?.place.title,
+  });
+  return {
+    overlay,
+    setOverlay,
+    name: itinerary?.name ?? defaultName.slice(0, MAX_NAME_LENGTH).trim(),
+    hasEnoughStops: stops.length >= MIN_STOP_COUNT,
+    isOrderSettled: isSaved || settledOrderKey === getOrderKey(stops),
+    isPlanning,
+    planDay,
+    optimizeOrder: requireStart(optimizeOrder),
+    saveRoute: requireStart(() =>
+      itinerary ? saveDraftAs(itinerary.name) : setOverlay('name'),
+    ),
+    requestWalk: requireStart(() =>
+      selectWalk(getState()) ? setOverlay('replaceWalk') : openNewWalk(),
+    ),
+    openNewWalk,
+  };
+}

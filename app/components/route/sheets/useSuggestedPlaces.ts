@@ -1,0 +1,45 @@
+import {useMemo} from 'react';
+
+import {getLeg} from '../../../domain/itinerary/schedule';
+import type {PlaceEntry} from '../../../domain/place/types';
+import {useAppSelector} from '../../../redux/hooks';
+import {selectLastCamera} from '../../../redux/mapSlice';
+import {selectStartCoordinate} from '../../../redux/route/selectors';
+import {selectDraft} from '../../../redux/routeSlice';
+import {selectFavouritePlaces} from '../../../redux/savedSlice';
+import {excludePlaces} from '../../search/excludePlaces';
+import {useNearbySights} from '../useNearbySights';
+
+const SIGHT_COUNT = 20;
+
+/** Returns the favourites and then the top sights around the route, or else around the main map's view. */
+export function useSuggestedPlaces(includesStops: boolean): {
+  places: readonly PlaceEntry[];
+  isLoading: boolean;
+} {
+  const {stops} = useAppSelector(selectDraft);
+  const favourites = useAppSelector(selectFavouritePlaces);
+  const center = useAppSelector(
+    state =>
+      selectDraft(state).stops[0]?.place ??
+      selectStartCoordinate(state) ??
+      selectLastCamera(state)?.center ??
+      null,
+  );
+  const {sights, isLoading} = useNearbySights(center, SIGHT_COUNT);
+  const places = useMemo(() => {
+    const stopPlaces = stops.map(stop => stop.place);
+    const nearbyFavourites = favourites.filter(
+      place => center === null || getLeg(center, place).isWalkable,
+    );
+    const others = [
+      ...nearbyFavourites,
+      ...excludePlaces(sights, nearbyFavourites),
+    ];
+    return [
+      ...(includesStops ? stopPlaces : []),
+      ...excludePlaces(others, stopPlaces),
+    ];
+  }, [stops, favourites, center, sights, includesStops]);
+  return {places, isLoading};
+}
