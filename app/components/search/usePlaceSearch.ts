@@ -1,0 +1,28 @@
+import type {PlaceEntry} from '../../domain/place/types';
+import {excludePlaces} from './excludePlaces';
+import {useLocalMatches} from './useLocalMatches';
+import {useOnlineMatches} from './useOnlineMatches';
+
+interface PlaceSearch {
+  /** Local matches, then online ones. Empty while `query` is too short. */
+  places: readonly PlaceEntry[];
+  isLoading: boolean;
+  /** The online search failed, so `places` holds local matches only. */
+  hasFailed: boolean;
+  retry(): void;
+}
+
+/** Searches place titles as one flat list, for pickers. */
+export function usePlaceSearch(query: string): PlaceSearch {
+  const local = useLocalMatches(query);
+  const online = useOnlineMatches(query);
+  return {
+    places: [...local.places, ...excludePlaces(online.places, local.places)],
+    isLoading:
+      local.isLoading ||
+      online.status === 'loading' ||
+      online.status === 'retrying',
+    hasFailed: online.status === 'failed',
+    retry: online.retry,
+  };
+}
