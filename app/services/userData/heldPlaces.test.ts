@@ -2,7 +2,6 @@ import {waitFor} from '@testing-library/react-native';
 import * as z from 'zod';
 
 import {createScaledClock} from '../../../dev/fakes/clock/createScaledClock';
-import {createFakeServices} from '../../../dev/fakes/createFakeServices';
 import {
   createDataset,
   startFakeServer,
@@ -14,6 +13,7 @@ import {
   createSavedItinerary,
   MARK_TIME,
 } from '../../../test/fixtures/createSavedItems';
+import {startFakes} from '../../../test/support/startFakes';
 import {startUserData} from '../../../test/userData/startUserData';
 import {placeEntrySchema} from '../../domain/place/placeSchema';
 import {getPhotoKey} from '../photos/getPhotoKey';
@@ -40,9 +40,8 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 beforeEach(() => {
-  fake = createFakeServices({server, clock: createScaledClock(1000)});
+  fake = startFakes({server, clock: createScaledClock(1000)});
 });
-afterEach(() => fake.kill());
 
 function listPhotoPaths() {
   return fake.disk.listFilePaths('user/photos');

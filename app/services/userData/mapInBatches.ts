@@ -1,3 +1,5 @@
+import {splitIntoBatches} from '../../domain/collections';
+
 const BATCH_SIZE = 16;
 
 /** Like `Promise.all`, but rejects only after every promise has settled. */
@@ -14,8 +16,7 @@ export async function mapInBatches<Item, Result>(
   mapItem: (item: Item) => Promise<Result>,
 ): Promise<Result[]> {
   const results: Result[] = [];
-  for (let index = 0; index < items.length; index += BATCH_SIZE) {
-    const batch = items.slice(index, index + BATCH_SIZE);
+  for (const batch of splitIntoBatches(items, BATCH_SIZE)) {
     results.push(...(await waitForAll(batch.map(mapItem))));
   }
   return results;
