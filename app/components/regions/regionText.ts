@@ -1,0 +1,97 @@
+import type {TFunction} from 'i18next';
+
+import {
+  BYTES_PER_MEGABYTE,
+  type Formatters,
+} from '../../common/createFormatters';
+import {getLanguage} from '../../domain/language';
+import type {Region, RegionFailure, RegionJob} from '../../domain/region/types';
+
+type Translate = TFunction<'regions'>;
+
+const MS_PER_MINUTE = 60_000;
+
+function joinFacts(facts: ReadonlyArray<string | null>): string {
+  return facts.filter(fact => fact !== null).join(' · ');
+}
+
+export function describeMissingSpace(
+  t: Translate,
+  neededBytes: number,
+): string {
+  return t('notEnoughSpace', {
+    megabytes: Math.ceil(neededBytes / BYTES_PER_MEGABYTE),
+  });
+}
+
+export function describeContents(
+  t: Translate,
+  {formatSize, formatDate}: Formatters,
+  region: Region,
+): string {
+  return joinFacts([
+    t('card.placeCount', {count: region.placeCount}),
+    formatSize(region.sizeBytes),
+    getLanguage(region.lang).nativeName,
+    formatDate(new Date(region.updatedAt)),
+  ]);
+}
+
+function describeCounts(t: Translate, job: RegionJob): string | null {
+  if (job.totalCount !== null) {
+    return t('job.counts', {
+      completed: job.completedCount,
+      total: job.totalCount,
+    });
+  }
+  return job.phase === 'places' && job.completedCount > 0
+    ? t('job.found', {found: job.completedCount})
+    : null;
+}
+
+function describeTimeLeft(
+  t: Translate,
+  {formatDuration}: Formatters,
+  timeLeftMs: number,
+): string {
+  return timeLeftMs < MS_PER_MINUTE
+    ? t('job.almostDone')
+    : t('job.timeLeft', {duration: formatDuration(timeLeftMs / MS_PER_MINUTE)});
+}
+
+export function describeProgress(
+  t: Translate,
+  formatters: Formatters,
+  job: RegionJob,
+): string {
+  return joinFacts([
+    t(`job.phases.${job.phase}`),
+    describeCounts(t, job),
+    job.timeLeftMs === null
+      ? null
+      : describeTimeLeft(t, formatters, job.timeLeftMs),
+  ]);
+}
+
+function describeKeptData(t: Translate, region: Region): string | null {
+  if (region.isUsableOffline) {
+    return t('failure.placesKept', {count: region.placeCount});
+  }
+  return region.progress > 0 ? t('failure.progressKept') : null;
+}
+
+export function describeFailure(
+  t: Translate,
+  region: Region,
+  failure: RegionFailure,
+): string {
+  const cause =
+    failure.cause === 'notEnoughSpace'
+      ? describeMissingSpace(t, failure.neededBytes)
+      : t(`failure.causes.${failure.cause}`);
+  return joinFacts(
+    region.state === 'ready'
+      ? [t('failure.update'), cause]
+      : [cause, describeKeptData(t, region)],
+  );
+}
