@@ -3,14 +3,14 @@ import {
   Layer,
   type PressEventWithFeatures,
 } from '@maplibre/maplibre-react-native';
-import {type ReactElement, useMemo} from 'react';
+import {type ReactElement, use, useMemo} from 'react';
 
 import {getDistanceM} from '../../../domain/geo/sphere';
 import type {Coordinate} from '../../../domain/geo/types';
 import type {MapDotLayerProps} from '../../platform/map';
-import {createPressHandler} from './createPressHandler';
 import {convertToCoordinate, convertToLngLat} from './lngLat';
 import {DOT_ANCHOR_LAYER_ID} from './mapStyleState';
+import {PressHandlersContext} from './pressHandlers';
 
 const STROKE_WIDTH = 1.5;
 
@@ -49,6 +49,7 @@ export function NativeDotLayer({
   radius,
   onPress,
 }: MapDotLayerProps): ReactElement {
+  const {createSurfaceHandler} = use(PressHandlersContext);
   const data = useMemo(() => serializeDots(coordinates), [coordinates]);
 
   function handlePress(event: PressEventWithFeatures): void {
@@ -63,7 +64,7 @@ export function NativeDotLayer({
       key={id}
       id={id}
       data={data}
-      onPress={onPress && createPressHandler(handlePress)}>
+      onPress={onPress && createSurfaceHandler(handlePress)}>
       <Layer
         id={id}
         type="circle"

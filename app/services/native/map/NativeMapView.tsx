@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {type MapViewProps, MAX_MAP_ZOOM} from '../../platform/map';
 import {convertToLngLat} from './lngLat';
 import {serializeMapStyle, StyleLoadedContext} from './mapStyleState';
+import {createPressHandlers, PressHandlersContext} from './pressHandlers';
 import {useMapCamera} from './useMapCamera';
 
 export function NativeMapView(props: MapViewProps): ReactElement {
@@ -19,6 +20,7 @@ export function NativeMapView(props: MapViewProps): ReactElement {
   // Given an object, the library would serialize it again on every render.
   const styleJson = useMemo(() => serializeMapStyle(mapStyle), [mapStyle]);
   const [loadedStyleJson, setLoadedStyleJson] = useState<string | null>(null);
+  const [pressHandlers] = useState(createPressHandlers);
 
   function handleStyleLoad(): void {
     setLoadedStyleJson(styleJson);
@@ -39,14 +41,16 @@ export function NativeMapView(props: MapViewProps): ReactElement {
         touchRotate={false}
         onDidFinishLoadingStyle={handleStyleLoad}
         onRegionDidChange={handleRegionChange}
-        onPress={() => onPress?.()}>
+        onPress={pressHandlers.createSurfaceHandler(() => onPress?.())}>
         <Camera
           ref={cameraRef}
           initialViewState={initialViewState}
           maxZoom={MAX_MAP_ZOOM}
         />
         <StyleLoadedContext value={loadedStyleJson === styleJson}>
-          {children}
+          <PressHandlersContext value={pressHandlers}>
+            {children}
+          </PressHandlersContext>
         </StyleLoadedContext>
       </Map>
     </View>

@@ -5,10 +5,10 @@ import {
 import {type ReactElement, use, useEffect, useRef, useState} from 'react';
 
 import type {MapMarkerProps} from '../../platform/map';
-import {createPressHandler} from './createPressHandler';
 import {convertToLngLat} from './lngLat';
 import {StyleLoadedContext} from './mapStyleState';
 import {MarkerContent} from './MarkerContent';
+import {PressHandlersContext} from './pressHandlers';
 
 /** Longer than the 300 ms for which Android fades in a loaded `Image`. */
 const FINAL_SNAPSHOT_DELAY_MS = 400;
@@ -19,6 +19,7 @@ const FINAL_SNAPSHOT_DELAY_MS = 400;
  */
 export function SnapshotMarker(props: MapMarkerProps): ReactElement | null {
   const {id, coordinate, contentRevision, onPress} = props;
+  const {createMarkerHandler} = use(PressHandlersContext);
   const annotationRef = useRef<ViewAnnotationRef>(null);
   const isStyleLoaded = use(StyleLoadedContext);
   // The library crashes if a map's first annotation mounts while a style loads.
@@ -47,7 +48,7 @@ export function SnapshotMarker(props: MapMarkerProps): ReactElement | null {
       ref={annotationRef}
       id={id}
       lngLat={convertToLngLat(coordinate)}
-      onPress={createPressHandler(() => onPress?.())}>
+      onPress={createMarkerHandler(onPress)}>
       <MarkerContent {...props} />
     </ViewAnnotation>
   ) : null;

@@ -81,6 +81,17 @@ it('does not report a press on a marker as a press on the map', () => {
   expect(onMapPress).not.toHaveBeenCalled();
 });
 
+it('ignores the map press that iOS reports just after a press on a marker', () => {
+  renderLoadedMap(createMarker(Marker));
+  pressNativeView(findNativeView('MLRNPointAnnotation'));
+  pressNativeView(findNativeMap(screen.root));
+  expect(onMapPress).not.toHaveBeenCalled();
+
+  act(() => jest.advanceTimersByTime(500));
+  pressNativeView(findNativeMap(screen.root));
+  expect(onMapPress).toHaveBeenCalledTimes(1);
+});
+
 it('labels a marker for screen readers', () => {
   renderLoadedMap(createMarker(Marker));
 
