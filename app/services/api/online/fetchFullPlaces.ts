@@ -1,3 +1,4 @@
+import {groupBy} from '../../../domain/collections';
 import type {Place, PlaceEntry} from '../../../domain/place/types';
 import type {RequestOptions} from '../types';
 import type {WikipediaClient} from '../wikipedia/types';
@@ -9,11 +10,8 @@ export async function fetchFullPlaces(
   options: RequestOptions,
 ): Promise<Place[]> {
   const fullPlaces: Place[] = [];
-  for (const lang of new Set(entries.map(entry => entry.lang))) {
-    const places = await wikipedia.fetchPlaces(
-      entries.filter(entry => entry.lang === lang),
-      options,
-    );
+  for (const [lang, group] of groupBy(entries, entry => entry.lang)) {
+    const places = await wikipedia.fetchPlaces(group, options);
     const details = await wikipedia.fetchPhotoDetails(
       places.flatMap(place => place.photoFileName ?? []),
       lang,

@@ -1,3 +1,4 @@
+import {groupBy, splitIntoBatches} from '../../../domain/collections';
 import type {PlaceReference} from '../../../domain/place/types';
 import {MAX_PAGES_PER_REQUEST} from './types';
 
@@ -11,23 +12,13 @@ export interface PageBatch<Reference> {
   pageids: string;
 }
 
-/** Splits `references`, in order, into batches of one language each. */
+/** Splits `references` into batches of one language each. */
 export function createPageBatches<Reference extends PlaceReference>(
   references: readonly Reference[],
   batchSize: number,
 ): Array<PageBatch<Reference>> {
-  const batches: Reference[][] = [];
-  const openBatches = new Map<string, Reference[]>();
-  for (const reference of references) {
-    const batch = openBatches.get(reference.lang);
-    if (batch && batch.length < batchSize) {
-      batch.push(reference);
-    } else {
-      const newBatch = [reference];
-      batches.push(newBatch);
-      openBatches.set(reference.lang, newBatch);
-    }
-  }
+  const groups = Array.from(groupBy(references, ({lang}) => lang).values());
+  const batches = groups.flatMap(group => splitIntoBatches(group, batchSize));
   return batches.map(batch => ({
     lang: batch[0].lang,
     references: batch,
