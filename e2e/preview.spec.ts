@@ -32,6 +32,16 @@ test('the panel keeps airplane mode across a reload', async ({
   await expect(page.getByRole('switch', {name: 'Airplane mode'})).toBeChecked();
 });
 
+test('the panel switches the app to dark mode', async ({page, server}) => {
+  await openPanel(page, server);
+  const tabLabel = page.frameLocator('iframe').getByText('Regions');
+  const lightColor = await tabLabel.evaluate(
+    element => getComputedStyle(element).color,
+  );
+  await page.getByRole('switch', {name: 'Dark mode'}).check();
+  await expect(tabLabel).not.toHaveCSS('color', lightColor);
+});
+
 test('the offline map draws no streets without a pack', async ({app}) => {
   await app.launch();
   await expect

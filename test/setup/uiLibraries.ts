@@ -15,3 +15,8 @@ jest.mock('react-native-reanimated', () => {
   });
   return reanimated;
 });
+
+// The test renderer has no native view tags, and a sheet warns if its scrollable has none.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
+  findNodeHandle: () => 1,
+}));

@@ -8,6 +8,7 @@ import type {SendRequest} from '../createTransport';
 import type {MapResource, StoredPack} from '../disk/tables';
 import type {FakeProcess} from '../FakeProcess';
 import {downloadPack} from './downloadPack';
+import {GLYPH_RANGE_STARTS} from './resourceUrls';
 
 function sumBytes(resources: MapResource[]): number {
   return resources.reduce((total, {bytes}) => total + bytes.length, 0);
@@ -94,6 +95,7 @@ export function createFakeTilePacks(
   }
 
   return {
+    glyphRangeStarts: GLYPH_RANGE_STARTS,
     create: request =>
       runOnPack('create', request.regionId, () => {
         if (!/^https?:\/\//.test(request.styleUrl)) {

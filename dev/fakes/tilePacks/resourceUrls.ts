@@ -6,7 +6,7 @@ import {
 import type {TilePackRequest} from '../../../app/services/platform/tilePacks';
 
 // MapLibre Native fetches 130 ranges per font stack; these cover European scripts.
-const GLYPH_RANGE_STARTS = [0, 256, 512, 768, 1024, 7680, 8192];
+export const GLYPH_RANGE_STARTS = [0, 256, 512, 768, 1024, 7680, 8192];
 
 export interface TileSource {
   url?: string;

@@ -48,7 +48,13 @@ export function PreviewPage(): JSX.Element {
           data-color-scheme={colorScheme}
           src={`app.html${location.search}`}
         />
-        {phone && <PhoneOverlays fake={phone.fake} />}
+        {phone ? (
+          <PhoneOverlays fake={phone.fake} />
+        ) : (
+          <p className="starting" role="status">
+            Starting Wayside…
+          </p>
+        )}
       </div>
       <aside aria-label="Phone controls">
         <header>

@@ -78,6 +78,15 @@ h1 {
   background: var(--surface);
 }
 
+.starting {
+  position: absolute;
+  inset: 0;
+  margin: 0;
+  color: var(--muted);
+  text-align: center;
+  align-content: center;
+}
+
 .home-screen {
   position: absolute;
   inset: 0;
@@ -92,7 +101,7 @@ h1 {
   inset: 50px 10px auto;
   display: flex;
   border-radius: 20px;
-  background: var(--surface);
+  background: light-dark(#fff, #44444c);
   color: light-dark(#222, #f2f2f2);
   box-shadow: 0 8px 30px rgb(0 0 0 / 30%);
 }

@@ -20,6 +20,13 @@ import {
 } from './browserAdapters';
 import {persistDisk} from './diskPersistence';
 
+// A browser opens 6 connections per host. With 5 stalled, the map and the panel still have one.
+const BROWSER_RATE_LIMITS = {
+  api: {maxConcurrency: 3, minIntervalMs: 0},
+  apiDownload: {maxConcurrency: 2, minIntervalMs: 0},
+  media: {maxConcurrency: 2, minIntervalMs: 0},
+};
+
 /** What survives a page load besides the disk's tables. */
 interface SavedPhone {
   device: Partial<DeviceState>;
@@ -49,7 +56,7 @@ export async function startPhone({
   const clock = createScaledClock(1, Date.now() + saved.clockOffsetMs);
   const options: FakeServicesOptions = {
     server,
-    config,
+    config: {rateLimits: BROWSER_RATE_LIMITS, ...config},
     disk,
     clock,
     map: BROWSER_MAP,
