@@ -56,7 +56,14 @@ export function PlaceMarker({
   const {isDark} = useTheme();
   const [photoLoadCount, setPhotoLoadCount] = useState(0);
   const isSelected = variant === 'selected';
-  const appearance = [variant, badge, label?.text, isFavourite, isSeen, isDark];
+  const appearance = [
+    variant,
+    badge,
+    label?.lines,
+    isFavourite,
+    isSeen,
+    isDark,
+  ];
   return (
     <map.Marker
       id={id}

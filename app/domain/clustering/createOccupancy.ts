@@ -1,38 +1,64 @@
-import type {Point} from '../geo/types';
-import {getRectangleDistance, intersectsRectangle} from './pinGeometry';
-import type {Rectangle} from './types';
+import type {Disc, Footprint, Rectangle} from './types';
 
 /** Tracks the parts of the viewport that controls, pins and labels cover. */
 export interface Occupancy {
-  isCircleFree(center: Point, radius: number): boolean;
-  isRectangleFree(rectangle: Rectangle): boolean;
-  addCircle(center: Point, radius: number): void;
-  addRectangle(rectangle: Rectangle): void;
+  isFree(footprint: Footprint): boolean;
+  add(footprint: Footprint): void;
+}
+
+function intersectsDisc(first: Disc, second: Disc): boolean {
+  const distance = Math.hypot(
+    first.center.x - second.center.x,
+    first.center.y - second.center.y,
+  );
+  return distance < first.radius + second.radius;
+}
+
+function intersectsRectangle(first: Rectangle, second: Rectangle): boolean {
+  return (
+    first.x < second.x + second.width &&
+    second.x < first.x + first.width &&
+    first.y < second.y + second.height &&
+    second.y < first.y + first.height
+  );
+}
+
+function overlapsRectangle(
+  {center: {x, y}, radius}: Disc,
+  rectangle: Rectangle,
+): boolean {
+  const distance = Math.hypot(
+    Math.max(rectangle.x - x, 0, x - rectangle.x - rectangle.width),
+    Math.max(rectangle.y - y, 0, y - rectangle.y - rectangle.height),
+  );
+  return distance < radius;
 }
 
 export function createOccupancy(obstacles: readonly Rectangle[]): Occupancy {
   const rectangles = [...obstacles];
-  const circles: Array<{center: Point; radius: number}> = [];
+  const discs: Disc[] = [];
+
+  function isDiscCovered(disc: Disc): boolean {
+    return (
+      rectangles.some(rectangle => overlapsRectangle(disc, rectangle)) ||
+      discs.some(other => intersectsDisc(disc, other))
+    );
+  }
+
+  function isRectangleCovered(rectangle: Rectangle): boolean {
+    return (
+      rectangles.some(other => intersectsRectangle(rectangle, other)) ||
+      discs.some(disc => overlapsRectangle(disc, rectangle))
+    );
+  }
+
   return {
-    isCircleFree: (center, radius) =>
-      rectangles.every(
-        rectangle => getRectangleDistance(center, rectangle) >= radius,
-      ) &&
-      circles.every(
-        circle =>
-          Math.hypot(circle.center.x - center.x, circle.center.y - center.y) >=
-          circle.radius + radius,
-      ),
-    isRectangleFree: rectangle =>
-      !rectangles.some(other => intersectsRectangle(rectangle, other)) &&
-      circles.every(
-        ({center, radius}) => getRectangleDistance(center, rectangle) >= radius,
-      ),
-    addCircle(center, radius) {
-      circles.push({center, radius});
-    },
-    addRectangle(rectangle) {
-      rectangles.push(rectangle);
+    isFree: footprint =>
+      !footprint.discs.some(isDiscCovered) &&
+      !footprint.rectangles.some(isRectangleCovered),
+    add(footprint) {
+      discs.push(...footprint.discs);
+      rectangles.push(...footprint.rectangles);
     },
   };
 }

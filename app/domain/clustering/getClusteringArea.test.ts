@@ -4,9 +4,9 @@ import {getClusteringArea} from './getClusteringArea';
 test('is unchanged by a short pan and by noise in the zoom', () => {
   const center = {lat: 48.10001, lon: 11.50001};
 
-  expect(getClusteringArea({...VIEWPORT, center, zoom: 14.9999999})).toEqual(
-    getClusteringArea(VIEWPORT),
-  );
+  expect(
+    getClusteringArea({...VIEWPORT, center, zoom: VIEWPORT.zoom - 1e-7}),
+  ).toEqual(getClusteringArea(VIEWPORT));
 });
 
 test('crosses the antimeridian with the viewport', () => {

@@ -54,7 +54,7 @@ test('omits a label that would cover a more notable pin', () => {
     [195, 300],
   ]);
 
-  expect(getLayout(places).pins.map(pin => pin.label?.text)).toEqual([
+  expect(getLayout(places).pins.map(pin => pin.label?.lines[0])).toEqual([
     'Place 1',
     undefined,
   ]);
@@ -98,4 +98,14 @@ test('takes the selected place out of its cluster, in any language', () => {
     pins: [{members: [selectedPlace], variant: 'selected', label: null}],
     dots: [{members: [places[0]]}],
   });
+});
+
+test("draws a dot for a place that would cover a cluster's count", () => {
+  const places = createPlacesAtPoints([
+    [10, 300],
+    [10, 300],
+    [45, 265],
+  ]);
+
+  expect(getLayout(places).dots).toMatchObject([{members: [places[2]]}]);
 });

@@ -4,7 +4,7 @@ import {getPlaceIdentity} from '../place/identity';
 import type {PlaceEntry} from '../place/types';
 import {CLUSTER_RADIUS} from './clusterPlaces';
 import {createOccupancy} from './createOccupancy';
-import {createPinLabel, getLabelRectangle, PIN_DIAMETERS} from './pinGeometry';
+import {createPinLabel, getFootprint} from './pinGeometry';
 import type {Cluster, Pin, PinLayout, Rectangle} from './types';
 
 export const MAX_PIN_COUNT = 60;
@@ -12,7 +12,7 @@ export const MAX_FEATURED_PIN_COUNT = 4;
 /** Square points of viewport per pin, which leaves the streets readable. */
 const AREA_PER_PIN = 11_000;
 /** Only this many of the first pins may be featured. */
-const FEATURED_CANDIDATE_COUNT = 8;
+const FEATURED_CANDIDATE_COUNT = 12;
 
 /** Returns `cluster` without the article or articles about `place`. */
 function removeMember(cluster: Cluster, place: PlaceEntry): Cluster {
@@ -41,6 +41,31 @@ function detachPlace(
     .filter(({members}) => members.length > 0);
 }
 
+function createPlainPin({members}: Cluster): Pin {
+  // A count badge would hide most of an icon-sized pin.
+  const isIcon = members.length === 1 && members[0].photoKey === null;
+  return {members, variant: isIcon ? 'icon' : 'photo', label: null};
+}
+
+function createFeaturedPin({members}: Cluster): Pin | null {
+  const label = createPinLabel(members[0].title);
+  return label && {members, variant: 'featured', label};
+}
+
+function containsPoint({width, height}: Viewport, {x, y}: Point): boolean {
+  return x >= 0 && x <= width && y >= 0 && y <= height;
+}
+
+function containsRectangle(
+  viewport: Viewport,
+  {x, y, width, height}: Rectangle,
+): boolean {
+  return (
+    containsPoint(viewport, {x, y}) &&
+    containsPoint(viewport, {x: x + width, y: y + height})
+  );
+}
+
 /**
  * Gives the most notable `clusters` in `viewport` a pin that overlaps no other
  * pin, label or obstacle, and the rest a dot. `selectedPlace` always has a pin
@@ -58,53 +83,39 @@ export function layOutPins(
   const pins: Pin[] = [];
   const dots: Cluster[] = [];
   const visibleClusters: Cluster[] = [];
-  let featuredCount = 0;
 
-  function addPin(pin: Pin, point: Point): void {
-    pins.push(pin);
-    occupancy.addCircle(point, PIN_DIAMETERS[pin.variant] / 2);
-  }
-
-  function tryAddFeaturedPin({members}: Cluster, point: Point): boolean {
-    const label =
-      featuredCount < MAX_FEATURED_PIN_COUNT &&
-      pins.length < FEATURED_CANDIDATE_COUNT
-        ? createPinLabel(members[0].title)
-        : null;
-    if (label === null) {
-      return false;
-    }
-    const rectangle = getLabelRectangle(point, label);
+  function tryAddPin(pin: Pin, point: Point): boolean {
+    const footprint = getFootprint(pin, point);
     const hasRoom =
-      rectangle.x >= 0 &&
-      rectangle.x + rectangle.width <= width &&
-      rectangle.y + rectangle.height <= height &&
-      occupancy.isRectangleFree(rectangle) &&
-      occupancy.isCircleFree(point, PIN_DIAMETERS.featured / 2);
+      footprint.rectangles.every(box => containsRectangle(viewport, box)) &&
+      occupancy.isFree(footprint);
     if (hasRoom) {
-      addPin({members, variant: 'featured', label}, point);
-      occupancy.addRectangle(rectangle);
-      featuredCount++;
+      pins.push(pin);
+      occupancy.add(footprint);
     }
     return hasRoom;
   }
 
-  function tryAddPlainPin({members}: Cluster, point: Point): boolean {
-    const variant = members[0].photoKey === null ? 'icon' : 'photo';
-    const hasRoom = occupancy.isCircleFree(point, PIN_DIAMETERS[variant] / 2);
-    if (hasRoom) {
-      addPin({members, variant, label: null}, point);
-    }
-    return hasRoom;
+  function tryAddCluster(cluster: Cluster, point: Point): boolean {
+    const mayFeature =
+      pins.length < FEATURED_CANDIDATE_COUNT &&
+      pins.filter(pin => pin.label).length < MAX_FEATURED_PIN_COUNT;
+    const featuredPin = mayFeature ? createFeaturedPin(cluster) : null;
+    return (
+      (featuredPin !== null && tryAddPin(featuredPin, point)) ||
+      tryAddPin(createPlainPin(cluster), point)
+    );
   }
 
   if (selectedPlace !== null) {
-    const members = [selectedPlace];
-    addPin(
-      {members, variant: 'selected', label: null},
-      getViewportPoint(viewport, selectedPlace),
-    );
-    visibleClusters.push({members});
+    const pin: Pin = {
+      members: [selectedPlace],
+      variant: 'selected',
+      label: null,
+    };
+    pins.push(pin);
+    visibleClusters.push(pin);
+    occupancy.add(getFootprint(pin, getViewportPoint(viewport, selectedPlace)));
   }
   const otherClusters =
     selectedPlace === null
@@ -112,15 +123,12 @@ export function layOutPins(
       : detachPlace(clusters, selectedPlace, viewport);
   for (const cluster of otherClusters) {
     const point = getViewportPoint(viewport, cluster.members[0]);
-    const isVisible =
-      point.x >= 0 && point.x <= width && point.y >= 0 && point.y <= height;
+    const isVisible = containsPoint(viewport, point);
     if (isVisible) {
       visibleClusters.push(cluster);
     }
     const hasPin =
-      isVisible &&
-      pins.length < maxPinCount &&
-      (tryAddFeaturedPin(cluster, point) || tryAddPlainPin(cluster, point));
+      isVisible && pins.length < maxPinCount && tryAddCluster(cluster, point);
     if (!hasPin) {
       dots.push(cluster);
     }

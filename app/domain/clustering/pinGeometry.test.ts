@@ -3,12 +3,15 @@ import {createPinLabel} from './pinGeometry';
 test.each(['Pantheon, Rome', 'Pantheon (Rome)'])(
   'drops the qualifier of %s',
   title => {
-    expect(createPinLabel(title)?.text).toBe('Pantheon');
+    expect(createPinLabel(title)?.lines).toEqual(['Pantheon']);
   },
 );
 
-test('wraps a long title onto a second line', () => {
-  expect(createPinLabel('Santa Maria sopra Minerva')?.lineCount).toBe(2);
+test('breaks a long title at the space nearest its middle', () => {
+  expect(createPinLabel('Santa Maria sopra Minerva')?.lines).toEqual([
+    'Santa Maria',
+    'sopra Minerva',
+  ]);
 });
 
 test('gives no label to a title that needs three lines', () => {

@@ -1,5 +1,5 @@
 import type {Point} from '../geo/types';
-import type {Pin, PinLabel, Rectangle} from './types';
+import type {Footprint, Pin, PinLabel} from './types';
 
 /** In points, including the ring. */
 export const PIN_DIAMETERS: Record<Pin['variant'], number> = {
@@ -17,72 +17,82 @@ export const LABEL_METRICS = {
   gap: 3,
 };
 
-const MAX_LINE_WIDTH = 112;
-const MAX_LINE_COUNT = 2;
+export const COUNT_BADGE_SIZE = 20;
+
+const BADGE_INSET = 5;
+const MAX_LINE_WIDTH = 122;
 // Upper estimates in ems, as text cannot be measured before it is drawn.
 const ALPHABETIC_GLYPH_WIDTH = 0.62;
 const IDEOGRAPHIC_GLYPH_WIDTH = 1.05;
 const IDEOGRAPHIC_GLYPH = /[\u2e80-\ud7ff]/;
 const TITLE_QUALIFIER = /(, .+|\s*[(（].+[)）])$/;
 
-/** Drops the title's qualifier, as in "Pantheon, Rome". Returns null if the rest is too long. */
-export function createPinLabel(title: string): PinLabel | null {
-  const text = title.replace(TITLE_QUALIFIER, '') || title;
+function estimateTextWidth(text: string): number {
   const glyphWidth = IDEOGRAPHIC_GLYPH.test(text)
     ? IDEOGRAPHIC_GLYPH_WIDTH
     : ALPHABETIC_GLYPH_WIDTH;
-  const textWidth = text.length * glyphWidth * LABEL_METRICS.fontSize;
-  const lineCount = Math.ceil(textWidth / MAX_LINE_WIDTH);
-  if (lineCount > MAX_LINE_COUNT) {
+  return text.length * glyphWidth * LABEL_METRICS.fontSize;
+}
+
+/** Breaks at the space nearest the middle, or in the middle of ideographic text. */
+function splitIntoTwoLines(text: string): string[] {
+  const middle = Math.ceil(text.length / 2);
+  const [spaceIndex] = [
+    text.lastIndexOf(' ', middle),
+    text.indexOf(' ', middle),
+  ]
+    .filter(index => index > 0)
+    .sort((a, b) => Math.abs(a - middle) - Math.abs(b - middle));
+  if (spaceIndex !== undefined) {
+    return [text.slice(0, spaceIndex), text.slice(spaceIndex + 1)];
+  }
+  return IDEOGRAPHIC_GLYPH.test(text)
+    ? [text.slice(0, middle), text.slice(middle)]
+    : [text];
+}
+
+/** Drops the title's qualifier, as in "Pantheon, Rome". Returns null if the rest is too long. */
+export function createPinLabel(title: string): PinLabel | null {
+  const text = title.replace(TITLE_QUALIFIER, '') || title;
+  const lines =
+    estimateTextWidth(text) > MAX_LINE_WIDTH ? splitIntoTwoLines(text) : [text];
+  const textWidth = Math.max(...lines.map(estimateTextWidth));
+  if (textWidth > MAX_LINE_WIDTH) {
     return null;
   }
   // The extra em leaves room for a short title of wide letters.
-  const lineWidth =
-    Math.min(textWidth, MAX_LINE_WIDTH) + LABEL_METRICS.fontSize;
+  const {fontSize, horizontalPadding} = LABEL_METRICS;
   return {
-    text,
-    width: Math.ceil(lineWidth) + 2 * LABEL_METRICS.horizontalPadding,
-    lineCount,
+    lines,
+    width: Math.ceil(textWidth) + fontSize + 2 * horizontalPadding,
   };
 }
 
 /** Includes the gap between the pin and its label. */
-export function getLabelHeight({lineCount}: PinLabel): number {
+export function getLabelHeight({lines}: PinLabel): number {
   const {gap, lineHeight, verticalPadding} = LABEL_METRICS;
-  return gap + lineCount * lineHeight + 2 * verticalPadding;
+  return gap + lines.length * lineHeight + 2 * verticalPadding;
 }
 
-export function getLabelRectangle(
-  pinCenter: Point,
-  label: PinLabel,
-): Rectangle {
-  return {
-    x: pinCenter.x - label.width / 2,
-    y: pinCenter.y + PIN_DIAMETERS.featured / 2,
+/** Returns what `pin` covers: its photo, a cluster's count badge, and its label. */
+export function getFootprint(
+  {members, variant, label}: Pin,
+  center: Point,
+): Footprint {
+  const radius = PIN_DIAMETERS[variant] / 2;
+  const badgeOffset = radius - BADGE_INSET;
+  const badge = {
+    center: {x: center.x + badgeOffset, y: center.y - badgeOffset},
+    radius: COUNT_BADGE_SIZE / 2,
+  };
+  const labelBox = label && {
+    x: center.x - label.width / 2,
+    y: center.y + radius,
     width: label.width,
     height: getLabelHeight(label),
   };
-}
-
-/** Returns 0 for a point inside `rectangle`. */
-export function getRectangleDistance(
-  {x, y}: Point,
-  rectangle: Rectangle,
-): number {
-  return Math.hypot(
-    Math.max(rectangle.x - x, 0, x - rectangle.x - rectangle.width),
-    Math.max(rectangle.y - y, 0, y - rectangle.y - rectangle.height),
-  );
-}
-
-export function intersectsRectangle(
-  first: Rectangle,
-  second: Rectangle,
-): boolean {
-  return (
-    first.x < second.x + second.width &&
-    second.x < first.x + first.width &&
-    first.y < second.y + second.height &&
-    second.y < first.y + first.height
-  );
+  return {
+    discs: members.length > 1 ? [{center, radius}, badge] : [{center, radius}],
+    rectangles: labelBox ? [labelBox] : [],
+  };
 }

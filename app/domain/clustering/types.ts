@@ -1,3 +1,4 @@
+import type {Point} from '../geo/types';
 import type {PlaceEntry} from '../place/types';
 
 /** In points from the viewport's top left corner. */
@@ -8,15 +9,27 @@ export interface Rectangle {
   height: number;
 }
 
+/** In points from the viewport's top left corner. */
+export interface Disc {
+  center: Point;
+  radius: number;
+}
+
+/** The shapes of one pin. */
+export interface Footprint {
+  discs: readonly Disc[];
+  rectangles: readonly Rectangle[];
+}
+
 export interface Cluster {
   /** Most notable first. The cluster is drawn at the first member. */
   members: readonly PlaceEntry[];
 }
 
 export interface PinLabel {
-  text: string;
+  lines: readonly string[];
+  /** In points, including the padding. */
   width: number;
-  lineCount: number;
 }
 
 export interface Pin extends Cluster {

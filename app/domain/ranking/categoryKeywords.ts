@@ -4,7 +4,7 @@ type KeywordTable = Partial<Record<PlaceCategory, string>>;
 
 /** Lower-case nouns, separated by white space, that match whole words. */
 export const CATEGORY_WORDS: KeywordTable = {
-  history: `amphitheatre amphitheater aqueduct arch archaeological baths castle
+  history: `amphitheatre amphitheater aqueduct arch archaeological bath baths castle
     catacomb catacombs cemetery citadel column fort fortress forum gate mausoleum
     memorial monument necropolis obelisk pyramid ruin ruins tomb walls
     castillo monumento ruinas termas foro arco cementerio château thermes cimetière
@@ -21,7 +21,7 @@ export const CATEGORY_WORDS: KeywordTable = {
   nature: `bay beach canyon cave falls forest garden gardens glacier hill island
     lake mount mountain park reserve river valley volcano waterfall zoo
     colina isla jardín jardines lago monte parque playa río colline île jardin lac
-    parc giardino isola parco гора озеро парк река сад جبل حديقة نهر`,
+    parc giardino isola orto parco гора озеро парк река сад جبل حديقة نهر`,
   building: `arena avenue bridge building hall hotel house lighthouse mansion market
     palace pier plaza pub restaurant road skyscraper square stadium steps street
     tower villa
@@ -41,7 +41,7 @@ export const CATEGORY_WORDS: KeywordTable = {
     riot riots sack shooting siege tournament treaty
     asedio atentado batalla attentat bataille schlacht assedio battaglia битва معركة`,
   organisation: `academy agency airline association bank broadcaster charity club
-    college company congregation corporation council embassy federation firm
+    college company corporation council embassy federation firm
     foundation hospital institute institution manufacturer ministry newspaper
     organisation organization party publisher regiment school society team university
     embajada empresa escuela instituto universidad ambassade école entreprise

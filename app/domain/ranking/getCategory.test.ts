@@ -8,6 +8,7 @@ test.each([
   ['Battle of Stamford Bridge', 'event'],
   ['Mercury (statue)', 'art'],
   ['Iglesia de San Pedro', 'religion'],
+  ["Orto Botanico dell'Università", 'nature'],
   ['Frauenkirche', 'religion'],
   ['Церковь Рождества', 'religion'],
   ['東京駅', 'transport'],
@@ -32,6 +33,19 @@ test('prefers the GeoData type to the title', () => {
   const signals = {title: 'Forest Hill', geoType: 'railwaystation'};
 
   expect(getCategory({...NO_SIGNALS, ...signals})).toBe('transport');
+});
+
+test.each([
+  ['Palazzo Mancini', 'building'],
+  ['Notting Hill', 'area'],
+])('classifies %s with the GeoData type city as %s', (title, expected) => {
+  expect(getCategory({...NO_SIGNALS, title, geoType: 'city'})).toBe(expected);
+});
+
+test('ignores a possessive noun', () => {
+  const description = "The city's oldest landmark";
+
+  expect(getCategory({...NO_SIGNALS, description})).toBe('other');
 });
 
 test('falls back to other in a language without keywords', () => {

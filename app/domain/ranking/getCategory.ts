@@ -33,7 +33,8 @@ const GEO_TYPE_CATEGORIES = new Map<string | null, PlaceCategory>([
 
 const WORD_SEPARATOR = /[\s"'’«»()（）/.-]+/;
 const PHRASE_END =
-  /[,;:(（、]| (?:and|at|by|for|from|in|near|of|on|that|which|with|d[aeiu]|del|dell[aeo]|dei|des|en|von|в|на|في) /;
+  /[,;:(（、]| (?:and|at|by|for|from|in|near|of|on|opposite|over|that|which|with|al|d[aeiu]|del|dell[aeo]|dei|des|en|von|в|на|في) | (?:all|d|dell)['’]/;
+const POSSESSIVE = /\S+['’]s /g;
 const PREDICATE = / (?:is|are|was|were|es|fue|est|ist|è|é|—) ([^.]+)/;
 const MAX_LEAD_LENGTH = 300;
 
@@ -64,6 +65,7 @@ function getWordCategory(word: string): PlaceCategory | undefined {
 function getPhraseCategory(text: string): PlaceCategory | undefined {
   const [phrase] = text.toLowerCase().split(PHRASE_END, 1);
   return phrase
+    .replace(POSSESSIVE, '')
     .split(WORD_SEPARATOR)
     .map(getWordCategory)
     .filter(category => category !== undefined)
@@ -79,9 +81,12 @@ export function getCategory({
 }: CategorySignals): PlaceCategory {
   const predicate = PREDICATE.exec(summary.slice(0, MAX_LEAD_LENGTH))?.[1];
   const qualifier = /[(（](.+)[)）]$/.exec(title)?.[1];
+  // Editors also give the type `city` to palaces and squares that lie in one.
+  const leadingNoun = geoType === 'city' ? title.split(' ', 1)[0] : '';
   return (
     getPhraseCategory(description ?? '') ??
     getPhraseCategory(predicate ?? '') ??
+    getPhraseCategory(leadingNoun) ??
     GEO_TYPE_CATEGORIES.get(geoType) ??
     getPhraseCategory(qualifier ?? '') ??
     getPhraseCategory(title) ??

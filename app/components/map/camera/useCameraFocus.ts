@@ -1,9 +1,13 @@
 import {useIsFocused} from '@react-navigation/native';
-import {type RefObject, useEffect, useEffectEvent} from 'react';
+import {type RefObject, useEffect, useEffectEvent, useRef} from 'react';
 
 import {PIN_DIAMETERS} from '../../../domain/clustering/pinGeometry';
-import {type EdgeInsets, getViewportPoint} from '../../../domain/geo/mercator';
-import type {Coordinate, Viewport} from '../../../domain/geo/types';
+import {
+  type EdgeInsets,
+  getViewportCoordinate,
+  getViewportPoint,
+} from '../../../domain/geo/mercator';
+import type {Camera, Coordinate, Viewport} from '../../../domain/geo/types';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import {
   type MapFocus,
@@ -31,6 +35,22 @@ function isPinUncovered(
   return clearance >= PIN_CLEARANCE;
 }
 
+/** Returns null unless the pin at `coordinate` is in view and under the header. */
+function getCameraBelowHeader(
+  viewport: Viewport,
+  coordinate: Coordinate,
+  headerHeight: number,
+): Camera | null {
+  const {width, height, zoom} = viewport;
+  const {x, y} = getViewportPoint(viewport, coordinate);
+  const overlap = headerHeight + PIN_CLEARANCE - y;
+  if (x < 0 || x > width || y < 0 || overlap <= 0) {
+    return null;
+  }
+  const center = {x: width / 2, y: height / 2 - overlap};
+  return {center: getViewportCoordinate(viewport, center), zoom};
+}
+
 /**
  * Moves the camera to a requested focus, and to a selected place that would be
  * covered. `padding` is what the controls or the Place sheet cover.
@@ -45,6 +65,7 @@ export function useCameraFocus(
   const isActive = useIsFocused() && hasLayout;
   const focusRequest = useAppSelector(selectFocusRequest);
   const selectedPlace = useAppSelector(selectSelectedPlace);
+  const previousPlace = useRef<Coordinate>(null);
 
   function centerCoordinate({lat, lon}: Coordinate, zoom: number): void {
     mapRef.current?.fitBoundingBox([lon, lat, lon, lat], padding, zoom);
@@ -65,6 +86,15 @@ export function useCameraFocus(
       centerCoordinate(coordinate, viewport.zoom);
     }
   });
+  // The header returns to the strip in which the sheet left the pin.
+  const moveBelowHeader = useEffectEvent((coordinate: Coordinate) => {
+    const viewport = mapRef.current?.getViewport();
+    const camera =
+      viewport && getCameraBelowHeader(viewport, coordinate, padding.top);
+    if (camera) {
+      mapRef.current?.moveCamera(camera);
+    }
+  });
 
   useEffect(() => {
     if (isActive && focusRequest) {
@@ -74,6 +104,9 @@ export function useCameraFocus(
   useEffect(() => {
     if (isActive && selectedPlace) {
       uncoverPin(selectedPlace);
+    } else if (isActive && previousPlace.current) {
+      moveBelowHeader(previousPlace.current);
     }
+    previousPlace.current = isActive ? selectedPlace : null;
   }, [isActive, selectedPlace]);
 }

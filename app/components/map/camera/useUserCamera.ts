@@ -8,7 +8,7 @@ import {selectLastCamera} from '../../../redux/mapSlice';
 import {watchState} from '../../../redux/watchState';
 import type {BaseMapHandle} from '../BaseMap';
 
-export const NEIGHBOURHOOD_ZOOM = 15;
+const NEIGHBOURHOOD_ZOOM = 14.5;
 const WORLD_CAMERA: Camera = {center: {lat: 25, lon: 10}, zoom: 0.8};
 
 export interface UserCamera {
@@ -18,7 +18,8 @@ export interface UserCamera {
   trackViewport(viewport: Viewport): void;
 }
 
-function selectInitialCamera(state: RootState): Camera {
+/** Returns a view of the user, else the last viewed area, else the world. */
+export function selectInitialCamera(state: RootState): Camera {
   const position = selectPosition(state);
   return position
     ? {center: position, zoom: NEIGHBOURHOOD_ZOOM}

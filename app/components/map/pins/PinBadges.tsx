@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {COUNT_BADGE_SIZE} from '../../../domain/clustering/pinGeometry';
 import {useTheme} from '../../../styles/theme';
 import {Icon} from '../../../ui/Icon';
 import {Text} from '../../../ui/Text';
 
-const COUNT_BADGE_SIZE = 20;
 const MARK_BADGE_SIZE = 18;
 
 export function PinCountBadge({text}: {text: string}): ReactElement {

@@ -25,12 +25,15 @@ export function PinTitle({label, bottom}: PinTitleProps): ReactElement {
         {bottom, width: label.width, height: getLabelHeight(label)},
       ]}>
       <View style={[styles.plate, {backgroundColor: colors.surface}]}>
-        <Text
-          allowFontScaling={false}
-          numberOfLines={label.lineCount}
-          style={styles.text}>
-          {label.text}
-        </Text>
+        {label.lines.map((line, index) => (
+          <Text
+            key={index}
+            allowFontScaling={false}
+            numberOfLines={1}
+            style={styles.text}>
+            {line}
+          </Text>
+        ))}
       </View>
     </View>
   );
@@ -39,6 +42,7 @@ export function PinTitle({label, bottom}: PinTitleProps): ReactElement {
 const styles = StyleSheet.create({
   box: {position: 'absolute', alignItems: 'center'},
   plate: {
+    maxWidth: '100%',
     marginTop: LABEL_METRICS.gap,
     paddingHorizontal: LABEL_METRICS.horizontalPadding,
     paddingVertical: LABEL_METRICS.verticalPadding,
