@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {getMarkIdentity} from '../../domain/saved/marks';
 import type {Mark, MarkKind} from '../../domain/saved/types';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
-import {spacing} from '../../styles/tokens';
+import {sizes, spacing} from '../../styles/tokens';
 import {Text} from '../../ui/Text';
 import {PlaceRow} from '../place/PlaceRow';
 import {SavedEmptyState, SavedList} from './SavedList';
@@ -62,12 +62,13 @@ export function MarkList({
 
 const styles = StyleSheet.create({
   header: {
+    minHeight: sizes.touchTarget,
+    marginTop: -spacing.sm,
     paddingLeft: spacing.xs,
-    paddingBottom: spacing.sm,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
   },
 });

@@ -38,5 +38,5 @@ export function SavedEmptyState(
 const styles = StyleSheet.create({
   list: {paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
   separator: {height: spacing.sm},
-  emptyState: {flexGrow: 1, paddingBottom: spacing.xxl},
+  emptyState: {flexGrow: 1},
 });

@@ -28,8 +28,7 @@ export function UnderlinedTabs<Value>({
   const scrollView = useRef<ScrollView>(null);
   const tabOffsets = useRef<number[]>([]);
 
-  function selectTab(index: number): void {
-    onChange(options[index].value);
+  function scrollToTab(index: number): void {
     scrollView.current?.scrollTo({
       x: Math.max(0, (tabOffsets.current[index] ?? 0) - PREVIOUS_TAB_PEEK),
       animated: !isMotionReduced,
@@ -42,6 +41,9 @@ export function UnderlinedTabs<Value>({
       <ScrollView
         ref={scrollView}
         horizontal
+        onLayout={() =>
+          scrollToTab(options.findIndex(option => option.value === value))
+        }
         alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}>
@@ -56,7 +58,10 @@ export function UnderlinedTabs<Value>({
                 onLayout={event => {
                   tabOffsets.current[index] = event.nativeEvent.layout.x;
                 }}
-                onPress={() => selectTab(index)}
+                onPress={() => {
+                  onChange(option.value);
+                  scrollToTab(index);
+                }}
                 style={[
                   styles.tab,
                   {

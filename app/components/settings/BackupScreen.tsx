@@ -1,6 +1,5 @@
-import {type ReactElement, useEffect, useRef} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {ScrollView} from 'react-native';
 import {shallowEqual} from 'react-redux';
 
 import {countItems} from '../../domain/saved/savedItems';
@@ -36,19 +35,12 @@ export function BackupScreen(): ReactElement {
   const counts = useAppSelector(state => countItems(state.saved), shallowEqual);
   const {exportState, restoreState, exportFile, restoreFile} = useBackup();
   const restoreError = getRestoreError(restoreState);
-  const isRestored = restoreState.status === 'restored';
-  const scrollView = useRef<ScrollView>(null);
 
-  // The summary appears at the top, and on a small screen the button is far below.
-  useEffect(() => {
-    if (isRestored) {
-      scrollView.current?.scrollTo({y: 0, animated: false});
-    }
-  }, [isRestored]);
-
+  if (restoreState.status === 'restored') {
+    return <RestoreSummary backup={restoreState} />;
+  }
   return (
-    <SettingsPage title={t('backup.title')} scrollRef={scrollView}>
-      {isRestored && <RestoreSummary backup={restoreState} />}
+    <SettingsPage title={t('backup.title')}>
       <DataProblemNotice />
       <Card>
         <InfoRow

@@ -6,14 +6,17 @@ import {
   getMissingRegions,
   getRegionAreaKey,
 } from '../../domain/backup/getMissingRegions';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useRuntime} from '../../providers/hooks';
 import {useFormatters} from '../../providers/useFormatters';
 import type {RestoredBackup} from '../../services/backup/restoreBackup';
+import {Button} from '../../ui/Button';
 import {Card} from '../../ui/Card';
 import {ListGroup} from '../../ui/ListGroup';
 import {InfoRow} from './InfoRow';
 import {RegionOfferRow} from './RegionOfferRow';
 import {SavedItemCounters} from './SavedItemCounters';
+import {SettingsPage} from './SettingsPage';
 
 /** Says what a restore added, and offers the backup's regions that are not stored. */
 export function RestoreSummary({
@@ -22,6 +25,8 @@ export function RestoreSummary({
   backup: RestoredBackup;
 }): ReactElement {
   const {t} = useTranslation('settings');
+  const {t: tCommon} = useTranslation();
+  const {goBack} = useAppNavigation();
   const {formatDate} = useFormatters();
   const {regions} = useRuntime();
   // Computed once, so that a row stays after its download has started.
@@ -35,7 +40,7 @@ export function RestoreSummary({
   }, [title]);
 
   return (
-    <>
+    <SettingsPage title={t('backup.title')}>
       <Card>
         <InfoRow
           icon="checkmark"
@@ -54,6 +59,7 @@ export function RestoreSummary({
           ))}
         </ListGroup>
       )}
-    </>
+      <Button label={tCommon('done')} onPress={goBack} />
+    </SettingsPage>
   );
 }

@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode, Ref} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -8,14 +8,12 @@ import {Screen} from '../../ui/Screen';
 
 interface SettingsPageProps {
   title: string;
-  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
 /** A scrolling stack screen that Settings opens. */
 export function SettingsPage({
   title,
-  scrollRef,
   children,
 }: SettingsPageProps): ReactElement {
   const {goBack} = useAppNavigation();
@@ -23,7 +21,6 @@ export function SettingsPage({
   return (
     <Screen title={title} onBack={goBack}>
       <ScrollView
-        ref={scrollRef}
         contentContainerStyle={[
           styles.content,
           {paddingBottom: insets.bottom + spacing.xl},
