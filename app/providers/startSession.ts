@@ -36,6 +36,7 @@ export async function startSession(services: Services): Promise<Session> {
     store.dispatch(startRoute()),
   ]);
   await runtime.regions.start();
+  runtime.translations.start();
 
   return {
     id: createUuid(),
@@ -45,6 +46,7 @@ export async function startSession(services: Services): Promise<Session> {
     async stop() {
       subscriptions.forEach(unsubscribe => unsubscribe());
       queryClient.clear();
+      await runtime.translations.stop();
       await Promise.all([runtime.regions.stop(), runtime.userData.stop()]);
     },
   };

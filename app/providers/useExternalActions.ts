@@ -6,7 +6,7 @@ import {useServices} from './hooks';
 
 interface ExternalActions {
   openUrl(url: string): void;
-  openDirections(place: PlaceEntry): void;
+  openDirections(place: Pick<PlaceEntry, 'lat' | 'lon' | 'title'>): void;
   openSystemSettings(): void;
   shareLink(title: string, url: string): void;
 }

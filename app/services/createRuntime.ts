@@ -13,6 +13,8 @@ import type {PhotoStore} from './photos/types';
 import type {Services} from './Services';
 import {createPlaceStore} from './storage/createPlaceStore';
 import type {StoredPlaces} from './storage/types';
+import {createTranslationManager} from './translation/createTranslationManager';
+import type {TranslationManager} from './translation/types';
 import {createUserData, type UserData} from './userData/createUserData';
 
 /** The app's long-lived objects. They run without React and Redux. */
@@ -24,6 +26,7 @@ export interface Runtime {
   photos: PhotoStore;
   mapSource: MapSourceStore;
   regions: RegionManager;
+  translations: TranslationManager;
   userData: UserData;
 }
 
@@ -33,6 +36,13 @@ export function createRuntime(services: Services): Runtime {
   const placeStore = createPlaceStore(services);
   const photos = createPhotoStore({services, storedPlaces: placeStore});
   const mapSource = createMapSourceStore(services);
+  const regions = createRegionManager({
+    services,
+    wikipedia,
+    placeStore,
+    photos,
+    mapSource,
+  });
   return {
     services,
     wikipedia,
@@ -40,12 +50,11 @@ export function createRuntime(services: Services): Runtime {
     storedPlaces: placeStore,
     photos,
     mapSource,
-    regions: createRegionManager({
+    regions,
+    translations: createTranslationManager({
       services,
-      wikipedia,
-      placeStore,
-      photos,
-      mapSource,
+      regions,
+      storedPlaces: placeStore,
     }),
     userData: createUserData({services, photos}),
   };

@@ -8,6 +8,7 @@ import {PlaceHero} from './PlaceHero';
 import {PlaceLinks} from './PlaceLinks';
 import {PlaceSummary} from './PlaceSummary';
 import {usePlaceDetails} from './usePlaceDetails';
+import {useSummary} from './useSummary';
 
 interface PlaceContentProps {
   entry: PlaceEntry;
@@ -20,12 +21,15 @@ export function PlaceContent({
 }: PlaceContentProps): ReactElement {
   const details = usePlaceDetails(entry);
   const place = details.status === 'loaded' ? details.place : null;
-  const summary = {text: place?.summary ?? '', lang: entry.lang};
+  const summary = useSummary(place);
   return (
     <View style={styles.content}>
       <PlaceHero entry={entry} place={place} onClose={onClose} />
       <PlaceHeading entry={entry} summary={summary} />
-      <PlaceSummary details={details} summary={summary} />
+      <PlaceSummary
+        details={summary.isLoading ? {status: 'loading'} : details}
+        summary={summary}
+      />
       <PlaceLinks entry={entry} />
     </View>
   );

@@ -5,14 +5,16 @@ import {useTranslation} from 'react-i18next';
 import {spacing} from '../../styles/tokens';
 import {Notice} from '../../ui/Notice';
 import {Skeleton} from '../../ui/Skeleton';
-import {ArticleText, type LocalizedText} from './ArticleText';
+import {ArticleText} from './ArticleText';
+import {TranslationToggle} from './TranslationToggle';
 import type {PlaceDetails} from './usePlaceDetails';
+import type {Summary} from './useSummary';
 
 const SKELETON_WIDTHS = ['100%', '96%', '98%', '60%'] as const;
 
 interface PlaceSummaryProps {
   details: PlaceDetails;
-  summary: LocalizedText;
+  summary: Summary;
 }
 
 export function PlaceSummary({
@@ -52,6 +54,7 @@ export function PlaceSummary({
         <Notice icon="document-text-outline" message={t('noSummary')} />
       ) : (
         <View style={styles.lines}>
+          {summary.hasTranslation && <TranslationToggle summary={summary} />}
           {summary.text.split(/\n+/).map((paragraph, index) => (
             <ArticleText key={index} lang={summary.lang}>
               {paragraph}

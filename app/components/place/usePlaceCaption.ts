@@ -13,7 +13,7 @@ interface PlaceCaption {
 }
 
 export function usePlaceCaption(place: PlaceEntry): PlaceCaption {
-  const {t} = useTranslation('map');
+  const {t} = useTranslation('place');
   const chosenLanguage = useAppSelector(selectLanguage);
   const description = place.description || t(`categories.${place.category}`);
   return {

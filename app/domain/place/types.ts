@@ -67,6 +67,8 @@ export interface Translation {
   sourceLang: string;
   targetLang: string;
   text: string;
+  /** `hashText` of the summary that was translated. */
+  sourceHash: string;
   /** ISO 8601. */
   createdAt: string;
 }

@@ -36,7 +36,7 @@ export function layOutDial(
       );
     if (fitsPhoto) {
       layout.photos.push({...point, place});
-    } else {
+    } else if (offset >= photoSize / 3) {
       layout.dots.push(point);
     }
   }
