@@ -1,0 +1,21 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {getLanguage} from '../../domain/language';
+import type {Region} from '../../domain/region/types';
+import {Tag} from '../../ui/Tag';
+
+export function TranslationTag({
+  region,
+}: {
+  region: Region;
+}): ReactElement | null {
+  const {t} = useTranslation('translation');
+  const {translateLang, translateState} = region;
+  return translateLang !== null && translateState === 'done' ? (
+    <Tag
+      icon="language"
+      label={t('done', {language: getLanguage(translateLang).nativeName})}
+    />
+  ) : null;
+}
