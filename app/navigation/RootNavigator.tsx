@@ -8,6 +8,7 @@ import {type ReactElement, useMemo, useState} from 'react';
 import {OnboardingScreen} from '../components/onboarding/OnboardingScreen';
 import {PlaceSheet} from '../components/place/PlaceSheet';
 import {RadarScreen} from '../components/radar/RadarScreen';
+import {DownloadAlerts} from '../components/regions/DownloadAlerts';
 import {RegionPickerScreen} from '../components/regions/RegionPickerScreen';
 import {WalkScreen} from '../components/route/WalkScreen';
 import {SearchScreen} from '../components/search/SearchScreen';
@@ -29,14 +30,12 @@ export function RootNavigator(): ReactElement {
   const navigationRef = useNavigationContainerRef<
     RootStackParamList & TabParamList
   >();
-  const [isMapVisible, setIsMapVisible] = useState(true);
+  const [routeName, setRouteName] = useState<string | undefined>('Map');
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={navigationTheme}
-      onStateChange={() =>
-        setIsMapVisible(navigationRef.getCurrentRoute()?.name === 'Map')
-      }>
+      onStateChange={() => setRouteName(navigationRef.getCurrentRoute()?.name)}>
       <OverlayHost>
         <Stack.Navigator screenOptions={{headerShown: false}}>
           {isOnboarded ? (
@@ -60,7 +59,8 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Onboarding" component={OnboardingScreen} />
           )}
         </Stack.Navigator>
-        <PlaceSheet isOverMap={isMapVisible} />
+        <PlaceSheet isOverMap={routeName === 'Map'} />
+        <DownloadAlerts isRegionListVisible={routeName === 'Regions'} />
       </OverlayHost>
     </NavigationContainer>
   );
