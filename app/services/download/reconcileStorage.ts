@@ -59,7 +59,7 @@ function isMembershipUnreadable({
 
 // Photos go first: rewriting a shard needs free space.
 async function removeUnusedData(
-  {photos, placeStore}: RegionContext,
+  {photos, placeStore, registry}: RegionContext,
   {unusedPlaces, usedPhotoKeys}: StorageInventory,
   storedPhotoKeys: Iterable<string>,
 ): Promise<void> {
@@ -68,7 +68,10 @@ async function removeUnusedData(
     [...storedPhotoKeys].filter(photoKey => !usedPhotoKeys.has(photoKey)),
   );
   await placeStore.shards.removePlaces(unusedPlaces);
-  await placeStore.shards.removeTemporaryFiles();
+  // An invalid shard is kept only until the regions that lost it are repaired or deleted.
+  if (!registry.getRegions().some(({state}) => state === 'failed')) {
+    await placeStore.shards.removeQuarantinedCopies();
+  }
 }
 
 async function reconcileStorage(context: RegionContext): Promise<void> {

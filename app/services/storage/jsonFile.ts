@@ -36,6 +36,10 @@ export interface JsonFileOptions<Value> extends JsonFormat<Value> {
   keepsPreviousCopy?: boolean;
 }
 
+export function isQuarantinedCopy(fileName: string): boolean {
+  return /\.corrupt-\d+$/.test(fileName);
+}
+
 async function hasFile(files: FileSystem, path: StoragePath): Promise<boolean> {
   return (await files.getSizeBytes(path)) !== null;
 }
@@ -109,6 +113,16 @@ export function createJsonFile<Value>({
     return previous.status === 'unreadable' ? previous : current;
   }
 
+  async function readAndCleanUp(): Promise<JsonReadResult<Value>> {
+    const mayHaveTornWrite = hasCurrentCopy === null;
+    const result = await readNewestCopy();
+    if (mayHaveTornWrite && result.status !== 'newerFormat') {
+      // A torn write is harmless, so failing to remove it is too.
+      await files.remove(nextPath).catch(() => undefined);
+    }
+    return result;
+  }
+
   async function replaceCurrentCopy(text: string): Promise<void> {
     if (
       hasCurrentCopy === null &&
@@ -139,7 +153,7 @@ export function createJsonFile<Value>({
   }
 
   return {
-    read: () => enqueue(readNewestCopy),
+    read: () => enqueue(readAndCleanUp),
     write(value) {
       const text = serializeJsonDocument(format, value);
       return enqueue(() => replaceCurrentCopy(text));

@@ -5,13 +5,12 @@ import {getPlaceKey} from '../../domain/place/identity';
 import type {Place, PlaceReference} from '../../domain/place/types';
 import {createTimeSlicer} from '../createTimeSlicer';
 import {throwIfAborted} from '../timing';
-import {createJsonFile, type JsonFile} from './jsonFile';
+import {createJsonFile, isQuarantinedCopy, type JsonFile} from './jsonFile';
 import {SHARDS_DIRECTORY} from './paths';
 import type {StorageServices} from './types';
 
 /** Part of the storage format. */
 export const SHARD_COUNT = 128;
-const SHARD_FILE_PATTERN = /^(\d+)\.json(\.next)?$/;
 
 // The rows passed `placeSchema` when they were fetched. Checking every field again would cost more than parsing them.
 function isPlaceRow(row: Partial<Place> | null): boolean {
@@ -40,8 +39,7 @@ export interface PlaceShards {
     visit: (places: readonly Place[]) => void,
     signal?: AbortSignal,
   ): Promise<void>;
-  /** Removes what interrupted writes left. No write may be in progress. */
-  removeTemporaryFiles(): Promise<void>;
+  removeQuarantinedCopies(): Promise<void>;
 }
 
 function groupByShard<Item extends PlaceReference>(
@@ -94,10 +92,11 @@ export function createPlaceShards(
     }
   }
 
-  async function listShardFiles(): Promise<string[]> {
-    return (await files.listDirectory(SHARDS_DIRECTORY))
-      .map(({name}) => name)
-      .filter(name => SHARD_FILE_PATTERN.test(name));
+  async function listShardNumbers(): Promise<Set<number>> {
+    const shardNumbers = (await files.listDirectory(SHARDS_DIRECTORY))
+      .map(({name}) => parseInt(name, 10))
+      .filter(shardNumber => shardNumber < SHARD_COUNT);
+    return new Set(shardNumbers.sort((first, second) => first - second));
   }
 
   return {
@@ -119,21 +118,16 @@ export function createPlaceShards(
     removePlaces: references => rewriteShards(references, () => []),
     async scanPlaces(visit, signal) {
       const yieldIfDue = createTimeSlicer(clock);
-      const shardNumbers = (await listShardFiles())
-        .map(name => parseInt(name, 10))
-        .sort((first, second) => first - second);
-      for (const shardNumber of new Set(shardNumbers)) {
+      for (const shardNumber of await listShardNumbers()) {
         const places = await readShard(shardNumber);
         throwIfAborted(signal);
         visit(places);
         await yieldIfDue();
       }
     },
-    async removeTemporaryFiles() {
-      for (const name of await listShardFiles()) {
-        if (name.endsWith('.next')) {
-          // Reading first completes a write that only lacked its rename.
-          await readShard(parseInt(name, 10));
+    async removeQuarantinedCopies() {
+      for (const {name} of await files.listDirectory(SHARDS_DIRECTORY)) {
+        if (isQuarantinedCopy(name)) {
           await files.remove(`${SHARDS_DIRECTORY}/${name}`);
         }
       }

@@ -1,7 +1,7 @@
 import {regionSchema, storageIdSchema} from '../../domain/region/regionSchema';
 import type {Region} from '../../domain/region/types';
 import type {FileSystem} from '../platform/storage';
-import {createJsonFile, type JsonFile} from './jsonFile';
+import {createJsonFile, isQuarantinedCopy, type JsonFile} from './jsonFile';
 import {REGION_RECORDS_DIRECTORY} from './paths';
 
 /** `lost`: every copy is invalid. `readError`: a later read may succeed. */
@@ -39,7 +39,7 @@ export function createRegionRecords(files: FileSystem): RegionRecords {
 
   function getQuarantinedNames(names: string[], regionId: string): string[] {
     return names.filter(
-      name => name.startsWith(`${regionId}.`) && name.includes('.corrupt-'),
+      name => name.startsWith(`${regionId}.`) && isQuarantinedCopy(name),
     );
   }
 
@@ -47,8 +47,7 @@ export function createRegionRecords(files: FileSystem): RegionRecords {
     regionId: string,
     hasQuarantinedCopy: boolean,
   ): Promise<RegionRecord | null> {
-    const file = getRecordFile(regionId);
-    const result = await file.read();
+    const result = await getRecordFile(regionId).read();
     if ('value' in result) {
       return {status: 'ok', region: result.value};
     }
@@ -58,8 +57,7 @@ export function createRegionRecords(files: FileSystem): RegionRecords {
     if (result.status === 'unreadable' || hasQuarantinedCopy) {
       return {status: 'lost', regionId};
     }
-    // Only the torn first write exists.
-    await file.remove();
+    // Only a torn first write existed.
     return null;
   }
 

@@ -66,7 +66,7 @@ async function testCrashPoint(
     await verify(restarted);
   } catch (error) {
     const label = `Crash point ${crashIndex}, ${JSON.stringify(killedOperation)}`;
-    throw new Error(`${label}: ${(error as Error).message}`, {cause: error});
+    throw new Error(`${label}: ${(error as Error).stack}`);
   } finally {
     restarted.kill();
   }

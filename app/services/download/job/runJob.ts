@@ -1,4 +1,3 @@
-import type {Place} from '../../../domain/place/types';
 import {
   failJob,
   finishJob,
@@ -20,15 +19,15 @@ import type {JobContext} from './JobContext';
 import {getJobFailure} from './jobFailure';
 import {savePendingPhotoKeys} from './pendingPhotos';
 
-async function storePhotos(
-  context: JobContext,
-  places: Iterable<Place>,
-): Promise<void> {
-  const urlsByKey = getThumbnailUrls(places);
-  if (context.job.kind === 'update') {
-    await savePendingPhotoKeys(context, [...urlsByKey.keys()]);
-  }
-  await downloadPhotos(context, urlsByKey);
+async function readThumbnailUrls({
+  region,
+  placeStore,
+}: JobContext): Promise<Map<string, string>> {
+  const entries = await placeStore.getRegionEntries(region.id);
+  const places = await placeStore.shards.readPlaces(
+    entries.filter(entry => entry.photoKey !== null),
+  );
+  return getThumbnailUrls(places.values());
 }
 
 /** Fetches the map and the text, and makes them the region's data in one step. */
@@ -39,7 +38,9 @@ async function commitText(context: JobContext): Promise<void> {
   const {places, fetchedPlaces} = await fetchText(context, hits);
   // An update gets its photos first, so that a failure leaves no place without one.
   if (job.kind === 'update' && !job.skipsPhotos) {
-    await storePhotos(context, places);
+    const urlsByKey = getThumbnailUrls(places);
+    await savePendingPhotoKeys(context, [...urlsByKey.keys()]);
+    await downloadPhotos(context, urlsByKey);
   }
   throwIfAborted(context.signal);
   await placeStore.shards.savePlaces(fetchedPlaces);
@@ -88,11 +89,7 @@ async function runSteps(context: JobContext): Promise<void> {
   if (job.kind !== 'update' && !job.skipsPhotos) {
     const usable = await describeStoredData(context);
     await registry.change(region.id, current => ({...current, ...usable}));
-    const entries = await placeStore.getRegionEntries(region.id);
-    const places = await placeStore.shards.readPlaces(
-      entries.filter(entry => entry.photoKey !== null),
-    );
-    await storePhotos(context, places.values());
+    await downloadPhotos(context, await readThumbnailUrls(context));
   }
   await services.files.remove(getJournalDirectory(region.id, job.id));
   if (job.kind !== 'download') {

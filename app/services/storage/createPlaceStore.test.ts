@@ -1,0 +1,166 @@
+import {createFakeServices} from '../../../dev/fakes/createFakeServices';
+import {createPlace} from '../../../test/fixtures/createPlace';
+import {containsCoordinate} from '../../domain/geo/boundingBox';
+import type {BoundingBox} from '../../domain/geo/types';
+import type {Place, PlaceEntry} from '../../domain/place/types';
+import {createSeededRandom} from '../../domain/random';
+import {compareNotability} from '../../domain/ranking/compareNotability';
+import {createRegion} from '../../domain/region/transitions';
+import {createPlaceStore} from './createPlaceStore';
+
+const CITY: BoundingBox = [11, 48, 12, 49];
+const STREET: BoundingBox = [11.4, 48.4, 11.5, 48.5];
+
+const getRandom = createSeededRandom(1);
+const CITY_PLACES = Array.from({length: 5000}, (_, index) =>
+  createPlace({
+    pageId: index + 1,
+    lat: 48 + getRandom(),
+    lon: 11 + getRandom(),
+    notability: Math.floor(getRandom() * 300),
+    summary: 'Text. '.repeat(100),
+  }),
+);
+
+function getIds(entries: readonly PlaceEntry[]): number[] {
+  return entries.map(({pageId}) => pageId);
+}
+
+/** Publishes one region per list, and returns a store that has read nothing yet. */
+async function createStore(...placeLists: Place[][]) {
+  const {services, disk} = createFakeServices();
+  const writer = createPlaceStore(services);
+  for (const [index, places] of placeLists.entries()) {
+    const region = createRegion({
+      id: `region-${index}`,
+      name: 'City',
+      bbox: CITY,
+      lang: 'en',
+      createdAt: '2027-01-01T00:00:00.000Z',
+    });
+    await writer.shards.savePlaces(places);
+    await writer.publishRegion(region, 'job', places);
+  }
+  disk.bytesRead = 0;
+  return {store: createPlaceStore(services), disk};
+}
+
+test('a query returns exactly the places in the box, most notable first', async () => {
+  const {store} = await createStore(CITY_PLACES);
+  const expected = CITY_PLACES.filter(place =>
+    containsCoordinate(STREET, place),
+  ).sort(compareNotability);
+
+  expect(getIds(await store.queryBoundingBox(STREET, 'en'))).toEqual(
+    getIds(expected),
+  );
+});
+
+test('a street-level query reads under a twentieth of the store', async () => {
+  const {store, disk} = await createStore(CITY_PLACES);
+
+  await store.queryBoundingBox(STREET, 'en');
+
+  expect(disk.bytesRead).toBeLessThan(disk.getUsedBytes() / 20);
+});
+
+test('concurrent queries return the same entry objects', async () => {
+  const {store} = await createStore(CITY_PLACES);
+
+  const [street, city] = await Promise.all([
+    store.queryBoundingBox(STREET, 'en'),
+    store.queryBoundingBox(CITY, 'en'),
+  ]);
+
+  expect(street.filter(entry => !city.includes(entry))).toEqual([]);
+});
+
+test('the title index lists normalized titles, most notable first', async () => {
+  const {store} = await createStore([
+    createPlace({pageId: 1, title: 'Il Gesù', notability: 1}),
+    createPlace({pageId: 2, title: 'Pantheon', notability: 2}),
+  ]);
+
+  const {entries, normalizedTitles} = await store.getTitleIndex('en');
+
+  expect(getIds(entries)).toEqual([2, 1]);
+  expect(normalizedTitles).toEqual(['pantheon', 'il gesu']);
+});
+
+test.each([
+  ['es', 2],
+  ['fr', 1],
+])(
+  'a place that two regions hold appears once for a reader of %s',
+  async (lang, pageId) => {
+    const {store} = await createStore(
+      [createPlace({pageId: 1, wikidataId: 'Q1'})],
+      [createPlace({pageId: 2, wikidataId: 'Q1', lang: 'es'})],
+    );
+
+    expect(getIds(await store.queryBoundingBox(CITY, lang))).toEqual([pageId]);
+  },
+);
+
+test('getPlace tells equal page ids of two languages apart', async () => {
+  const spanish = createPlace({pageId: 1, lang: 'es', wikidataId: 'Q2'});
+  const {store} = await createStore([createPlace({pageId: 1}), spanish]);
+
+  expect(await store.getPlace({lang: 'es', pageId: 1})).toEqual(spanish);
+  expect(await store.getPlace({lang: 'fr', pageId: 1})).toBeNull();
+});
+
+test('scanPlaces visits every place once', async () => {
+  const {store} = await createStore(CITY_PLACES);
+  const visitedIds: number[] = [];
+
+  await store.scanPlaces(places => visitedIds.push(...getIds(places)));
+
+  expect(visitedIds.sort((a, b) => a - b)).toEqual(getIds(CITY_PLACES));
+});
+
+test('scanPlaces stops when its signal aborts', async () => {
+  const {store} = await createStore(CITY_PLACES);
+  const controller = new AbortController();
+  const visit = jest.fn(() => controller.abort());
+
+  await expect(store.scanPlaces(visit, controller.signal)).rejects.toThrow(
+    'aborted',
+  );
+  expect(visit).toHaveBeenCalledTimes(1);
+});
+
+test('removing a region notifies once and empties the title index', async () => {
+  const {store} = await createStore([createPlace()]);
+  await store.getTitleIndex('en');
+  const listener = jest.fn();
+  store.subscribe(listener);
+
+  await store.removeRegion('region-0');
+
+  expect(listener).toHaveBeenCalledTimes(1);
+  expect(store.getRevision()).toBe(1);
+  expect((await store.getTitleIndex('en')).entries).toEqual([]);
+});
+
+test('a query that failed on an I/O error succeeds when repeated', async () => {
+  const {store, disk} = await createStore([createPlace()]);
+  disk.injectFault = ({name}) =>
+    name === 'files.readText' ? 'fail' : undefined;
+  await expect(store.queryBoundingBox(CITY, 'en')).rejects.toThrow('EIO');
+  disk.injectFault = null;
+
+  expect(await store.queryBoundingBox(CITY, 'en')).toHaveLength(1);
+});
+
+test('an invalid index chunk is reported, and the other chunks still answer', async () => {
+  const {store, disk} = await createStore(CITY_PLACES);
+  disk.writeText('downloads/regions/region-0/index-job/0.json', '{');
+  const listener = jest.fn();
+  store.subscribeToDamage(listener);
+
+  const {entries} = await store.getTitleIndex('en');
+
+  expect(listener).toHaveBeenCalledTimes(1);
+  expect(entries.length).toBeGreaterThanOrEqual(CITY_PLACES.length - 400);
+});
