@@ -108,5 +108,5 @@ export function useCameraFocus(
       moveBelowHeader(previousPlace.current);
     }
     previousPlace.current = isActive ? selectedPlace : null;
-  }, [isActive, selectedPlace]);
+  }, [isActive, selectedPlace, padding.bottom]);
 }

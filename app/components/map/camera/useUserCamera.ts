@@ -5,6 +5,7 @@ import type {Camera, Viewport} from '../../../domain/geo/types';
 import {selectPosition} from '../../../redux/deviceSlice';
 import {type RootState, useAppStore} from '../../../redux/hooks';
 import {selectLastCamera} from '../../../redux/mapSlice';
+import {selectSelectedPlace} from '../../../redux/selectionSlice';
 import {watchState} from '../../../redux/watchState';
 import type {BaseMapHandle} from '../BaseMap';
 
@@ -63,7 +64,8 @@ export function useUserCamera(
   useEffect(
     () =>
       watchState(store, selectPosition, () => {
-        if (isAwaitingFix.current) {
+        const hasSelection = selectSelectedPlace(store.getState()) !== null;
+        if (isAwaitingFix.current && !hasSelection) {
           centerOnUser();
         }
       }),
