@@ -17,7 +17,7 @@ function getSignature(regions: readonly Region[]): string {
   return JSON.stringify(
     regions.map(region => [
       region.id,
-      region.updatedAt,
+      region.job?.id,
       region.isUsableOffline,
       region.translateLang,
       region.translateState,

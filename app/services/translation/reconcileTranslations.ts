@@ -14,7 +14,8 @@ export interface ReconcileContext extends TranslationDependencies {
 
 async function finishJob(
   context: ReconcileContext,
-  {id: regionId, updatedAt}: Region,
+  regionId: string,
+  sourceJobId: string | undefined,
   targetLang: string,
 ): Promise<void> {
   const translations = context.store.openRegion(regionId);
@@ -25,7 +26,7 @@ async function finishJob(
     translations,
     onProgress: progress => context.onCounts(regionId, progress),
   });
-  await translations.writeReport({...counts, regionUpdatedAt: updatedAt});
+  await translations.writeReport({...counts, sourceJobId});
   context.onCounts(regionId, counts);
 }
 
@@ -36,12 +37,13 @@ async function advanceRegion(
   hasModel: boolean,
 ): Promise<Region['translateState']> {
   const {id, translateLang, translateState} = region;
+  const sourceJobId = (await context.storedPlaces.getManifest(id))?.jobId;
   if (translateState === 'done') {
     const report = await context.store.openRegion(id).readReport();
     if (report) {
       context.onCounts(id, report);
     }
-    if (report?.regionUpdatedAt === region.updatedAt) {
+    if (report && report.sourceJobId === sourceJobId) {
       return 'done';
     }
     return hasModel ? 'running' : 'unavailable';
@@ -53,7 +55,7 @@ async function advanceRegion(
     return 'none';
   }
   // A storage error stops the job, which the user can continue.
-  return finishJob(context, region, translateLang).then(
+  return finishJob(context, id, sourceJobId, translateLang).then(
     () => 'done',
     () => 'none',
   );

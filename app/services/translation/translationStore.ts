@@ -24,8 +24,8 @@ const shardSchema = z.array(
 );
 
 const reportSchema = z.object({
-  /** The region's `updatedAt` when the job finished. */
-  regionUpdatedAt: z.string(),
+  /** The download job that stored the summaries which were translated. */
+  sourceJobId: z.string().optional(),
   totalCount: z.number(),
   translatedCount: z.number(),
   failedCount: z.number(),

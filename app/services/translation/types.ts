@@ -2,12 +2,12 @@ import type {Place, Translation} from '../../domain/place/types';
 import type {RegionManager} from '../download/types';
 import type {Unsubscribe} from '../platform/device';
 import type {Services} from '../Services';
-import type {StoredPlaces} from '../storage/types';
+import type {PlaceStore} from '../storage/types';
 
 export interface TranslationDependencies {
   services: Services;
   regions: RegionManager;
-  storedPlaces: StoredPlaces;
+  storedPlaces: PlaceStore;
 }
 
 /** Counts summaries that are not empty and not in the target language. */

@@ -1,0 +1,114 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+
+import {createDataset} from '../../../dev/server/startFakeServer';
+import {renderApp} from '../../../test/renderApp';
+import {METRES_PER_DEGREE} from '../../domain/geo/sphere';
+
+const REGION = {name: 'Town', bbox: [9.98, -0.02, 10.02, 0.02]};
+
+function getPointNorth(distanceM) {
+  return {lat: distanceM / METRES_PER_DEGREE, lon: 10};
+}
+
+const PLACES = [
+  {title: 'Near Well', ...getPointNorth(200), langlinkscount: 1},
+  {title: 'Famous Temple', ...getPointNorth(800), langlinkscount: 90},
+  {title: 'Distant Mill', ...getPointNorth(1500), langlinkscount: 5},
+];
+
+async function openRadar({places = PLACES, device = {}, ...options} = {}) {
+  const app = await renderApp({
+    dataset: createDataset({places}),
+    device: {position: getPointNorth(0), heading: 0, ...device},
+    ...options,
+  });
+  fireEvent.press(await screen.findByRole('button', {name: 'Radar'}));
+  await screen.findByRole('heading', {name: 'Radar'});
+  return app;
+}
+
+function getRowTitles() {
+  return screen
+    .queryAllByText(/Near Well|Famous Temple|Distant Mill/)
+    .map(title => title.props.children);
+}
+
+test('lists the places within 1 km, nearest first', async () => {
+  await openRadar();
+  await screen.findByText('2 places');
+  expect(getRowTitles()).toEqual(['Near Well', 'Famous Temple']);
+});
+
+test('starts with the radius from the settings', async () => {
+  await openRadar({settings: {radarRadiusM: 2000}});
+  expect(await screen.findByText('3 places')).toBeVisible();
+});
+
+test('refreshes after a move of 50 m and not before', async () => {
+  const app = await openRadar();
+  await screen.findByText('200 m');
+  app.device.setState({position: getPointNorth(40)});
+  fireEvent.press(screen.getByRole('radio', {name: '2 km'}));
+  await screen.findByText('3 places');
+  expect(screen.getByText('200 m')).toBeVisible();
+
+  app.device.setState({position: getPointNorth(60)});
+  expect(await screen.findByText('140 m')).toBeVisible();
+});
+
+test('without a compass the direction is text', async () => {
+  await openRadar({places: [PLACES[0]], device: {heading: null}});
+  expect(await screen.findByText('north')).toBeVisible();
+});
+
+test('an arrow turns by 2° when the heading goes from 359° to 1°', async () => {
+  const app = await openRadar({places: [PLACES[0]], device: {heading: 359}});
+  const arrow = await screen.findByTestId('bearing-arrow', {hidden: true});
+  await waitFor(() =>
+    expect(arrow).toHaveAnimatedStyle({transform: [{rotate: '1deg'}]}),
+  );
+  app.device.setState({heading: 1});
+  await waitFor(() =>
+    expect(arrow).toHaveAnimatedStyle({transform: [{rotate: '-1deg'}]}),
+  );
+});
+
+test('a truncated geosearch is shown as a lower bound', async () => {
+  const places = Array.from({length: 600}, (_, index) => ({
+    title: `House ${index}`,
+    ...getPointNorth(index),
+  }));
+  await openRadar({places});
+  expect(await screen.findByText('At least 500 places')).toBeVisible();
+});
+
+test('with nothing in range it offers the next radius', async () => {
+  await openRadar({places: [PLACES[2]]});
+  fireEvent.press(
+    await screen.findByRole('button', {name: 'Search within 2 km'}),
+  );
+  expect(await screen.findByText('Distant Mill')).toBeVisible();
+});
+
+test('offline it lists the stored places', async () => {
+  await openRadar({regions: [REGION], device: {isAirplaneMode: true}});
+  expect(await screen.findByText('2 places')).toBeVisible();
+});
+
+test('offline outside every region it says so', async () => {
+  await openRadar({device: {isAirplaneMode: true}});
+  expect(await screen.findByText("You're offline here")).toBeVisible();
+});
+
+test('reports no fix after the first-fix timeout', async () => {
+  const app = await openRadar({device: {position: null}});
+  await screen.findByText('Finding your location…');
+  app.clock.skipTime(15_000);
+  expect(await screen.findByText("Can't find your location")).toBeVisible();
+});
+
+test('allowing location from the permission message starts Radar', async () => {
+  await openRadar({device: {locationPermission: 'requestable'}});
+  fireEvent.press(await screen.findByRole('button', {name: 'Allow location'}));
+  expect(await screen.findByText('2 places')).toBeVisible();
+});

@@ -1,0 +1,61 @@
+import {getDistanceM} from '../../app/domain/geo/sphere';
+import {openPlace} from '../support/openPlace';
+import {expect, scene} from '../support/scenes';
+
+/** Returns the title of the English place near the start that has the highest `getScore`. */
+function findTitle({dataset}, getScore) {
+  return dataset.places
+    .filter(({lang}) => lang === 'en')
+    .filter(place => getDistanceM(dataset.startPosition, place) < 2000)
+    .sort((first, second) => getScore(second) - getScore(first))[0].title;
+}
+
+function getNotablePhotoScore(place) {
+  return place.photoFile && place.extract ? place.langlinkscount : 0;
+}
+
+scene('place with a photo', async ({app, page, server, capture}) => {
+  await app.launch();
+  const sheet = await openPlace(page, findTitle(server, getNotablePhotoScore));
+  await expect(sheet.getByRole('button', {name: 'Read aloud'})).toBeVisible();
+  await sheet.getByRole('checkbox', {name: 'Favourite'}).click();
+  await capture('place');
+  await sheet.getByRole('button', {name: /full screen/}).click();
+  await capture('place-photo');
+});
+
+scene(
+  'place without a photo or summary',
+  async ({app, page, server, capture}) => {
+    await app.launch();
+    await openPlace(
+      page,
+      findTitle(server, ({photoFile, extract}) =>
+        Number(!photoFile && !extract),
+      ),
+    );
+    await capture('place-bare');
+  },
+);
+
+scene('place with a long title', async ({app, page, server, capture}) => {
+  await app.launch({settings: {lang: 'de'}});
+  await openPlace(
+    page,
+    findTitle(server, ({title}) => title.length),
+  );
+  await capture('place-long-title');
+});
+
+scene('place without a reply', async ({app, page, server, capture}) => {
+  await app.launch();
+  server.setInterceptor(({params}) =>
+    params.prop?.includes('extracts') ? {type: 'noResponse'} : undefined,
+  );
+  await openPlace(page, findTitle(server, getNotablePhotoScore));
+  await capture('place-loading');
+  await app.setDevice({isAirplaneMode: true});
+  await app.skipTime(60_000);
+  await expect(page.getByText(/isn't downloaded/)).toBeVisible();
+  await capture('place-offline');
+});

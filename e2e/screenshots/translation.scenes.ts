@@ -1,0 +1,61 @@
+import {expect, scene} from '../support/scenes';
+import {translateRegion} from '../support/translateRegion';
+
+const NAME = 'My trip';
+
+function launchWithRegion({app, server}, device) {
+  return app.launch({
+    regions: [{name: NAME, bbox: server.dataset.boundingBox}],
+    device,
+  });
+}
+
+scene('translation job', async ({app, page, server, capture}) => {
+  await launchWithRegion(
+    {app, server},
+    {translationAvailability: 'notInstalled'},
+  );
+  await translateRegion(page, NAME);
+  await capture('translation-not-installed');
+  await page.getByRole('button', {name: 'Cancel'}).click();
+
+  await app.setDevice({
+    translationAvailability: 'installed',
+    translationDelayMs: 600_000,
+  });
+  await translateRegion(page, NAME);
+  await expect(page.getByText(/0 of \d+/)).toBeVisible();
+  await app.skipTime(600_000);
+  await capture('translation-running');
+  await page.getByRole('button', {name: 'Cancel translation'}).click();
+  await capture('translation-stopped');
+
+  await app.setDevice({
+    translationDelayMs: 0,
+    failingTranslationTexts: ['school'],
+  });
+  await app.skipTime(600_000);
+  await page.getByRole('button', {name: 'Continue'}).click();
+  await expect(page.getByText('Translated to Español')).toBeVisible();
+  await capture('translation-done');
+
+  await page.getByRole('tab', {name: 'Map'}).click();
+  await page.getByRole('button', {name: 'Radar'}).click();
+  await page.getByRole('button', {name: /Sort by/}).click();
+  await page.getByRole('radio', {name: 'Best first'}).click();
+  await page
+    .getByRole('button', {name: /\d m\b/})
+    .first()
+    .click();
+  await capture('translation-place');
+});
+
+scene('translation without a model', async ({app, page, server, capture}) => {
+  await launchWithRegion(
+    {app, server},
+    {translationAvailability: 'unavailable'},
+  );
+  await page.getByRole('tab', {name: 'Regions'}).click();
+  await page.getByRole('button', {name: `Actions for ${NAME}`}).click();
+  await capture('translation-unavailable');
+});
