@@ -1,22 +1,27 @@
+import {getCircleBoundingBox} from '../../app/domain/geo/boundingBox';
 import {
   addStops,
   getButton,
   getPlacePosition,
   getStopRows,
-  openRouteTab,
   planDay,
   readStopTitles,
   saveRoute,
   setAvailableTime,
 } from '../support/route';
+import {openMainTab, openSavedTab} from '../support/savedItems';
 import {expect, scene} from '../support/scenes';
 
 const MINUTE_MS = 60_000;
 const MORNING_MS = new Date(2027, 0, 10, 10).getTime();
 
-scene('route builder', async ({app, page, capture}) => {
-  await app.launch({timeMs: MORNING_MS});
-  await openRouteTab(page);
+scene('route builder', async ({app, page, server, capture}) => {
+  const bbox = getCircleBoundingBox({
+    center: server.dataset.startPosition,
+    radiusM: 1500,
+  });
+  await app.launch({timeMs: MORNING_MS, regions: [{name: 'Centre', bbox}]});
+  await openMainTab(page, 'Route');
   await capture('route-empty');
   await planDay(page);
   await capture('route-planned');
@@ -31,13 +36,13 @@ scene('route builder', async ({app, page, capture}) => {
   await page.getByRole('switch', {name: 'Return to start'}).click();
   await page.getByText(/^Walking times are estimates/).scrollIntoViewIfNeeded();
   await capture('route-return');
-  await page.getByRole('tab', {name: 'Map'}).click();
+  await openMainTab(page, 'Map');
   await capture('route-tray');
 });
 
 scene('route start', async ({app, page, capture}) => {
   await app.launch({timeMs: MORNING_MS});
-  await openRouteTab(page);
+  await openMainTab(page, 'Route');
   await getButton(page, /^Start point/).click();
   await capture('route-start-point');
   await page.getByRole('searchbox').fill('zzzz');
@@ -57,7 +62,7 @@ scene('route without location', async ({app, page, server, capture}) => {
   const [first, second] = server.dataset.isSample
     ? ['Painted Ladies', 'Colosseum']
     : ['Colosseum', 'Roman Forum'];
-  await openRouteTab(page);
+  await openMainTab(page, 'Route');
   await capture('route-denied');
   await addStops(page, [first]);
   await capture('route-one-stop');
@@ -67,7 +72,7 @@ scene('route without location', async ({app, page, server, capture}) => {
 
 scene('itineraries', async ({app, page, capture}) => {
   await app.launch({timeMs: MORNING_MS});
-  await openRouteTab(page);
+  await openMainTab(page, 'Route');
   await planDay(page);
   await getButton(page, 'Save route').click();
   await capture('route-name');
@@ -78,8 +83,7 @@ scene('itineraries', async ({app, page, capture}) => {
   await capture('route-menu');
   await getButton(page, 'Close').click();
   await setAvailableTime(page, '4 h');
-  await page.getByRole('tab', {name: 'Saved'}).click();
-  await page.getByRole('tab', {name: 'Itineraries'}).click();
+  await openSavedTab(page, 'Itineraries');
   await capture('itineraries');
   await page
     .getByText(/^\d+ stops · /)
@@ -90,7 +94,7 @@ scene('itineraries', async ({app, page, capture}) => {
 
 scene('walk', async ({app, page, server, capture}) => {
   await app.launch({timeMs: MORNING_MS, device: {heading: 0}});
-  await openRouteTab(page);
+  await openMainTab(page, 'Route');
   await planDay(page);
   await page.getByRole('switch', {name: 'Return to start'}).click();
   const titles = await readStopTitles(page);
@@ -121,7 +125,7 @@ scene('walk', async ({app, page, server, capture}) => {
 
 scene('walk without location', async ({app, page, capture}) => {
   await app.launch({timeMs: MORNING_MS});
-  await openRouteTab(page);
+  await openMainTab(page, 'Route');
   await planDay(page);
   await getButton(page, 'Start walk').click();
   await app.setDevice({isForeground: false, locationPermission: 'blocked'});

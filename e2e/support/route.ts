@@ -29,10 +29,6 @@ export async function readStopTitles(page: Page): Promise<string[]> {
   return (await readStops(page)).map(stop => stop.title);
 }
 
-export async function openRouteTab(page: Page): Promise<void> {
-  await page.getByRole('tab', {name: 'Route', exact: true}).click();
-}
-
 /** Searches in the open picker and chooses the place with `title`. */
 export async function pickPlace(page: Page, title: string): Promise<void> {
   const picker = page.getByRole('dialog');

@@ -1,10 +1,11 @@
-import type {ReactElement, ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useEffect} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {useTheme} from '../../styles/theme';
 import {radii, shadows, spacing} from '../../styles/tokens';
 import type {ButtonProps} from '../../ui/Button';
 import {ButtonBar} from './ButtonBar';
+import {useLayoutHeight} from './useLayoutHeight';
 
 interface MapPanelProps {
   /** Reports the height of the map that the panel covers. */
@@ -23,9 +24,15 @@ export function MapPanel({
   children,
 }: MapPanelProps): ReactElement {
   const {colors} = useTheme();
+  const [height, onLayout] = useLayoutHeight(0);
+  useEffect(() => {
+    if (height > 0) {
+      onHeightChange(height);
+    }
+  }, [height, onHeightChange]);
   return (
     <View
-      onLayout={event => onHeightChange(event.nativeEvent.layout.height)}
+      onLayout={onLayout}
       style={[
         styles.panel,
         {backgroundColor: colors.surface, paddingBottom: bottomInset},

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import type {Pin} from '../../domain/clustering/types';
 import {getRouteLine, type RoutePlan} from '../../domain/itinerary/schedule';
 import type {RouteStop} from '../../domain/itinerary/types';
 import type {PlaceEntry} from '../../domain/place/types';
@@ -39,14 +40,14 @@ export function RouteLine({plan}: {plan: RoutePlan<RouteStop>}): ReactElement {
 interface StopMarkerProps {
   place: PlaceEntry;
   number: number;
-  isNext?: boolean;
+  variant: Pin['variant'];
   isVisited?: boolean;
 }
 
 export function StopMarker({
   place,
   number,
-  isNext = false,
+  variant,
   isVisited = false,
 }: StopMarkerProps): ReactElement {
   const {t} = useTranslation('route');
@@ -55,7 +56,7 @@ export function StopMarker({
     <PlaceMarker
       place={place}
       accessibilityLabel={t('stop.marker', {number, title: place.title})}
-      variant={isNext ? 'selected' : 'photo'}
+      variant={variant}
       badge={String(number)}
       isSeen={isVisited}
       onPress={() => dispatch(placeSelected(place))}

@@ -10,14 +10,13 @@ import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
 import {getEnclosingBoundingBox} from '../../domain/geo/boundingBox';
-import type {Camera, Coordinate} from '../../domain/geo/types';
+import type {Camera, Coordinate, Viewport} from '../../domain/geo/types';
 import {useAppStore} from '../../redux/hooks';
 import {selectLastCamera} from '../../redux/mapSlice';
+import {spacing} from '../../styles/tokens';
 import {BaseMap, type BaseMapHandle, CREDITS_HEIGHT} from '../map/BaseMap';
 import {UserLocationMarker} from '../map/UserLocationMarker';
 
-/** Keeps a whole pin inside the visible area. */
-const PIN_MARGIN = 34;
 const MAX_FIT_ZOOM = 16;
 const WORLD_CAMERA: Camera = {center: {lat: 20, lon: 0}, zoom: 0};
 
@@ -26,8 +25,11 @@ interface RouteMapProps {
   focusPoints: readonly Coordinate[];
   /** The camera is fitted again when this or an inset changes, and otherwise follows the user's gestures. */
   focusKey: string;
+  /** Of the largest pin, which must stay in view as a whole. */
+  pinRadius: number;
   topInset: number;
   bottomInset: number;
+  onViewportChange?(viewport: Viewport): void;
   children: ReactNode;
 }
 
@@ -35,8 +37,10 @@ interface RouteMapProps {
 export function RouteMap({
   focusPoints,
   focusKey,
+  pinRadius,
   topInset,
   bottomInset,
+  onViewportChange,
   children,
 }: RouteMapProps): ReactElement {
   const {t} = useTranslation('route');
@@ -51,10 +55,10 @@ export function RouteMap({
   const fitFocusPoints = useEffectEvent(() => {
     if (focusPoints.length > 0) {
       const padding = {
-        top: topInset + PIN_MARGIN,
-        right: PIN_MARGIN,
-        bottom: bottomInset + CREDITS_HEIGHT + PIN_MARGIN / 2,
-        left: PIN_MARGIN,
+        top: topInset + pinRadius + spacing.sm,
+        right: pinRadius + spacing.lg,
+        bottom: bottomInset + CREDITS_HEIGHT + pinRadius,
+        left: pinRadius + spacing.lg,
       };
       map.current?.fitBoundingBox(
         getEnclosingBoundingBox(focusPoints),
@@ -71,7 +75,8 @@ export function RouteMap({
         ref={map}
         initialCamera={initialCamera}
         accessibilityLabel={t('mapLabel')}
-        bottomInset={bottomInset}>
+        bottomInset={bottomInset}
+        onViewportChange={onViewportChange}>
         {children}
         <UserLocationMarker />
       </BaseMap>

@@ -8,7 +8,7 @@ import {useAppSelector} from '../../redux/hooks';
 import {selectSeenIdentities} from '../../redux/savedSlice';
 import {usePlacesInArea} from '../map/usePlacesInArea';
 
-export const NEARBY_RADIUS_M = 1200;
+const NEARBY_RADIUS_M = 1200;
 
 /** Returns the top unseen sights around `center`, which must keep its identity between renders. Null loads nothing. */
 export function useNearbySights(

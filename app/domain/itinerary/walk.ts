@@ -1,5 +1,6 @@
 import {addMinutes} from 'date-fns/addMinutes';
 import {differenceInMinutes} from 'date-fns/differenceInMinutes';
+import {startOfMinute} from 'date-fns/startOfMinute';
 
 import {getBearing, getDistanceM} from '../geo/sphere';
 import type {Coordinate} from '../geo/types';
@@ -56,14 +57,14 @@ export function getWalkOrigin(
     : getLastWaypoint(walk);
 }
 
-/** Schedules the pending stops again, for a departure from `position` at `nowMs`. */
+/** Schedules the pending stops again, for a departure from `position` in the minute of `nowMs`. */
 export function retimeWalk(
   walk: Walk,
   position: Coordinate | null,
   nowMs: number,
 ): Walk {
   let origin = getWalkOrigin(walk, position);
-  let timeMs = nowMs;
+  let timeMs = startOfMinute(nowMs).getTime();
   const stops = walk.stops.map(stop => {
     if (stop.status !== 'pending') {
       return stop;

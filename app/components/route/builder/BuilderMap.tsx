@@ -1,7 +1,9 @@
 import {useIsFocused} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 
-import type {Coordinate} from '../../../domain/geo/types';
+import {PIN_DIAMETERS} from '../../../domain/clustering/pinGeometry';
+import {getViewportPoint} from '../../../domain/geo/mercator';
+import type {Coordinate, Viewport} from '../../../domain/geo/types';
 import {getLeg, type RoutePlan} from '../../../domain/itinerary/schedule';
 import type {RouteStop} from '../../../domain/itinerary/types';
 import {getPlaceKey} from '../../../domain/place/identity';
@@ -28,6 +30,21 @@ function getPlanPoints({start, stops}: RoutePlan): Coordinate[] {
   return getLeg(start, points[0]).isWalkable ? [...points, start] : points;
 }
 
+/** Stops are never clustered, as each must show its number; they get smaller pins instead. */
+function hasOverlappingPins(
+  places: readonly Coordinate[],
+  viewport: Viewport,
+): boolean {
+  const points = places.map(place => getViewportPoint(viewport, place));
+  return points.some((point, index) =>
+    points
+      .slice(0, index)
+      .some(
+        ({x, y}) => Math.hypot(point.x - x, point.y - y) < PIN_DIAMETERS.icon,
+      ),
+  );
+}
+
 /** Draws `plan`, or without one the top sights around the start. */
 export function BuilderMap({plan, ...insets}: BuilderMapProps): ReactElement {
   const dispatch = useAppDispatch();
@@ -39,6 +56,8 @@ export function BuilderMap({plan, ...insets}: BuilderMapProps): ReactElement {
     PREVIEW_SIGHT_COUNT,
   );
   const places = plan?.stops.map(stop => stop.place) ?? sights;
+  const [viewport, setViewport] = useState<Viewport | null>(null);
+  const isCrowded = viewport !== null && hasOverlappingPins(places, viewport);
   const focusKey = [
     start !== null,
     startChoice.kind === 'place'
@@ -49,13 +68,20 @@ export function BuilderMap({plan, ...insets}: BuilderMapProps): ReactElement {
   return (
     <RouteMap
       {...insets}
+      pinRadius={PIN_DIAMETERS.photo / 2}
+      onViewportChange={setViewport}
       focusPoints={
         plan ? getPlanPoints(plan) : [...(start ? [start] : []), ...sights]
       }
       focusKey={focusKey}>
       {plan && <RouteLine plan={plan} />}
       {plan?.stops.map(({place}, index) => (
-        <StopMarker key={getPlaceKey(place)} place={place} number={index + 1} />
+        <StopMarker
+          key={getPlaceKey(place)}
+          place={place}
+          number={index + 1}
+          variant={isCrowded ? 'icon' : 'photo'}
+        />
       ))}
       {sights.map(place => (
         <PlaceMarker

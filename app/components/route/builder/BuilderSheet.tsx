@@ -9,6 +9,7 @@ import {useTheme} from '../../../styles/theme';
 import {spacing} from '../../../styles/tokens';
 import {SheetFrame} from '../../../ui/overlay/SheetFrame';
 import {ButtonBar} from '../ButtonBar';
+import {useLayoutHeight} from '../useLayoutHeight';
 import {RouteExtras} from './RouteExtras';
 import {RouteNotices} from './RouteNotices';
 import {RouteOptions} from './RouteOptions';
@@ -17,8 +18,10 @@ import {StopList} from './StopList';
 import {SummaryContext, SummaryHandle} from './SummaryHandle';
 import type {RouteBuilder} from './useRouteBuilder';
 
-const COLLAPSED_HEIGHT = 96;
-const RESTING_SHARE = 0.6;
+const HANDLE_HEIGHT = 22;
+/** The resting sheet takes this share of its area, but shows at least a few stops. */
+const RESTING_SHARE = 0.55;
+const MIN_RESTING_LIST_HEIGHT = 190;
 const RESTING_INDEX = 1;
 
 interface BuilderSheetProps {
@@ -38,12 +41,23 @@ export function BuilderSheet({
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const [areaHeight, setAreaHeight] = useState(useWindowDimensions().height);
-  const [buttonsHeight, setButtonsHeight] = useState(0);
+  const [areaHeight, onAreaLayout] = useLayoutHeight(
+    useWindowDimensions().height,
+  );
+  const [summaryHeight, onSummaryLayout] = useLayoutHeight(0);
+  const [buttonsHeight, onButtonsLayout] = useLayoutHeight(0);
   const [snapIndex, setSnapIndex] = useState(RESTING_INDEX);
 
   const fullHeight = areaHeight - insets.top - spacing.sm;
-  const snapPoints = [COLLAPSED_HEIGHT, areaHeight * RESTING_SHARE, fullHeight];
+  const collapsedHeight = HANDLE_HEIGHT + summaryHeight;
+  const restingHeight = Math.min(
+    fullHeight - 1,
+    Math.max(
+      areaHeight * RESTING_SHARE,
+      collapsedHeight + MIN_RESTING_LIST_HEIGHT,
+    ),
+  );
+  const snapPoints = [collapsedHeight, restingHeight, fullHeight];
   const hiddenHeight = fullHeight - snapPoints[snapIndex];
   const coveredHeight =
     snapPoints[Math.min(snapIndex, RESTING_INDEX)] + buttonsHeight;
@@ -55,11 +69,13 @@ export function BuilderSheet({
   const {isOrderSettled, hasEnoughStops} = builder;
   return (
     <>
-      <View
-        onLayout={event => setAreaHeight(event.nativeEvent.layout.height)}
-        style={styles.area}>
+      <View onLayout={onAreaLayout} style={styles.area}>
         <SummaryContext
-          value={<RouteSummary builder={builder} schedule={schedule} />}>
+          value={
+            <View onLayout={onSummaryLayout}>
+              <RouteSummary builder={builder} schedule={schedule} />
+            </View>
+          }>
           <SheetFrame
             index={RESTING_INDEX}
             snapPoints={snapPoints}
@@ -89,7 +105,7 @@ export function BuilderSheet({
         </SummaryContext>
       </View>
       <View
-        onLayout={event => setButtonsHeight(event.nativeEvent.layout.height)}
+        onLayout={onButtonsLayout}
         style={[
           styles.buttons,
           {backgroundColor: colors.surface, borderColor: colors.divider},

@@ -45,9 +45,14 @@ export function RouteSummary({
             {name}
           </Text>
         )}
-        <Text role="heading" variant="sheetTitle">
-          {formatDuration(schedule.totalMinutes)}
-        </Text>
+        <View style={styles.total}>
+          <Text role="heading" variant="sheetTitle">
+            {formatDuration(schedule.totalMinutes)}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {t('summary.estimated')}
+          </Text>
+        </View>
         <Text variant="caption" color="textSecondary">
           {details.join(' · ')}
         </Text>
@@ -83,4 +88,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   text: {flex: 1},
+  total: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.xs + 2,
+  },
 });

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 
+import {PIN_DIAMETERS} from '../../../domain/clustering/pinGeometry';
 import type {Walk} from '../../../domain/itinerary/types';
 import {
   findNextStopIndex,
@@ -54,6 +55,7 @@ export function WalkMap({walk, ...insets}: WalkMapProps): ReactElement {
   return (
     <RouteMap
       {...insets}
+      pinRadius={PIN_DIAMETERS.selected / 2}
       focusPoints={focusPoints}
       focusKey={focusPoints.flatMap(({lat, lon}) => [lat, lon]).join()}>
       {stops.length > 0 && <RouteLine plan={{...walk, stops}} />}
@@ -65,7 +67,7 @@ export function WalkMap({walk, ...insets}: WalkMapProps): ReactElement {
               key={getPlaceKey(place)}
               place={place}
               number={index + 1}
-              isNext={index === nextIndex}
+              variant={index === nextIndex ? 'selected' : 'photo'}
               isVisited={status === 'visited'}
             />
           ),
