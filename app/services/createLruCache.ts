@@ -10,7 +10,7 @@ export interface LruCache<Value> {
 export function createLruCache<Value>(maxSize: number): LruCache<Value> {
   const values = new Map<string, Value>();
 
-  function set(key: string, value: Value): void {
+  function setValue(key: string, value: Value): void {
     values.delete(key);
     values.set(key, value);
     if (values.size > maxSize) {
@@ -23,11 +23,11 @@ export function createLruCache<Value>(maxSize: number): LruCache<Value> {
     get(key) {
       const value = values.get(key);
       if (value !== undefined) {
-        set(key, value);
+        setValue(key, value);
       }
       return value;
     },
-    set,
+    set: setValue,
     delete(key) {
       values.delete(key);
     },

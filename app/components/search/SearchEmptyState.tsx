@@ -28,7 +28,7 @@ export function SearchEmptyState({
   const {openTab} = useAppNavigation();
   const clearAction: ButtonProps = {
     label: t('empty.clear'),
-    variant: 'secondary',
+    variant: 'text',
     onPress: () => search.setText(''),
   };
   const actions: Record<EmptyKind, ButtonProps> = {
@@ -36,7 +36,6 @@ export function SearchEmptyState({
     noOfflineResults: clearAction,
     noRegions: {
       label: t('empty.openRegions'),
-      variant: 'secondary',
       onPress: () => openTab('Regions'),
     },
     failed: {label: t('common:retry'), onPress: search.retryOnline},

@@ -146,7 +146,7 @@ test('offline, a favourite outside every region is found', async () => {
   const app = await openSearch();
   await typeQuery('louvre');
   await pressButton(/Louvre/);
-  await pressButton('Favourite');
+  fireEvent.press(await screen.findByRole('checkbox', {name: 'Favourite'}));
   await waitFor(() =>
     expect(
       app.disk.listFilePaths('user').map(path => app.disk.readText(path)),

@@ -12,6 +12,7 @@ test.each([
   ['Old San Marco Square', 'san s', ['San', 'S']],
   ['🗼 東京タワー', 'たわー', ['タワー']],
   ['경복궁', '경보', ['경복']],
+  ["Saint Peter's Castle", 'st peters', ["Peter's"]],
   ['Pantheon', 'xyz', []],
   ['Pantheon', '.*', []],
 ])('in %j, %j marks %j', (text, query, expectedParts) => {

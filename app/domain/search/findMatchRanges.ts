@@ -1,6 +1,10 @@
 import {isFuzzyPrefix} from './editDistance';
 import {normalizeSearchText} from './normalizeSearchText';
-import {createSpacelessPattern, getQueryWords} from './queryText';
+import {
+  createSpacelessPattern,
+  getQueryWords,
+  hasUnspacedScript,
+} from './queryText';
 
 /** Offsets into a text; `end` is exclusive. */
 export interface TextRange {
@@ -43,11 +47,18 @@ function mapText(text: string): MappedText {
   return {normalized: characters.join(''), sourceOffsets};
 }
 
-/** Prefers a match that starts a word. */
-function findLiteralRange(text: string, query: string): TextRange | null {
+/** Prefers a match that starts a word, and requires one below `minInnerLength`. */
+function findLiteralRange(
+  text: string,
+  query: string,
+  minInnerLength = 0,
+): TextRange | null {
   const wordStart = text.indexOf(` ${query}`) + 1;
   if (wordStart > 0) {
     return {start: wordStart, end: wordStart + query.length};
+  }
+  if (query.length < minInnerLength) {
+    return null;
   }
   const match = createSpacelessPattern(query).exec(text);
   return match && {start: match.index, end: match.index + match[0].length};
@@ -69,8 +80,10 @@ function findWordRanges(text: string, query: string): TextRange[] {
   const ranges: TextRange[] = [];
   let remainingText = text;
   for (const word of getQueryWords(query)) {
+    // Two letters of an alphabet occur inside some word by chance.
+    const minInnerLength = hasUnspacedScript(word) ? 0 : 3;
     const range =
-      findLiteralRange(remainingText, word) ??
+      findLiteralRange(remainingText, word, minInnerLength) ??
       findFuzzyRange(remainingText, word);
     if (range) {
       ranges.push(range);

@@ -5,24 +5,24 @@ import type {RequestOptions} from '../types';
 
 async function startSearchApi() {
   const api = await startApi([{title: 'Old Bridge'}]);
-  const search = (options: Partial<RequestOptions> = {}) =>
+  const searchArea = (options: Partial<RequestOptions> = {}) =>
     api.wikipedia.searchArea(AREA, 'en', 'distance', {
       ...api.options,
       ...options,
     });
-  return {...api, search};
+  return {...api, searchArea};
 }
 
 test('sends the User-Agent', async () => {
-  const {server, fake, search} = await startSearchApi();
-  await search();
+  const {server, fake, searchArea} = await startSearchApi();
+  await searchArea();
   expect(server.requests[0].userAgent).toBe(fake.services.config.userAgent);
 });
 
 test('sends maxlag with download requests only', async () => {
-  const {server, search} = await startSearchApi();
-  await search();
-  await search({priority: 'download'});
+  const {server, searchArea} = await startSearchApi();
+  await searchArea();
+  await searchArea({priority: 'download'});
   const values = server.requests.map(({params}) => params.maxlag);
   expect(values).toEqual([undefined, '5']);
 });
@@ -38,9 +38,9 @@ test.each<[Fault, string]>([
   [{type: 'connectionReset'}, 'unreachable'],
   [{type: 'truncatedBody'}, 'unreachable'],
 ])('retries %j after 2, 4 and 8 s, then fails as %s', async (fault, kind) => {
-  const {server, retryDelaysMs, search} = await startSearchApi();
+  const {server, retryDelaysMs, searchArea} = await startSearchApi();
   server.setInterceptor(() => fault);
-  await expect(search()).rejects.toMatchObject({kind});
+  await expect(searchArea()).rejects.toMatchObject({kind});
   expect(retryDelaysMs).toEqual([2000, 4000, 8000]);
 });
 
@@ -50,19 +50,19 @@ test.each<[Fault, number[]]>([
   [{type: 'status', status: 429}, [11_000, 11_000]],
   [{type: 'maxlag'}, [5000, 5000]],
 ])('recovers from %j after waiting %j ms', async (fault, expectedDelaysMs) => {
-  const {failRequests, retryDelaysMs, search} = await startSearchApi();
+  const {failRequests, retryDelaysMs, searchArea} = await startSearchApi();
   failRequests(fault, fault);
-  expect((await search()).hits).toHaveLength(1);
+  expect((await searchArea()).hits).toHaveLength(1);
   expect(retryDelaysMs).toEqual(expectedDelaysMs);
 });
 
 test('holds other requests until Retry-After has passed', async () => {
-  const {server, clock, failRequests, search} = await startSearchApi();
+  const {server, clock, failRequests, searchArea} = await startSearchApi();
   failRequests({type: 'status', status: 429, retryAfterSeconds: 30});
   await new Promise<void>(onRetry => {
-    void search({onRetry}).catch(() => undefined);
+    void searchArea({onRetry}).catch(() => undefined);
   });
-  const other = search();
+  const other = searchArea();
   await clock.advanceTime(0);
   expect(clock.getPendingDelaysMs()).toEqual([30_000, 30_000]);
   expect(server.requests).toHaveLength(1);
@@ -71,36 +71,38 @@ test('holds other requests until Retry-After has passed', async () => {
 });
 
 test('does not retry a parameter error', async () => {
-  const {server, failRequests, search} = await startSearchApi();
+  const {server, failRequests, searchArea} = await startSearchApi();
   failRequests({type: 'apiError', code: 'invalid-coord'});
-  await expect(search()).rejects.toMatchObject({kind: 'invalidRequest'});
+  await expect(searchArea()).rejects.toMatchObject({kind: 'invalidRequest'});
   expect(server.requests).toHaveLength(1);
 });
 
 test('times out after 15 s', async () => {
-  const {server, clock, search} = await startSearchApi();
+  const {server, clock, searchArea} = await startSearchApi();
   server.setInterceptor(() => {
     void clock.advanceTime(15_000);
     return {type: 'noResponse'};
   });
-  await expect(search()).rejects.toMatchObject({kind: 'timeout'});
+  await expect(searchArea()).rejects.toMatchObject({kind: 'timeout'});
   expect(server.requests).toHaveLength(4);
 });
 
 test('sends no request in airplane mode', async () => {
-  const {server, fake, search} = await startSearchApi();
+  const {server, fake, searchArea} = await startSearchApi();
   fake.device.setState({isAirplaneMode: true});
-  await expect(search()).rejects.toMatchObject({kind: 'offline'});
+  await expect(searchArea()).rejects.toMatchObject({kind: 'offline'});
   expect(server.requests).toEqual([]);
 });
 
 test('rejects with AbortError when aborted in flight', async () => {
-  const {server, clock, search} = await startSearchApi();
+  const {server, clock, searchArea} = await startSearchApi();
   const controller = new AbortController();
   server.setInterceptor(() => {
     controller.abort();
     return {type: 'noResponse'};
   });
-  await expect(search({signal: controller.signal})).rejects.toThrow(AbortError);
+  await expect(searchArea({signal: controller.signal})).rejects.toThrow(
+    AbortError,
+  );
   expect(clock.getPendingDelaysMs()).toEqual([]);
 });
