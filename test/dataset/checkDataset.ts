@@ -1,5 +1,6 @@
 import {startFakeServer} from '../../dev/server/startFakeServer';
 import {checkEnglishRegion} from './checkEnglishRegion';
+import {checkEstimate} from './checkEstimate';
 import {checkLocalizedRegion} from './checkLocalizedRegion';
 import {createReport} from './report';
 
@@ -12,6 +13,7 @@ async function checkDataset(): Promise<void> {
     if (server.dataset.places.some(({lang}) => lang === 'es')) {
       await checkLocalizedRegion(server, 'es', report);
     }
+    await checkEstimate(server, report);
     console.log(summaryLine);
   } finally {
     await server.close();

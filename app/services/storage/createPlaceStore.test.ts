@@ -102,6 +102,23 @@ test.each([
   },
 );
 
+test('overlapping regions merge into one list, most notable first', async () => {
+  const places = CITY_PLACES.slice(0, 300);
+  const {store} = await createStore(places.slice(0, 200), places.slice(100));
+
+  expect(getIds(await store.queryBoundingBox(CITY, 'en'))).toEqual(
+    getIds(places.sort(compareNotability)),
+  );
+});
+
+test('a pan that keeps whole regions in view returns the same list', async () => {
+  const {store} = await createStore([CITY_PLACES[0]], [CITY_PLACES[1]]);
+
+  const entries = await store.queryBoundingBox(CITY, 'en');
+
+  expect(await store.queryBoundingBox([0, 40, 20, 60], 'en')).toBe(entries);
+});
+
 test('getPlace tells equal page ids of two languages apart', async () => {
   const spanish = createPlace({pageId: 1, lang: 'es', wikidataId: 'Q2'});
   const {store} = await createStore([createPlace({pageId: 1}), spanish]);

@@ -1,7 +1,7 @@
 import {getPlaceKey} from '../../domain/place/identity';
-import {mergePlaces} from '../../domain/place/mergePlaces';
 import {createEmitter} from '../createEmitter';
 import {createAsyncCache} from './asyncCache';
+import {createEntryMerger} from './createEntryMerger';
 import type {IndexEntry} from './indexChunk';
 import {getRegionDirectory, REGIONS_DIRECTORY} from './paths';
 import {createPlaceShards} from './placeShards';
@@ -10,23 +10,13 @@ import {createManifestFile} from './regionManifest';
 import type {PlaceStore, StorageServices, TitleIndex} from './types';
 import {writeRegionIndex} from './writeRegionIndex';
 
-function mergeRegionEntries(
-  lists: ReadonlyArray<readonly IndexEntry[]>,
-  lang: string,
-): readonly IndexEntry[] {
-  const nonEmptyLists = lists.filter(list => list.length > 0);
-  // One region's list already holds one article per identity.
-  return nonEmptyLists.length === 1
-    ? nonEmptyLists[0]
-    : mergePlaces(nonEmptyLists, lang);
-}
-
 /** Reads nothing until the first call, and then only what the call needs. */
 export function createPlaceStore(services: StorageServices): PlaceStore {
   const {files} = services;
   const changes = createEmitter();
   const damage = createEmitter();
   const shards = createPlaceShards(services, damage.emit);
+  const mergeRegionEntries = createEntryMerger(services.clock);
   let revision = 0;
 
   const indexes = createAsyncCache<RegionIndex | null>(async regionId => {

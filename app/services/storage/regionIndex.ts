@@ -1,6 +1,7 @@
 import {
   containsCoordinate,
   intersectsBoundingBox,
+  splitAtAntimeridian,
 } from '../../domain/geo/boundingBox';
 import type {BoundingBox} from '../../domain/geo/types';
 import {createTimeSlicer} from '../createTimeSlicer';
@@ -13,6 +14,18 @@ export interface RegionIndex {
   manifest: RegionManifest;
   queryBoundingBox(bbox: BoundingBox): Promise<readonly IndexEntry[]>;
   getAllEntries(): Promise<readonly IndexEntry[]>;
+}
+
+/** `chunkBox` never crosses the antimeridian. */
+function containsChunk(
+  bbox: BoundingBox,
+  [minLon, minLat, maxLon, maxLat]: BoundingBox,
+): boolean {
+  return splitAtAntimeridian(bbox).some(
+    half =>
+      containsCoordinate(half, {lat: minLat, lon: minLon}) &&
+      containsCoordinate(half, {lat: maxLat, lon: maxLon}),
+  );
 }
 
 export function openRegionIndex(
@@ -52,33 +65,49 @@ export function openRegionIndex(
     }
   }
 
+  async function getAllEntries(): Promise<readonly IndexEntry[]> {
+    await loadChunks(chunkNumbers);
+    // A damaged chunk leaves holes.
+    allEntries ??= entriesByRank.filter(Boolean);
+    return allEntries;
+  }
+
+  /** Flagging the matches by rank orders them without a sort. */
+  function collectMatches(
+    bbox: BoundingBox,
+    numbers: readonly number[],
+  ): IndexEntry[] {
+    const {placeCount} = region;
+    const isMatch = new Uint8Array(placeCount);
+    for (const chunkNumber of numbers) {
+      const isContained = containsChunk(bbox, chunkBoxes[chunkNumber]);
+      chunkRanks[chunkNumber]?.forEach(rank => {
+        if (isContained || containsCoordinate(bbox, entriesByRank[rank])) {
+          isMatch[rank] = 1;
+        }
+      });
+    }
+    const matches: IndexEntry[] = [];
+    for (let rank = 0; rank < placeCount; rank++) {
+      if (isMatch[rank] === 1) {
+        matches.push(entriesByRank[rank]);
+      }
+    }
+    return matches;
+  }
+
   return {
     manifest,
+    getAllEntries,
     async queryBoundingBox(bbox) {
+      if (chunkBoxes.every(chunkBox => containsChunk(bbox, chunkBox))) {
+        return getAllEntries();
+      }
       const numbers = chunkNumbers.filter(chunkNumber =>
         intersectsBoundingBox(chunkBoxes[chunkNumber], bbox),
       );
       await loadChunks(numbers);
-      // Flagging matches by rank orders them without a sort.
-      const isMatch = new Uint8Array(region.placeCount);
-      numbers.forEach(chunkNumber =>
-        chunkRanks[chunkNumber]?.forEach(rank => {
-          isMatch[rank] = Number(containsCoordinate(bbox, entriesByRank[rank]));
-        }),
-      );
-      const matches: IndexEntry[] = [];
-      for (let rank = 0; rank < region.placeCount; rank++) {
-        if (isMatch[rank] === 1) {
-          matches.push(entriesByRank[rank]);
-        }
-      }
-      return matches;
-    },
-    async getAllEntries() {
-      await loadChunks(chunkNumbers);
-      // A damaged chunk leaves holes.
-      allEntries ??= entriesByRank.filter(Boolean);
-      return allEntries;
+      return collectMatches(bbox, numbers);
     },
   };
 }
