@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: sizes.button,
     minWidth: sizes.touchTarget,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     flexDirection: 'row',
@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
   },
-  compact: {minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg},
+  compact: {minHeight: sizes.touchTarget},
   text: {paddingHorizontal: spacing.sm},
   label: {flexShrink: 1, textAlign: 'center'},
 });

@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   text: {maxWidth: 320, textAlign: 'center'},
-  action: {marginTop: spacing.md},
+  action: {minWidth: 180, marginTop: spacing.md, paddingHorizontal: spacing.xl},
 });

@@ -25,7 +25,7 @@ export function PlaceContent({
   return (
     <View style={styles.content}>
       <PlaceHero entry={entry} place={place} onClose={onClose} />
-      <PlaceHeading entry={entry} summary={summary} />
+      <PlaceHeading entry={place ?? entry} summary={summary} />
       <PlaceSummary
         details={summary.isLoading ? {status: 'loading'} : details}
         summary={summary}
