@@ -32,6 +32,10 @@ it("passes a minimum zoom of 0 instead of the library's default of 10", async ()
   );
 });
 
+it('lists the 130 glyph ranges that a pack holds', () => {
+  expect(tilePacks.glyphRangeStarts).toHaveLength(130);
+});
+
 it('extends the bounds past 180° across the antimeridian', async () => {
   await tilePacks.create({...REQUEST, bbox: [179.75, -17, -179.75, -16.5]});
 

@@ -9,6 +9,21 @@ import {createEmitter} from '../createEmitter';
 import type {TilePack, TilePacks, TilePackStatus} from '../platform/tilePacks';
 import {assertHttpUrl} from './assertHttpUrl';
 
+const GLYPH_RANGE_SIZE = 256;
+
+function isIdeographOrHangul(codePoint: number): boolean {
+  return (
+    (codePoint >= 0x4e00 && codePoint <= 0x9fff) ||
+    (codePoint >= 0xac00 && codePoint <= 0xd7af)
+  );
+}
+
+/** A pack omits the scripts that MapLibre draws with the device's fonts. */
+const GLYPH_RANGE_STARTS = Array.from(
+  {length: 0x10000 / GLYPH_RANGE_SIZE},
+  (_value, index) => index * GLYPH_RANGE_SIZE,
+).filter(start => !isIdeographOrHangul(start));
+
 /** Progress events are throttled and start late, so callers poll `getStatus`. */
 function ignoreProgress(): void {}
 
@@ -45,6 +60,7 @@ export function createNativeTilePacks(): TilePacks {
   }
 
   return {
+    glyphRangeStarts: GLYPH_RANGE_STARTS,
     async create({regionId, styleUrl, bbox, minZoom, maxZoom}) {
       // On Android a pack with any other scheme neither finishes nor fails.
       assertHttpUrl(styleUrl);

@@ -29,6 +29,8 @@ export interface TilePackStatus {
 }
 
 export interface TilePacks {
+  /** The first code point of each glyph range that a pack holds per font stack. */
+  glyphRangeStarts: readonly number[];
   /** Starts the download at once. */
   create(request: TilePackRequest): Promise<TilePack>;
   list(): Promise<TilePack[]>;
