@@ -40,7 +40,7 @@ export function checkSearch(
   {entries, normalizedTitles}: TitleIndex,
   report: Report,
 ): void {
-  const search = (query: string, limit: number) =>
+  const findTitles = (query: string, limit: number) =>
     searchTitles(normalizedTitles, query, limit).map(
       index => normalizedTitles[index],
     );
@@ -48,7 +48,7 @@ export function checkSearch(
     'each title typed in full comes first',
     entries
       .map(({title}) => title)
-      .filter(title => search(title, 1)[0] !== normalizeSearchText(title)),
+      .filter(title => findTitles(title, 1)[0] !== normalizeSearchText(title)),
   );
 
   const getRandom = createSeededRandom(SEED);
@@ -57,7 +57,7 @@ export function checkSearch(
     const unaccented = entries[index].title
       .normalize('NFD')
       .replace(/\p{M}/gu, '');
-    return search(addTypo(unaccented, getRandom), 5).includes(
+    return findTitles(addTypo(unaccented, getRandom), 5).includes(
       normalizedTitles[index],
     );
   }).length;

@@ -7,7 +7,7 @@ import type {JobContext} from './JobContext';
 import {openJobJournal} from './openJobJournal';
 
 /** This many failures in a row mean a broken connection, not bad photos. */
-export const MAX_CONSECUTIVE_FAILURES = 5;
+const MAX_CONSECUTIVE_FAILURES = 5;
 
 /** Maps photo keys to thumbnail URLs, most notable first. */
 export function getThumbnailUrls(places: Iterable<Place>): Map<string, string> {

@@ -7,7 +7,7 @@ import {isDiskFullMessage, JobError} from './jobFailure';
 const FIRST_POLL_DELAY_MS = 10;
 const MAX_POLL_DELAY_MS = 500;
 /** The engine has no failed state, so this much time without progress counts as a failure. */
-export const STALL_TIMEOUT_MS = 30_000;
+const STALL_TIMEOUT_MS = 30_000;
 
 function getHttpStatus(errorMessage: string): number | null {
   const match = errorMessage.match(/status code (\d{3})/);
