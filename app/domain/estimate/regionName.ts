@@ -5,8 +5,8 @@ import {MAX_REGION_NAME_LENGTH} from '../region/limits';
 
 /** Leaves room for the words that a suggested name adds to a title. */
 const MAX_TITLE_LENGTH = MAX_REGION_NAME_LENGTH - 20;
-const QUALIFIER_PATTERN = /(?:, | \()([^,)]+)/;
-const MIN_QUALIFIER_COUNT = 2;
+const QUALIFIER_PATTERN = /^[^(]+?, ([^,(]+)/;
+const MIN_QUALIFIER_COUNT = 3;
 
 /** What a region is named after. */
 export interface Namesake {
@@ -30,12 +30,12 @@ export function getShortTitle(title: string): string {
 function findTownInTitles(places: readonly PlaceEntry[]): Namesake | null {
   const placesByQualifier = groupBy(
     places.filter(({category}) => category !== 'area'),
-    ({title}) => QUALIFIER_PATTERN.exec(title)?.[1] ?? '',
+    ({title}) => QUALIFIER_PATTERN.exec(title)?.[1].trim() ?? '',
   );
   const [town] = [...placesByQualifier]
-    // A lower-case qualifier names a kind, as in "Noma (restaurant)".
-    .filter(([name]) => name !== name.toLowerCase())
-    .filter(([, members]) => members.length >= MIN_QUALIFIER_COUNT)
+    .filter(
+      ([name, members]) => name !== '' && members.length >= MIN_QUALIFIER_COUNT,
+    )
     .sort(([, first], [, second]) => second.length - first.length)
     .map(([name, [place]]) => ({
       place,

@@ -22,6 +22,7 @@ type SearchArea = WikipediaClient['searchArea'];
 
 /** A square region of the maximum area has this many cells. */
 const MAX_CELL_COUNT = 16;
+const TOP_HIT_COUNT = 2 * MAX_PAGES_PER_REQUEST;
 const FINE_GRID_CELL_M = 100;
 
 interface CellSurvey {
@@ -91,7 +92,7 @@ export async function surveyArea(
       surveys.push(await surveyCell(searchArea, cell, wikiLang, options));
     }
   }
-  const topHitsPerCell = Math.floor(MAX_PAGES_PER_REQUEST / cells.length);
+  const topHitsPerCell = Math.floor(TOP_HIT_COUNT / surveys.length);
   return {
     bbox,
     lang,

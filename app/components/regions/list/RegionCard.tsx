@@ -9,6 +9,7 @@ import {Card} from '../../../ui/Card';
 import {IconButton} from '../../../ui/IconButton';
 import {Text} from '../../../ui/Text';
 import {Touchable} from '../../../ui/Touchable';
+import {TranslationStatus} from '../../translation/TranslationStatus';
 import {useRegion} from '../regionSelectors';
 import {useRegionActions} from '../useRegionActions';
 import {JobStatus} from './JobStatus';
@@ -88,6 +89,7 @@ export const RegionCard = memo(function RegionCardContent({
           ) : (
             <StoppedStatus region={region} />
           )}
+          <TranslationStatus region={region} />
         </View>
       </Pressable>
     </Card>

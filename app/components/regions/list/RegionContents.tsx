@@ -8,6 +8,7 @@ import {spacing} from '../../../styles/tokens';
 import {Notice} from '../../../ui/Notice';
 import {Tag} from '../../../ui/Tag';
 import {Text} from '../../../ui/Text';
+import {TranslationTag} from '../../translation/TranslationTag';
 import {describeContents} from '../regionText';
 
 /** The figures and tags of a region that works offline. */
@@ -24,6 +25,7 @@ export function RegionContents({region}: {region: Region}): ReactElement {
         {region.state === 'updating' && (
           <Tag tone="accent" icon="sync" label={t('job.updating')} />
         )}
+        <TranslationTag region={region} />
         {region.missingPhotoCount > 0 && (
           <Tag
             icon="image-outline"

@@ -5,6 +5,7 @@ import {MAX_REGION_NAME_LENGTH} from '../../../domain/region/limits';
 import {ActionSheet} from '../../../ui/overlay/ActionSheet';
 import {ConfirmDialog} from '../../../ui/overlay/ConfirmDialog';
 import {PromptDialog} from '../../../ui/overlay/PromptDialog';
+import {useTranslationActions} from '../../translation/useTranslationActions';
 import {useRegion} from '../regionSelectors';
 import {useRegionActions} from '../useRegionActions';
 import {useRegionMenu} from './useRegionMenu';
@@ -33,7 +34,8 @@ export function RegionOverlays({
     setRegionId(overlay.regionId);
   }
   const region = useRegion(regionId);
-  const menuActions = useRegionMenu(region, onChange);
+  const translation = useTranslationActions(region ?? null);
+  const menuActions = useRegionMenu(region, translation.actions, onChange);
   if (!region) {
     return null;
   }
@@ -47,8 +49,10 @@ export function RegionOverlays({
       <ActionSheet
         {...getOverlayProps('menu')}
         title={name}
+        subtitle={translation.explanation ?? undefined}
         actions={menuActions}
       />
+      {translation.overlays}
       <PromptDialog
         {...getOverlayProps('rename')}
         title={t('menu.renameTitle')}

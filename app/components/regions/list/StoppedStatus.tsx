@@ -23,9 +23,14 @@ export function StoppedStatus({region}: {region: Region}): ReactElement | null {
     <View style={styles.status}>
       <View style={styles.row}>
         {failure === null ? (
-          <Text variant="secondary" color="textSecondary" style={styles.text}>
-            {t('card.cancelled')}
-          </Text>
+          <View style={styles.text}>
+            <Text variant="secondaryStrong" color="textSecondary">
+              {t('card.cancelled')}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {t('card.cancelledHint')}
+            </Text>
+          </View>
         ) : (
           <View aria-live="polite" style={styles.text}>
             <Text variant="secondaryStrong" color="error">

@@ -11,6 +11,7 @@ import type {RegionOverlay} from './RegionOverlays';
 /** Returns the rows of the action sheet that apply to the state of `region`. */
 export function useRegionMenu(
   region: Region | undefined,
+  translationRows: readonly ListRowProps[],
   openOverlay: (overlay: RegionOverlay) => void,
 ): ListRowProps[] {
   const {t} = useTranslation('regions');
@@ -50,6 +51,7 @@ export function useRegionMenu(
         icon: 'close-circle-outline',
         onPress: () => runCommand(commands => commands.cancel(regionId)),
       },
+    ...translationRows,
     {
       label: tCommon('rename'),
       icon: 'pencil-outline',

@@ -24,6 +24,8 @@ import {
 const CITY_ZOOM = 12;
 /** The panel's height with a one-line notice. */
 const USUAL_PANEL_HEIGHT = 236;
+/** The panel can grow by this much, one line of text, before the frame has to move. */
+const PANEL_HEIGHT_TOLERANCE = 20;
 
 export interface FrameLayout {
   viewport: Viewport;
@@ -88,7 +90,9 @@ export function useAreaSelection(): AreaSelection {
     setFrame,
     setPanelHeight(height) {
       setPanelHeight(height);
-      setReservedHeight(reserved => Math.max(reserved, height));
+      setReservedHeight(reserved =>
+        height > reserved + PANEL_HEIGHT_TOLERANCE ? height : reserved,
+      );
     },
     scaleArea(factor) {
       // The destination of a move in progress, so that quick taps add up.

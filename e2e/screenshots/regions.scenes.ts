@@ -1,0 +1,107 @@
+import type {AppDriver} from '../support/AppDriver';
+import {chooseRegionAction} from '../support/regions';
+import {openMainTab} from '../support/savedItems';
+import {expect, scene} from '../support/scenes';
+
+const LONG_NAME = 'The long weekend with Aunt Wilhelmina and the twins in May';
+
+async function launchWithRegion(app: AppDriver, name: string): Promise<void> {
+  await app.launch({
+    regions: [{name, bbox: app.server.dataset.boundingBox}],
+    device: {localeTags: ['en-GB']},
+  });
+  await openMainTab(app.page, 'Regions');
+  await expect(app.page.getByText('Ready offline')).toBeVisible();
+}
+
+/** Queues downloads of the dataset's box, which start at the next launch. */
+async function queueRegions(app: AppDriver, names: string[]): Promise<void> {
+  await app.prepareData(
+    async ({regions}, {names: regionNames, bbox}) => {
+      for (const name of regionNames) {
+        await regions.download({name, bbox, lang: 'en', allowsCellular: false});
+      }
+    },
+    {names, bbox: app.server.dataset.boundingBox},
+  );
+  await openMainTab(app.page, 'Regions');
+}
+
+scene('regions without any', async ({app, page, capture}) => {
+  await app.launch();
+  await openMainTab(page, 'Regions');
+  await capture('regions-empty');
+});
+
+scene('a ready region and its actions', async ({app, page, capture}) => {
+  await launchWithRegion(app, 'Old town');
+  await capture('regions-ready');
+  await page.getByRole('button', {name: 'Actions for Old town'}).click();
+  await capture('regions-menu');
+  await page.getByRole('button', {name: 'Rename'}).click();
+  await page.getByRole('textbox').fill(LONG_NAME);
+  await capture('regions-rename');
+  await page.getByRole('button', {name: 'Save', exact: true}).click();
+  await chooseRegionAction(page, LONG_NAME, 'Delete');
+  await capture('regions-delete');
+});
+
+scene('a region being updated', async ({app, page, server, capture}) => {
+  await launchWithRegion(app, LONG_NAME);
+  server.setMode('unresponsive');
+  await chooseRegionAction(page, LONG_NAME, /^Update/);
+  await capture('regions-updating');
+  server.setInterceptor(() => ({type: 'status', status: 404}));
+  await app.skipTime(15_000);
+  await expect(page.getByText(/Update failed/)).toBeVisible();
+  await capture('regions-update-failed');
+});
+
+scene('running and waiting downloads', async ({app, page, server, capture}) => {
+  await app.launch();
+  server.setInterceptor(({kind}) =>
+    kind === 'thumbnail' ? {type: 'delay', delayMs: 6000} : undefined,
+  );
+  await queueRegions(app, ['Old town', 'Harbour']);
+  await expect(page.getByText(/Saving photos.*left/)).toBeVisible();
+  await capture('regions-downloading');
+  await page.getByRole('button', {name: 'Cancel Old town'}).click();
+  await capture('regions-cancel-question');
+  await page.getByRole('button', {name: 'Keep downloading'}).click();
+  await app.setDevice({isCellular: true});
+  await capture('regions-cellular-question');
+  await page.getByRole('button', {name: 'Wait for Wi-Fi'}).click();
+  await capture('regions-waiting-for-wifi');
+  await app.setDevice({isAirplaneMode: true});
+  await page.getByRole('button', {name: 'Cancel Harbour'}).click();
+  await capture('regions-offline-and-cancelled');
+});
+
+scene('failed downloads', async ({app, page, server, capture}) => {
+  await app.launch();
+  server.setInterceptor(({kind}) =>
+    kind === 'api' ? {type: 'status', status: 404} : undefined,
+  );
+  await queueRegions(app, ['Old town', 'Harbour']);
+  await expect(page.getByRole('button', {name: /^Retry/})).toHaveCount(2);
+  await app.setFreeBytes(1000);
+  await page.getByRole('button', {name: 'Retry Harbour'}).click();
+  await expect(page.getByText(/Not enough space/)).toBeVisible();
+  await capture('regions-failed');
+});
+
+scene('damaged storage', async ({app, page, capture}) => {
+  await launchWithRegion(app, 'Old town');
+  await app.stop();
+  await page.evaluate(() => {
+    const {disk} = window.wayside.fake;
+    disk.dropDownloads();
+    disk.writeText('user/regions/damaged.json', '{');
+  });
+  await app.restart();
+  await openMainTab(page, 'Regions');
+  await expect(
+    page.getByText('Needs downloading again', {exact: true}),
+  ).toBeVisible();
+  await capture('regions-damaged');
+});
