@@ -9,7 +9,11 @@
     <title>Wayside preview</title>
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root">
+      <main class="note">
+        Preparing the preview. The first start takes longer.
+      </main>
+    </div>
     <script type="module" src="./panel/main.tsx"></script>
   </body>
 </html>
