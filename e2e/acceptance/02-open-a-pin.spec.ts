@@ -17,10 +17,9 @@ test('acceptance check 2: a pin opens its title, photo, summary in the chosen la
 
   const sheet = page.getByRole('dialog', {name: title});
   await expect(sheet.getByRole('heading', {name: title})).toBeVisible();
-  await expect(sheet.locator('img').first()).not.toHaveJSProperty(
-    'naturalWidth',
-    0,
-  );
+  await expect(
+    sheet.getByLabel(`Photo of ${title}`).locator('img').first(),
+  ).not.toHaveJSProperty('naturalWidth', 0);
   await expect(sheet.getByText(extract)).toBeVisible();
   await expect(sheet.getByText(/^[\d.]+ k?m$/)).toBeVisible();
 });

@@ -117,6 +117,15 @@ describe('offline', () => {
     ).toBeOnTheScreen();
   });
 
+  test('an empty view inside a region is not called undownloaded', async () => {
+    const app = await renderTown(OFFLINE_IN_TOWN);
+    await findButton('Old Church');
+
+    app.map.setCamera({zoom: 19});
+
+    expect(await screen.findByText(NO_PLACES_HINT)).toBeOnTheScreen();
+  });
+
   test('loads the area when the connection returns', async () => {
     const app = await renderTown({device: {isAirplaneMode: true}});
     await screen.findByText('No places saved for this area');

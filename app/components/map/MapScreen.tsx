@@ -6,8 +6,9 @@ import {BaseMap} from './BaseMap';
 import {MapFooter} from './controls/MapFooter';
 import {MapHeader} from './controls/MapHeader';
 import {MapStatus} from './controls/MapStatus';
-import {PinLayer} from './pins/PinLayer';
 import {PlaceListSheet} from './controls/PlaceListSheet';
+import {StatusBarScrim} from './controls/StatusBarScrim';
+import {PinLayer} from './pins/PinLayer';
 import {RegionOutlines} from './RegionOutlines';
 import {useMapScreen} from './useMapScreen';
 import {UserLocationMarker} from './UserLocationMarker';
@@ -28,6 +29,7 @@ export function MapScreen(): ReactElement {
         <PinLayer layout={layout} onClusterPress={screen.handleClusterPress} />
         <UserLocationMarker />
       </BaseMap>
+      <StatusBarScrim />
       <MapHeader
         isVisible={!screen.hasSelection}
         onLayout={controls.layoutHandlers.header}>

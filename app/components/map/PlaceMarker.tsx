@@ -18,13 +18,8 @@ import {SelectionAnimation} from './pins/SelectionAnimation';
 /** Room for the badges and the shadow, as Android clips a marker to its layout box. */
 const PIN_PADDING = 7;
 
-// A featured pin is lowest, so that its label's box takes no taps from neighbours.
-const Z_INDEXES: Record<Pin['variant'], number> = {
-  featured: 1,
-  icon: 2,
-  photo: 3,
-  selected: 20,
-};
+// A labelled pin is lowest, so that its label's box takes no taps from neighbours.
+const Z_INDEXES = {labelled: 1, plain: 2, selected: 20};
 
 interface PlaceMarkerProps {
   place: PlaceEntry;
@@ -68,7 +63,11 @@ export function PlaceMarker({
     <map.Marker
       id={id}
       coordinate={place}
-      zIndex={Z_INDEXES[variant]}
+      zIndex={
+        isSelected
+          ? Z_INDEXES.selected
+          : Z_INDEXES[label ? 'labelled' : 'plain']
+      }
       accessibilityLabel={accessibilityLabel}
       contentRevision={[...appearance, place.photoKey, photoLoadCount].join()}
       onPress={onPress}>

@@ -1,8 +1,7 @@
-import {useMemo, useSyncExternalStore} from 'react';
+import {useMemo} from 'react';
 
 import type {Viewport} from '../../domain/geo/types';
 import {getPackTemplate} from '../../domain/region/getPackTemplate';
-import {useRuntime} from '../../providers/hooks';
 import {selectIsOnline} from '../../redux/deviceSlice';
 import {useAppSelector} from '../../redux/hooks';
 import type {MapSource} from '../../services/mapSource/types';
@@ -12,17 +11,17 @@ import {
   LIGHT_MAP_PALETTE,
 } from '../../styles/map/mapPalettes';
 import {useTheme} from '../../styles/theme';
+import {useRegionSelector} from '../regions/regionSelectors';
 
 /** The result keeps its identity while its content is equal, as a new style reloads the map. */
 export function useMapStyle(
   source: MapSource | null,
   viewport: Viewport,
 ): MapStyle {
-  const {regions} = useRuntime();
   const {isDark} = useTheme();
   const isOnline = useAppSelector(selectIsOnline);
-  const packTemplate = useSyncExternalStore(regions.subscribe, () =>
-    getPackTemplate(regions.getRegions(), viewport, isOnline),
+  const packTemplate = useRegionSelector(regions =>
+    getPackTemplate(regions, viewport, isOnline),
   );
   const sourceJson = JSON.stringify(
     source && {...source, tileTemplate: packTemplate ?? source.tileTemplate},

@@ -4,15 +4,15 @@ import type {Cluster} from './types';
 
 export const CLUSTER_RADIUS = 48;
 
-/** `x` and `y` are Web Mercator coordinates in points. */
-interface GrowingCluster {
+/** A cluster as seen from one grid cell. `x` and `y` are Web Mercator coordinates in points. */
+interface Candidate {
   x: number;
   y: number;
   members: PlaceEntry[];
 }
 
 const NEIGHBOUR_OFFSETS = [-1, 0, 1];
-const NO_CLUSTERS: GrowingCluster[] = [];
+const NO_CANDIDATES: Candidate[] = [];
 
 /**
  * Adds each of `places`, which are sorted most notable first, to the first
@@ -26,63 +26,56 @@ export function clusterPlaces(
   const worldSize = getWorldSize(zoom);
   const columnCount = Math.floor(worldSize / CLUSTER_RADIUS);
   const cellSize = worldSize / columnCount;
-  const clusters: GrowingCluster[] = [];
-  // A cluster is listed in its own cell and the eight around it, so that each
-  // place needs one lookup.
-  const clustersByCell = new Map<number, GrowingCluster[]>();
+  const clusters: Cluster[] = [];
+  const candidatesByCell = new Map<number, Candidate[]>();
 
-  function addCluster(cluster: GrowingCluster, row: number, column: number) {
-    clusters.push(cluster);
-    for (const rowOffset of NEIGHBOUR_OFFSETS) {
-      for (const columnOffset of NEIGHBOUR_OFFSETS) {
-        const cell =
-          (row + rowOffset) * columnCount +
-          ((column + columnOffset + columnCount) % columnCount);
-        const cellClusters = clustersByCell.get(cell);
-        if (cellClusters === undefined) {
-          clustersByCell.set(cell, [cluster]);
-        } else {
-          cellClusters.push(cluster);
-        }
+  // A cluster is listed in its cell and the eight around it, so a place needs one lookup.
+  function addCluster(place: PlaceEntry, x: number, y: number): void {
+    const members = [place];
+    clusters.push({members});
+    for (const columnOffset of NEIGHBOUR_OFFSETS) {
+      const column = Math.floor(x / cellSize) + columnOffset;
+      // -1 or 1 for a column beyond the antimeridian.
+      const worldIndex = Math.floor(column / columnCount);
+      const candidate = {x: x - worldIndex * worldSize, y, members};
+      for (const rowOffset of NEIGHBOUR_OFFSETS) {
+        const row = Math.floor(y / cellSize) + rowOffset;
+        const cell = (row - worldIndex) * columnCount + column;
+        const candidates = candidatesByCell.get(cell) ?? [];
+        candidates.push(candidate);
+        candidatesByCell.set(cell, candidates);
       }
     }
   }
 
-  for (let index = 0; index < places.length; index++) {
-    const place = places[index];
-    const x = projectLongitude(place.lon) * worldSize;
+  // On Hermes, iterators, global lookups and calls dominate the cost of this loop.
+  const {floor} = Math;
+  const squaredRadius = CLUSTER_RADIUS ** 2;
+  for (let placeIndex = 0; placeIndex < places.length; placeIndex++) {
+    const place = places[placeIndex];
+    const x =
+      projectLongitude(place.lon === 180 ? -180 : place.lon) * worldSize;
     const y = projectLatitude(place.lat) * worldSize;
-    const row = Math.floor(y / cellSize);
-    const column = Math.floor(x / cellSize) % columnCount;
-    const candidates =
-      clustersByCell.get(row * columnCount + column) ?? NO_CLUSTERS;
-    const cluster = findClusterInRange(candidates, x, y, worldSize);
-    if (cluster === undefined) {
-      addCluster({x, y, members: [place]}, row, column);
+    const cell = floor(y / cellSize) * columnCount + floor(x / cellSize);
+    const candidates = candidatesByCell.get(cell) ?? NO_CANDIDATES;
+    let members: PlaceEntry[] | null = null;
+    for (
+      let index = 0;
+      members === null && index < candidates.length;
+      index++
+    ) {
+      const candidate = candidates[index];
+      const xDistance = x - candidate.x;
+      const yDistance = y - candidate.y;
+      if (xDistance * xDistance + yDistance * yDistance < squaredRadius) {
+        members = candidate.members;
+      }
+    }
+    if (members === null) {
+      addCluster(place, x, y);
     } else {
-      cluster.members.push(place);
+      members.push(place);
     }
   }
   return clusters;
-}
-
-function findClusterInRange(
-  candidates: readonly GrowingCluster[],
-  x: number,
-  y: number,
-  worldSize: number,
-): GrowingCluster | undefined {
-  for (let index = 0; index < candidates.length; index++) {
-    const cluster = candidates[index];
-    const xSpan = x > cluster.x ? x - cluster.x : cluster.x - x;
-    const xDistance = xSpan > worldSize / 2 ? worldSize - xSpan : xSpan;
-    const yDistance = y - cluster.y;
-    if (
-      xDistance * xDistance + yDistance * yDistance <
-      CLUSTER_RADIUS * CLUSTER_RADIUS
-    ) {
-      return cluster;
-    }
-  }
-  return undefined;
 }

@@ -8,11 +8,11 @@ import {createPinLabel, getFootprint} from './pinGeometry';
 import type {Cluster, Pin, PinLayout, Rectangle} from './types';
 
 export const MAX_PIN_COUNT = 60;
-export const MAX_FEATURED_PIN_COUNT = 4;
+export const MAX_LABEL_COUNT = 4;
 /** Square points of viewport per pin, which leaves the streets readable. */
 const AREA_PER_PIN = 11_000;
-/** Only this many of the first pins may be featured. */
-const FEATURED_CANDIDATE_COUNT = 12;
+/** Only this many of the first pins may have a label. */
+const LABEL_CANDIDATE_COUNT = 12;
 
 /** Returns `cluster` without the article or articles about `place`. */
 function removeMember(cluster: Cluster, place: PlaceEntry): Cluster {
@@ -47,9 +47,18 @@ function createPlainPin({members}: Cluster): Pin {
   return {members, variant: isIcon ? 'icon' : 'photo', label: null};
 }
 
-function createFeaturedPin({members}: Cluster): Pin | null {
-  const label = createPinLabel(members[0].title);
-  return label && {members, variant: 'featured', label};
+/** Only a photo is worth enlarging. */
+function createLabelledPin(cluster: Cluster): Pin | null {
+  const {title, photoKey} = cluster.members[0];
+  const label = createPinLabel(title);
+  const pin = createPlainPin(cluster);
+  return (
+    label && {
+      ...pin,
+      label,
+      variant: photoKey === null ? pin.variant : 'featured',
+    }
+  );
 }
 
 function containsPoint({width, height}: Viewport, {x, y}: Point): boolean {
@@ -97,12 +106,12 @@ export function layOutPins(
   }
 
   function tryAddCluster(cluster: Cluster, point: Point): boolean {
-    const mayFeature =
-      pins.length < FEATURED_CANDIDATE_COUNT &&
-      pins.filter(pin => pin.label).length < MAX_FEATURED_PIN_COUNT;
-    const featuredPin = mayFeature ? createFeaturedPin(cluster) : null;
+    const mayLabel =
+      pins.length < LABEL_CANDIDATE_COUNT &&
+      pins.filter(pin => pin.label).length < MAX_LABEL_COUNT;
+    const labelledPin = mayLabel ? createLabelledPin(cluster) : null;
     return (
-      (featuredPin !== null && tryAddPin(featuredPin, point)) ||
+      (labelledPin !== null && tryAddPin(labelledPin, point)) ||
       tryAddPin(createPlainPin(cluster), point)
     );
   }

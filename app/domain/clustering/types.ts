@@ -34,7 +34,7 @@ export interface PinLabel {
 
 export interface Pin extends Cluster {
   variant: 'icon' | 'photo' | 'featured' | 'selected';
-  /** Only a featured pin has a label. */
+  /** Only the few most notable pins have one. */
   label: PinLabel | null;
 }
 

@@ -1,13 +1,16 @@
 import {useTranslation} from 'react-i18next';
 
+import {containsCoordinate} from '../../../domain/geo/boundingBox';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {selectIsOnline} from '../../../redux/deviceSlice';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import {
   filtersCleared,
   selectCategories,
+  selectLastCamera,
   selectMarkFilter,
 } from '../../../redux/mapSlice';
+import {useRegionSelector} from '../../regions/regionSelectors';
 import type {PlacesInArea} from '../usePlacesInArea';
 import type {StatusPillProps} from './StatusPill';
 
@@ -22,6 +25,13 @@ export function useMapHint(
   const isOnline = useAppSelector(selectIsOnline);
   const markFilter = useAppSelector(selectMarkFilter);
   const hasTypeFilter = useAppSelector(selectCategories).length > 0;
+  const camera = useAppSelector(selectLastCamera);
+  const isInRegion = useRegionSelector(regions =>
+    regions.some(
+      ({bbox, isUsableOffline}) =>
+        isUsableOffline && camera && containsCoordinate(bbox, camera.center),
+    ),
+  );
 
   if (area.hasFailed) {
     return {
@@ -51,7 +61,7 @@ export function useMapHint(
   if (!isEmpty) {
     return null;
   }
-  return isOnline
+  return isOnline || isInRegion
     ? {icon: 'compass-outline', message: t('hints.noPlaces')}
     : {
         icon: 'map-outline',

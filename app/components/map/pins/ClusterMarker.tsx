@@ -21,6 +21,7 @@ function hasEqualAppearance(
   return (
     previous.onPress === next.onPress &&
     previous.pin.variant === next.pin.variant &&
+    previous.pin.label?.width === next.pin.label?.width &&
     previous.pin.members[0] === next.pin.members[0] &&
     previous.pin.members.length === next.pin.members.length
   );
