@@ -1,4 +1,5 @@
 import {getCircleBoundingBox} from '../../app/domain/geo/boundingBox';
+import {dragElement} from '../support/gestures';
 import {
   addStops,
   getButton,
@@ -33,8 +34,10 @@ scene('route builder', async ({app, page, server, capture}) => {
   await capture('route-hours');
   await getButton(page, 'Done').click();
   await capture('route-over-time');
+  await dragElement(page.getByText('estimated'), {x: 0, y: -300});
+  await capture('route-expanded');
   await page.getByRole('switch', {name: 'Return to start'}).click();
-  await page.getByText(/^Walking times are estimates/).scrollIntoViewIfNeeded();
+  await page.mouse.wheel(0, 2000);
   await capture('route-return');
   await openMainTab(page, 'Map');
   await capture('route-tray');

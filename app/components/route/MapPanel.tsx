@@ -33,16 +33,14 @@ export function MapPanel({
   return (
     <View
       onLayout={onLayout}
-      style={[
-        styles.panel,
-        {backgroundColor: colors.surface, paddingBottom: bottomInset},
-      ]}>
+      style={[styles.panel, {backgroundColor: colors.surface}]}>
       <ScrollView
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
       <ButtonBar buttons={buttons} />
+      <View style={{height: bottomInset}} />
     </View>
   );
 }

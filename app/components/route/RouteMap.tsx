@@ -10,20 +10,19 @@ import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
 import {getEnclosingBoundingBox} from '../../domain/geo/boundingBox';
-import type {Camera, Coordinate, Viewport} from '../../domain/geo/types';
+import type {Coordinate, Viewport} from '../../domain/geo/types';
 import {useAppStore} from '../../redux/hooks';
-import {selectLastCamera} from '../../redux/mapSlice';
 import {spacing} from '../../styles/tokens';
 import {BaseMap, type BaseMapHandle, CREDITS_HEIGHT} from '../map/BaseMap';
+import {selectInitialCamera} from '../map/camera/useUserCamera';
 import {UserLocationMarker} from '../map/UserLocationMarker';
 
 const MAX_FIT_ZOOM = 16;
-const WORLD_CAMERA: Camera = {center: {lat: 20, lon: 0}, zoom: 0};
 
 interface RouteMapProps {
   /** The points to keep in view. With none, the camera stays where it is. */
   focusPoints: readonly Coordinate[];
-  /** The camera is fitted again when this or an inset changes, and otherwise follows the user's gestures. */
+  /** The camera is fitted again when this or the visible area's size changes, and otherwise follows the user's gestures. */
   focusKey: string;
   /** Of the largest pin, which must stay in view as a whole. */
   pinRadius: number;
@@ -46,10 +45,11 @@ export function RouteMap({
   const {t} = useTranslation('route');
   const store = useAppStore();
   const map = useRef<BaseMapHandle>(null);
+  const [mapHeight, setMapHeight] = useState(0);
   const [initialCamera] = useState(() =>
     focusPoints.length > 0
       ? {center: focusPoints[0], zoom: MAX_FIT_ZOOM - 2}
-      : (selectLastCamera(store.getState()) ?? WORLD_CAMERA),
+      : selectInitialCamera(store.getState()),
   );
 
   const fitFocusPoints = useEffectEvent(() => {
@@ -67,7 +67,10 @@ export function RouteMap({
       );
     }
   });
-  useEffect(() => fitFocusPoints(), [focusKey, topInset, bottomInset]);
+  useEffect(
+    () => fitFocusPoints(),
+    [focusKey, topInset, bottomInset, mapHeight],
+  );
 
   return (
     <View style={StyleSheet.absoluteFill}>
@@ -76,7 +79,10 @@ export function RouteMap({
         initialCamera={initialCamera}
         accessibilityLabel={t('mapLabel')}
         bottomInset={bottomInset}
-        onViewportChange={onViewportChange}>
+        onViewportChange={viewport => {
+          setMapHeight(viewport.height);
+          onViewportChange?.(viewport);
+        }}>
         {children}
         <UserLocationMarker />
       </BaseMap>

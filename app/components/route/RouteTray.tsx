@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
+import {isScheduleWalkable} from '../../domain/itinerary/schedule';
 import type {RouteStop} from '../../domain/itinerary/types';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useFormatters} from '../../providers/useFormatters';
@@ -77,7 +78,7 @@ function DraftTray(): ReactElement | null {
   // Null for a route with a leg that nobody would walk, whose total means nothing.
   const totalMinutes = useAppSelector(state => {
     const schedule = selectSchedule(state);
-    return schedule?.stops.every(stop => stop.leg.isWalkable)
+    return schedule && isScheduleWalkable(schedule)
       ? schedule.totalMinutes
       : null;
   });

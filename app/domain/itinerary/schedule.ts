@@ -80,6 +80,10 @@ export function scheduleRoute({
   };
 }
 
+export function isScheduleWalkable({stops}: Schedule): boolean {
+  return stops.every(stop => stop.leg.isWalkable);
+}
+
 /** Returns how many stops, counted from the first, fit into `availableMinutes`. */
 export function countFittingStops(
   {stops}: Schedule,

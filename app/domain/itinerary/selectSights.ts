@@ -24,6 +24,10 @@ export interface SightQuery {
   isSeen(place: PlaceEntry): boolean;
 }
 
+export function isSight(place: PlaceEntry): boolean {
+  return !EXCLUDED_CATEGORIES.has(place.category);
+}
+
 function isSameSight(first: Coordinate, second: Coordinate): boolean {
   // The latitude test avoids the haversine for nearly all pairs.
   return (
@@ -50,7 +54,7 @@ export function selectSights({
     const place = places[index];
     if (
       containsCoordinate(bbox, place) &&
-      !EXCLUDED_CATEGORIES.has(place.category) &&
+      isSight(place) &&
       getDistanceM(area.center, place) <= area.radiusM &&
       !knownSights.some(sight => isSameSight(sight, place))
     ) {

@@ -47,7 +47,7 @@ async function loadOnlinePlaces(
     );
 }
 
-/** Fills the draft's available time. Wikipedia is asked only if no region holds the start. */
+/** Fills the draft's available time. Wikipedia is asked only if no region holds the start. Rejects if the stored places are unreadable. */
 export function planDraft(): AppThunk<Promise<PlanOutcome>> {
   return async (dispatch, getState, runtime) => {
     const start = selectStartCoordinate(getState());

@@ -1,8 +1,7 @@
-import {type ReactElement, useEffect, useState} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {type ReactElement, useEffect} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import Animated, {useAnimatedRef} from 'react-native-reanimated';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {Schedule} from '../../../domain/itinerary/schedule';
 import {useTheme} from '../../../styles/theme';
@@ -17,12 +16,7 @@ import {RouteSummary} from './RouteSummary';
 import {StopList} from './StopList';
 import {SummaryContext, SummaryHandle} from './SummaryHandle';
 import type {RouteBuilder} from './useRouteBuilder';
-
-const HANDLE_HEIGHT = 22;
-/** The resting sheet takes this share of its area, but shows at least a few stops. */
-const RESTING_SHARE = 0.55;
-const MIN_RESTING_LIST_HEIGHT = 190;
-const RESTING_INDEX = 1;
+import {RESTING_INDEX, useSheetLayout} from './useSheetLayout';
 
 interface BuilderSheetProps {
   builder: RouteBuilder;
@@ -39,28 +33,10 @@ export function BuilderSheet({
 }: BuilderSheetProps): ReactElement {
   const {t} = useTranslation('route');
   const {colors} = useTheme();
-  const insets = useSafeAreaInsets();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const [areaHeight, onAreaLayout] = useLayoutHeight(
-    useWindowDimensions().height,
-  );
-  const [summaryHeight, onSummaryLayout] = useLayoutHeight(0);
+  const {hiddenHeight, ...layout} = useSheetLayout();
   const [buttonsHeight, onButtonsLayout] = useLayoutHeight(0);
-  const [snapIndex, setSnapIndex] = useState(RESTING_INDEX);
-
-  const fullHeight = areaHeight - insets.top - spacing.sm;
-  const collapsedHeight = HANDLE_HEIGHT + summaryHeight;
-  const restingHeight = Math.min(
-    fullHeight - 1,
-    Math.max(
-      areaHeight * RESTING_SHARE,
-      collapsedHeight + MIN_RESTING_LIST_HEIGHT,
-    ),
-  );
-  const snapPoints = [collapsedHeight, restingHeight, fullHeight];
-  const hiddenHeight = fullHeight - snapPoints[snapIndex];
-  const coveredHeight =
-    snapPoints[Math.min(snapIndex, RESTING_INDEX)] + buttonsHeight;
+  const coveredHeight = layout.coveredHeight + buttonsHeight;
   useEffect(
     () => onHeightChange(coveredHeight),
     [coveredHeight, onHeightChange],
@@ -69,21 +45,22 @@ export function BuilderSheet({
   const {isOrderSettled, hasEnoughStops} = builder;
   return (
     <>
-      <View onLayout={onAreaLayout} style={styles.area}>
+      <View onLayout={layout.onAreaLayout} style={styles.area}>
         <SummaryContext
           value={
-            <View onLayout={onSummaryLayout}>
+            <View onLayout={layout.onSummaryLayout}>
               <RouteSummary builder={builder} schedule={schedule} />
             </View>
           }>
           <SheetFrame
+            key={layout.sheetKey}
             index={RESTING_INDEX}
-            snapPoints={snapPoints}
+            snapPoints={layout.snapPoints}
             animateOnMount={false}
             enableDynamicSizing={false}
             enableContentPanningGesture={false}
             handleComponent={SummaryHandle}
-            onChange={index => setSnapIndex(Math.max(0, index))}>
+            onChange={layout.onSnap}>
             <Animated.ScrollView
               ref={scrollRef}
               contentContainerStyle={{paddingBottom: hiddenHeight}}>

@@ -89,6 +89,6 @@ export function RouteExtras({
 }
 
 const styles = StyleSheet.create({
-  extras: {paddingVertical: spacing.sm},
+  extras: {paddingTop: spacing.sm, paddingBottom: spacing.xl},
   notice: {marginHorizontal: spacing.lg, marginTop: spacing.sm},
 });

@@ -9,13 +9,10 @@ import {
 import {useFormatters} from '../../../providers/useFormatters';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import {editDraft} from '../../../redux/route/draftThunks';
-import {
-  selectDraft,
-  selectHasWriteFailed,
-  updateRouteDocument,
-} from '../../../redux/routeSlice';
+import {selectDraft} from '../../../redux/routeSlice';
 import {Notice} from '../../../ui/Notice';
 import {useRemoveStops} from '../useRemoveStops';
+import {WriteFailureNotice} from '../WriteFailureNotice';
 import {StartNotice} from './StartNotice';
 
 interface RouteNoticesProps {
@@ -79,23 +76,6 @@ function ScheduleNotice({
       }
     />
   );
-}
-
-/** Renders nothing unless the last write of the draft and the walk failed. */
-export function WriteFailureNotice(): ReactElement | null {
-  const {t} = useTranslation('route');
-  const {t: tCommon} = useTranslation();
-  const dispatch = useAppDispatch();
-  return useAppSelector(selectHasWriteFailed) ? (
-    <Notice
-      tone="error"
-      message={t('notices.writeFailed')}
-      action={{
-        label: tCommon('retry'),
-        onPress: () => dispatch(updateRouteDocument({})),
-      }}
-    />
-  ) : null;
 }
 
 export function RouteNotices(props: RouteNoticesProps): ReactElement {

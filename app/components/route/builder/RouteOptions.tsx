@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
 import {useFormatters} from '../../../providers/useFormatters';
@@ -53,20 +53,28 @@ export function RouteOptions({
     },
   ] as const;
   return (
-    <View style={styles.chips}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.chips}>
       {chips.map(({overlay, icon, label}) => (
-        <Chip
-          key={overlay}
-          icon={icon}
-          label={label}
-          accessibilityLabel={t(`${overlay}.chip`, {value: label})}
-          onPress={() => onOpen(overlay)}
-        />
+        <View key={overlay} style={styles.chip}>
+          <Chip
+            icon={icon}
+            label={label}
+            accessibilityLabel={t(`${overlay}.chip`, {value: label})}
+            onPress={() => onOpen(overlay)}
+          />
+        </View>
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs + 2},
+  // Extends over the parent's side padding, so that chips scroll to the screen's edge.
+  scroller: {marginHorizontal: -spacing.lg},
+  chips: {paddingHorizontal: spacing.lg, gap: spacing.xs + 2},
+  chip: {maxWidth: 200},
 });

@@ -2,7 +2,10 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
-import type {Schedule} from '../../../domain/itinerary/schedule';
+import {
+  isScheduleWalkable,
+  type Schedule,
+} from '../../../domain/itinerary/schedule';
 import {useFormatters} from '../../../providers/useFormatters';
 import {useAppSelector} from '../../../redux/hooks';
 import {
@@ -32,10 +35,13 @@ export function RouteSummary({
   const getClockTime = useRouteClock();
   const name = useAppSelector(selectDraftItinerary)?.name;
   const hasUnsavedChanges = useAppSelector(selectHasUnsavedChanges);
+  const isWalkable = isScheduleWalkable(schedule);
   const details = [
     formatDistance(schedule.distanceM),
     t('stopCount', {count: schedule.stops.length}),
-    t('summary.until', {time: getClockTime(schedule.totalMinutes).text}),
+    ...(isWalkable
+      ? [t('summary.until', {time: getClockTime(schedule.totalMinutes).time})]
+      : []),
   ];
   return (
     <View style={styles.summary}>
@@ -47,11 +53,15 @@ export function RouteSummary({
         )}
         <View style={styles.total}>
           <Text role="heading" variant="sheetTitle">
-            {formatDuration(schedule.totalMinutes)}
+            {isWalkable
+              ? formatDuration(schedule.totalMinutes)
+              : t('summary.tooFar')}
           </Text>
-          <Text variant="caption" color="textSecondary">
-            {t('summary.estimated')}
-          </Text>
+          {isWalkable && (
+            <Text variant="caption" color="textSecondary">
+              {t('summary.estimated')}
+            </Text>
+          )}
         </View>
         <Text variant="caption" color="textSecondary">
           {details.join(' · ')}
@@ -87,7 +97,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  text: {flex: 1},
+  text: {flex: 1, marginRight: spacing.xs},
   total: {
     flexDirection: 'row',
     flexWrap: 'wrap',

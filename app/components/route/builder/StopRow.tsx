@@ -11,10 +11,11 @@ import {sizes, spacing} from '../../../styles/tokens';
 import {Icon} from '../../../ui/Icon';
 import {Text} from '../../../ui/Text';
 import {Touchable} from '../../../ui/Touchable';
-import {NumberedPhoto} from '../NumberedPhoto';
+import {NumberedPhoto} from './NumberedPhoto';
+import {useIsNarrowScreen} from '../useIsNarrowScreen';
 import type {ClockTime} from './useRouteClock';
 
-const TIME_WIDTH = 44;
+const TIME_WIDTH = 42;
 const MAX_TIME_SCALE = 1.4;
 
 export interface StopRowData extends RouteStop {
@@ -35,6 +36,7 @@ export function StopRow({row, onPress, onMove}: StopRowProps): ReactElement {
   const {t} = useTranslation('route');
   const {colors} = useTheme();
   const {fontScale} = useWindowDimensions();
+  const isNarrow = useIsNarrowScreen();
   const {formatDistance, formatDuration} = useFormatters();
   const {place, dwellMin, index, isLast, leg, arrival, isOverTime} = row;
 
@@ -84,7 +86,11 @@ export function StopRow({row, onPress, onMove}: StopRowProps): ReactElement {
             </Text>
           )}
         </View>
-        <NumberedPhoto place={place} number={index + 1} />
+        <NumberedPhoto
+          place={place}
+          number={index + 1}
+          size={isNarrow ? 40 : 46}
+        />
         <View style={styles.text}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {place.title}
@@ -111,7 +117,6 @@ export function StopRow({row, onPress, onMove}: StopRowProps): ReactElement {
 const styles = StyleSheet.create({
   row: {
     paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
   },
@@ -120,7 +125,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: spacing.sm,
   },
   text: {flex: 1},
   handle: {

@@ -11,7 +11,7 @@ import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useFormatters} from '../../../providers/useFormatters';
 import {useAppSelector, useAppStore} from '../../../redux/hooks';
 import {editDraft, optimizeDraft} from '../../../redux/route/draftThunks';
-import {planDraft} from '../../../redux/route/planDraft';
+import {planDraft, type PlanOutcome} from '../../../redux/route/planDraft';
 import {
   selectDraftItinerary,
   selectHasUnsavedChanges,
@@ -86,7 +86,9 @@ export function useRouteBuilder(): RouteBuilder {
 
   async function planDay(): Promise<void> {
     setIsPlanning(true);
-    const outcome = await dispatch(planDraft());
+    const outcome = await dispatch(planDraft()).catch((): PlanOutcome => ({
+      status: 'loadFailed',
+    }));
     setIsPlanning(false);
     if (outcome.status === 'noStart') {
       setOverlay('start');

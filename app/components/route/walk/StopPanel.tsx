@@ -6,15 +6,16 @@ import {getDepartureMs, getWalkProgress} from '../../../domain/itinerary/walk';
 import {useFormatters} from '../../../providers/useFormatters';
 import {useAppDispatch} from '../../../redux/hooks';
 import {placeSelected} from '../../../redux/selectionSlice';
-import {radii, spacing} from '../../../styles/tokens';
+import {radii, sizes, spacing} from '../../../styles/tokens';
 import {Button} from '../../../ui/Button';
 import {Text} from '../../../ui/Text';
 import {Touchable} from '../../../ui/Touchable';
 import {PlaceMarkIcons} from '../../place/PlaceMarkIcons';
 import {PlacePhoto} from '../../place/PlacePhoto';
-import {WriteFailureNotice} from '../builder/RouteNotices';
+import {WriteFailureNotice} from '../WriteFailureNotice';
 import {MapPanel} from '../MapPanel';
 import {useCurrentMinuteMs} from '../useCurrentMinuteMs';
+import {useIsNarrowScreen} from '../useIsNarrowScreen';
 import type {WalkPanelProps} from './types';
 import {useStopActions} from './useStopActions';
 import {useWalkProgress} from './useWalkProgress';
@@ -31,6 +32,7 @@ export function StopPanel({
   const {t} = useTranslation('route');
   const {formatTime} = useFormatters();
   const dispatch = useAppDispatch();
+  const photoSize = useIsNarrowScreen() ? 60 : 88;
   const stop = walk.stops[stopIndex];
   const followingStop = walk.stops[stopIndex + 1];
   const nowMs = useCurrentMinuteMs();
@@ -56,7 +58,11 @@ export function StopPanel({
         <Touchable
           onPress={() => dispatch(placeSelected(stop.place))}
           style={[styles.row, styles.fill]}>
-          <PlacePhoto place={stop.place} iconSize={34} style={styles.photo} />
+          <PlacePhoto
+            place={stop.place}
+            iconSize={34}
+            style={[styles.photo, {width: photoSize, height: photoSize}]}
+          />
           <View style={styles.fill}>
             <Text variant="cardTitle" numberOfLines={3}>
               {stop.place.title}
@@ -108,7 +114,7 @@ export function StopPanel({
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   fill: {flex: 1},
-  photo: {width: 88, height: 88, borderRadius: radii.card},
+  photo: {borderRadius: radii.card},
   marks: {flexDirection: 'row'},
-  following: {minHeight: 44, marginVertical: -spacing.sm},
+  following: {minHeight: sizes.touchTarget, marginVertical: -spacing.sm},
 });

@@ -1,22 +1,22 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import type {PlaceEntry} from '../../domain/place/types';
-import {radii} from '../../styles/tokens';
-import {PinCountBadge} from '../map/pins/PinBadges';
-import {PlacePhoto} from '../place/PlacePhoto';
+import type {PlaceEntry} from '../../../domain/place/types';
+import {radii} from '../../../styles/tokens';
+import {PinCountBadge} from '../../map/pins/PinBadges';
+import {PlacePhoto} from '../../place/PlacePhoto';
 
 interface NumberedPhotoProps {
   place: PlaceEntry;
   number: number;
-  size?: number;
+  size: number;
 }
 
 /** A stop's thumbnail with the badge that its map pin has. */
 export function NumberedPhoto({
   place,
   number,
-  size = 46,
+  size,
 }: NumberedPhotoProps): ReactElement {
   return (
     <View aria-hidden>
