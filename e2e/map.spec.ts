@@ -1,6 +1,11 @@
 import {expectAccessible} from './support/accessibility';
 import {expect, test} from './support/fixtures';
-import {getClusters, getPin, getPlaceListButton} from './support/mapLocators';
+import {
+  getClusters,
+  getPin,
+  getPlaceListButton,
+  showPlace,
+} from './support/mapLocators';
 
 const TITLE = 'Amoeba Music';
 
@@ -19,21 +24,16 @@ test('the base map draws streets, their names and buildings', async ({app}) => {
   }
 });
 
-test('a selected pin ends up above the Place sheet', async ({
-  app,
-  page,
-  server,
-}) => {
-  const {lat, lon} = server.dataset.places.find(({title}) => title === TITLE)!;
+test('a selected pin ends up above the Place sheet', async ({app, page}) => {
   await app.launch({reducedMotion: 'no-preference'});
-  await app.map.setCamera({center: {lat, lon}, zoom: 17});
+  const center = await showPlace(app, TITLE, 17);
   await app.map.panBy({x: 0, y: -150});
 
   await getPin(page, TITLE).click();
 
   await expect(page.getByRole('heading', {name: TITLE})).toBeVisible();
   await expect
-    .poll(async () => (await app.map.getPoint({lat, lon})).y)
+    .poll(async () => (await app.map.getPoint(center)).y)
     .toBeLessThan(220);
   // A trial click fails if another element covers the pin.
   await getPin(page, TITLE).click({trial: true});
@@ -42,11 +42,9 @@ test('a selected pin ends up above the Place sheet', async ({
 test('a pin stays clear of the header after its sheet closes', async ({
   app,
   page,
-  server,
 }) => {
-  const {lat, lon} = server.dataset.places.find(({title}) => title === TITLE)!;
   await app.launch();
-  await app.map.setCamera({center: {lat, lon}, zoom: 17});
+  await showPlace(app, TITLE, 17);
   await getPin(page, TITLE).click();
 
   await page.getByRole('button', {name: 'Close', exact: true}).click();
@@ -55,16 +53,11 @@ test('a pin stays clear of the header after its sheet closes', async ({
   await getPin(page, TITLE).click({trial: true});
 });
 
-test('a place under the search field becomes a dot', async ({
-  app,
-  page,
-  server,
-}) => {
-  const {lat, lon} = server.dataset.places.find(({title}) => title === TITLE)!;
+test('a place under the search field becomes a dot', async ({app, page}) => {
   await app.launch();
-  await app.map.setCamera({center: {lat, lon}, zoom: 19});
+  const center = await showPlace(app, TITLE, 19);
   await expect(getPin(page, TITLE)).toBeVisible();
-  const {y} = await app.map.getPoint({lat, lon});
+  const {y} = await app.map.getPoint(center);
   const field = await page
     .getByRole('button', {name: 'Search places'})
     .boundingBox();
@@ -80,13 +73,9 @@ test('a place under the search field becomes a dot', async ({
 test('a tap on a cluster of places at one coordinate leads to each place', async ({
   app,
   page,
-  server,
 }) => {
-  const {lat, lon} = server.dataset.places.find(
-    ({title}) => title === 'Summer of Love',
-  )!;
   await app.launch();
-  await app.map.setCamera({center: {lat, lon}, zoom: 19});
+  await showPlace(app, 'Summer of Love', 19);
 
   await getClusters(page).click();
   await page

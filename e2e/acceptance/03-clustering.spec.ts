@@ -1,16 +1,12 @@
 import {expect, test} from '../support/fixtures';
-import {getClusters, getPin} from '../support/mapLocators';
+import {getClusters, getPin, showPlace} from '../support/mapLocators';
 
 test('acceptance check 3: pins merge into count clusters, and a tap on a cluster zooms in', async ({
   app,
   page,
-  server,
 }) => {
-  const {lat, lon} = server.dataset.places.find(
-    ({title}) => title === 'Amoeba Music',
-  )!;
   await app.launch();
-  await app.map.setCamera({center: {lat, lon}, zoom: 17});
+  await showPlace(app, 'Amoeba Music', 17);
   await expect(getPin(page, 'Amoeba Music')).toBeVisible();
 
   await app.map.setCamera({zoom: 12});
