@@ -29,7 +29,8 @@ export const lightColors = {
   divider: '#E5E5E5',
   /** Inactive switch tracks and sheet handles. */
   track: '#D0D0D3',
-  /** The edge of a control that floats over the map. */
+  /** A control that floats over the map. */
+  floatingSurface: '#FFFFFF',
   floatingBorder: 'transparent',
   pressed: 'rgba(0, 0, 0, 0.07)',
   backdrop: 'rgba(0, 0, 0, 0.42)',
@@ -59,7 +60,8 @@ export const darkColors: Colors = {
   textSecondary: '#A8A8AD',
   divider: '#333338',
   track: '#4A4A52',
-  floatingBorder: '#3C3C43',
+  floatingSurface: '#2A2A2F',
+  floatingBorder: '#45454D',
   pressed: 'rgba(255, 255, 255, 0.09)',
   backdrop: 'rgba(0, 0, 0, 0.6)',
   success: '#5FCB8E',
