@@ -3,10 +3,10 @@ import type {AppDriver} from './support/AppDriver';
 import {expect, test} from './support/fixtures';
 import {
   exportBackupText,
+  launchWithMarks,
   openSavedTab,
   openSettingsRow,
   restoreBackupText,
-  seedMarks,
 } from './support/savedItems';
 
 async function skipOnboarding(app: AppDriver): Promise<void> {
@@ -18,12 +18,8 @@ async function skipOnboarding(app: AppDriver): Promise<void> {
 test('export, Clear all data and restore give back the saved places offline, and their photos online', async ({
   app,
   page,
-  server,
 }) => {
-  await app.launch({
-    regions: [{name: 'Haight', bbox: server.dataset.boundingBox}],
-  });
-  await seedMarks(app, {favouriteCount: 3, visitCount: 2});
+  await launchWithMarks(app, {favouriteCount: 3, visitCount: 2});
   const photoPaths = await app.listFilePaths('user/photos');
   await openSettingsRow(page, 'Back up or restore');
   const text = await exportBackupText(app);

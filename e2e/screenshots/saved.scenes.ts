@@ -57,3 +57,18 @@ scene('saved, unreadable file', async ({app, page, capture}) => {
   await expect(page.getByText("couldn't be read")).toBeVisible();
   await capture('saved-unreadable');
 });
+
+scene('saved, unreadable region', async ({app, page, server, capture}) => {
+  const {lat, lon} = server.dataset.startPosition;
+  const bbox = [lon - 0.004, lat - 0.003, lon + 0.004, lat + 0.003] as const;
+  // Far from the region, so that the map does not load its places first.
+  const device = {position: {lat: 10, lon: 10}};
+  await app.launch({regions: [{name: 'Old town', bbox}], device});
+  await page.evaluate(() => {
+    window.wayside.fake.disk.injectFault = ({target}) =>
+      target.startsWith('downloads/') ? 'fail' : undefined;
+  });
+  await openSavedTab(page, 'Unseen nearby');
+  await expect(page.getByText("Couldn't read your regions")).toBeVisible();
+  await capture('saved-unseen-error');
+});

@@ -2,6 +2,11 @@ import {expect, type Page} from '@playwright/test';
 
 import type {AppDriver} from './AppDriver';
 
+interface MarkCounts {
+  favouriteCount: number;
+  visitCount: number;
+}
+
 export async function openMainTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', {name, exact: true}).click();
 }
@@ -19,7 +24,7 @@ export async function openSettingsRow(page: Page, name: string): Promise<void> {
 /** Marks the most notable places of the first region, one day apart. */
 export async function seedMarks(
   app: AppDriver,
-  counts: {favouriteCount: number; visitCount: number},
+  counts: MarkCounts,
 ): Promise<void> {
   await app.prepareData(async (runtime, {favouriteCount, visitCount}) => {
     const {regions, storedPlaces, userData, photos, services} = runtime;
@@ -48,6 +53,16 @@ export async function seedMarks(
     });
     await Promise.all([regions.stop(), userData.stop()]);
   }, counts);
+}
+
+/** Launches with the whole dataset stored as the region "Haight", and marks in it. */
+export async function launchWithMarks(
+  app: AppDriver,
+  counts: MarkCounts,
+): Promise<void> {
+  const bbox = app.server.dataset.boundingBox;
+  await app.launch({regions: [{name: 'Haight', bbox}]});
+  await seedMarks(app, counts);
 }
 
 /** Presses Export on the Backup screen, and returns the text of the shared file. */

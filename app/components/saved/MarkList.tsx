@@ -63,10 +63,10 @@ export function MarkList({
 const styles = StyleSheet.create({
   header: {
     minHeight: sizes.touchTarget,
-    marginTop: -spacing.sm,
     paddingLeft: spacing.xs,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,

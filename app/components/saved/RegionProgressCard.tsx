@@ -49,9 +49,11 @@ export function RegionProgressCard({
         label={t('unseen.progressLabel', {name: region.name})}
         progress={allPlaces.seenCount / allPlaces.placeCount}
       />
-      <Text variant="caption" color="textSecondary">
-        {t('unseen.topSights', {...topSights})}
-      </Text>
+      {topSights.placeCount > 0 && (
+        <Text variant="caption" color="textSecondary">
+          {t('unseen.topSights', {...topSights})}
+        </Text>
+      )}
     </Card>
   );
   return onSelect ? (

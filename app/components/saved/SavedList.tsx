@@ -36,7 +36,11 @@ export function SavedEmptyState(
 }
 
 const styles = StyleSheet.create({
-  list: {paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
+  list: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
   separator: {height: spacing.sm},
   emptyState: {flexGrow: 1},
 });

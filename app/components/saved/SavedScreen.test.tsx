@@ -105,3 +105,19 @@ test('an unreadable file is reported until the user dismisses it', async () => {
     expect(screen.queryByText(/couldn't be read/)).toBeNull(),
   );
 });
+
+test('Retry loads a region that could not be read', async () => {
+  const app = await openSavedTab('Seen', {
+    regions: [CENTRE],
+    device: {position: {lat: 10, lon: 10}},
+  });
+  app.disk.injectFault = ({target}) =>
+    target.startsWith('downloads/') ? 'fail' : undefined;
+  await pressControl('tab', 'Unseen nearby');
+  await screen.findByText("Couldn't read your regions");
+  app.disk.injectFault = null;
+
+  await pressControl('button', 'Retry');
+
+  expect(await screen.findByText('0 of 2 seen')).toBeOnTheScreen();
+});

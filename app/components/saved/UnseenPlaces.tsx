@@ -75,6 +75,6 @@ export function UnseenPlaces({
 }
 
 const styles = StyleSheet.create({
-  cards: {gap: spacing.sm, paddingBottom: spacing.sm},
+  cards: {gap: spacing.sm, paddingVertical: spacing.sm},
   heading: {marginTop: spacing.sm, marginHorizontal: spacing.xs},
 });

@@ -29,3 +29,11 @@ test('keeps the order of notability without an origin', () => {
 
   expect(getPageIds(otherPlaces)).toEqual([51, 52, 53]);
 });
+
+test('an event is never a top sight, however notable', () => {
+  const event = createPlace({pageId: 100, category: 'event'});
+
+  const {otherPlaces} = getRegionSections([event, ...PLACES], null);
+
+  expect(getPageIds(otherPlaces)).toEqual([100, 51, 52, 53]);
+});

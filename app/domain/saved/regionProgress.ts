@@ -1,9 +1,10 @@
 import {getDistanceM} from '../geo/sphere';
 import type {Coordinate} from '../geo/types';
+import {isSight} from '../itinerary/selectSights';
 import {getPlaceIdentity} from '../place/identity';
 import type {PlaceEntry} from '../place/types';
 
-export const TOP_SIGHT_COUNT = 50;
+const TOP_SIGHT_COUNT = 50;
 
 export interface SeenCount {
   seenCount: number;
@@ -27,6 +28,16 @@ export function excludeSeenPlaces(
   return places.filter(place => !seenIdentities.has(getPlaceIdentity(place)));
 }
 
+function splitTopSights(places: readonly PlaceEntry[]): RegionSections {
+  const topSights: PlaceEntry[] = [];
+  const otherPlaces: PlaceEntry[] = [];
+  places.forEach(place => {
+    const isTopSight = topSights.length < TOP_SIGHT_COUNT && isSight(place);
+    (isTopSight ? topSights : otherPlaces).push(place);
+  });
+  return {topSights, otherPlaces};
+}
+
 function countSeenPlaces(
   places: readonly PlaceEntry[],
   seenIdentities: ReadonlySet<string>,
@@ -43,7 +54,7 @@ export function getRegionProgress(
   return {
     allPlaces: countSeenPlaces(places, seenIdentities),
     topSights: countSeenPlaces(
-      places.slice(0, TOP_SIGHT_COUNT),
+      splitTopSights(places).topSights,
       seenIdentities,
     ),
   };
@@ -71,9 +82,11 @@ export function getRegionSections(
   places: readonly PlaceEntry[],
   origin: Coordinate | null,
 ): RegionSections {
-  const [topSights, otherPlaces] = [
-    places.slice(0, TOP_SIGHT_COUNT),
-    places.slice(TOP_SIGHT_COUNT),
-  ].map(section => (origin ? sortByDistance(section, origin) : section));
-  return {topSights, otherPlaces};
+  const sections = splitTopSights(places);
+  return origin
+    ? {
+        topSights: sortByDistance(sections.topSights, origin),
+        otherPlaces: sortByDistance(sections.otherPlaces, origin),
+      }
+    : sections;
 }

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import {hashText} from '../../domain/hashText';
 import {getMarkIdentity, markSchema} from '../../domain/saved/marks';
 import type {Mark, MarkKind} from '../../domain/saved/types';
 import type {UserDataContext} from './context';
@@ -22,11 +23,7 @@ export interface MarkShards {
 }
 
 function getShardIndex(identity: string): number {
-  let hash = 0;
-  for (let index = 0; index < identity.length; index += 1) {
-    hash = (hash * 31 + identity.charCodeAt(index)) % 65_521;
-  }
-  return hash % SHARD_COUNT;
+  return parseInt(hashText(identity), 36) % SHARD_COUNT;
 }
 
 export function createMarkShards(
