@@ -3,7 +3,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {type ReactElement, useMemo, useState} from 'react';
+import {type ReactElement, useEffect, useMemo, useState} from 'react';
 
 import {OnboardingScreen} from '../components/onboarding/OnboardingScreen';
 import {PlaceSheet} from '../components/place/PlaceSheet';
@@ -14,7 +14,9 @@ import {WalkScreen} from '../components/route/WalkScreen';
 import {SearchScreen} from '../components/search/SearchScreen';
 import {AboutScreen} from '../components/settings/AboutScreen';
 import {BackupScreen} from '../components/settings/BackupScreen';
-import {useAppSelector} from '../redux/hooks';
+import type {ScreenName} from '../domain/usage/usageEvent';
+import {useAppDispatch, useAppSelector} from '../redux/hooks';
+import {screenViewed} from '../redux/usage/usageActions';
 import {createNavigationTheme} from '../styles/libraryThemes';
 import {useTheme} from '../styles/theme';
 import {OverlayHost} from '../ui/overlay/OverlayHost';
@@ -30,12 +32,22 @@ export function RootNavigator(): ReactElement {
   const navigationRef = useNavigationContainerRef<
     RootStackParamList & TabParamList
   >();
-  const [routeName, setRouteName] = useState<string | undefined>('Map');
+  const [routeName, setRouteName] = useState<ScreenName>(
+    isOnboarded ? 'Map' : 'Onboarding',
+  );
+  const dispatch = useAppDispatch();
+
+  useEffect(() => {
+    dispatch(screenViewed(routeName));
+  }, [dispatch, routeName]);
+
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={navigationTheme}
-      onStateChange={() => setRouteName(navigationRef.getCurrentRoute()?.name)}>
+      onStateChange={() =>
+        setRouteName(navigationRef.getCurrentRoute()?.name ?? 'Map')
+      }>
       <OverlayHost>
         <Stack.Navigator screenOptions={{headerShown: false}}>
           {isOnboarded ? (

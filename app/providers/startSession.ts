@@ -1,10 +1,12 @@
 import type {QueryClient} from '@tanstack/react-query';
 
+import {startDailyPlace} from '../notifications/startDailyPlace';
 import {startMap} from '../redux/mapSlice';
 import {startRoute} from '../redux/routeSlice';
 import {startSaved} from '../redux/savedSlice';
 import {restoreSettings} from '../redux/settingsSlice';
 import {type AppStore, createStore} from '../redux/store';
+import {startUsageEvents} from '../redux/usage/usageActions';
 import {watchDevice} from '../redux/watchDevice';
 import {createRuntime, type Runtime} from '../services/createRuntime';
 import {createUuid} from '../services/createUuid';
@@ -37,6 +39,8 @@ export async function startSession(services: Services): Promise<Session> {
   ]);
   await runtime.regions.start();
   runtime.translations.start();
+  const stopDailyPlace = await startDailyPlace(store, runtime);
+  subscriptions.push(store.dispatch(startUsageEvents()));
 
   return {
     id: createUuid(),
@@ -46,7 +50,7 @@ export async function startSession(services: Services): Promise<Session> {
     async stop() {
       subscriptions.forEach(unsubscribe => unsubscribe());
       queryClient.clear();
-      await runtime.translations.stop();
+      await Promise.all([stopDailyPlace(), runtime.translations.stop()]);
       await Promise.all([runtime.regions.stop(), runtime.userData.stop()]);
     },
   };

@@ -8,14 +8,17 @@ import {
 } from '@reduxjs/toolkit';
 
 import type {Runtime} from '../services/createRuntime';
+import {dailySlice} from './dailySlice';
 import {deviceSlice} from './deviceSlice';
 import {mapSlice} from './mapSlice';
 import {routeSlice} from './routeSlice';
 import {savedSlice} from './savedSlice';
 import {selectionSlice} from './selectionSlice';
 import {settingsSlice} from './settingsSlice';
+import {createUsageMiddleware} from './usage/createUsageMiddleware';
 
 const rootReducer = combineSlices(
+  dailySlice,
   deviceSlice,
   mapSlice,
   routeSlice,
@@ -43,6 +46,6 @@ export function createStore(runtime: Runtime): AppStore {
         // Both debug checks walk the whole state on every position update.
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(createUsageMiddleware(runtime.services)),
   });
 }

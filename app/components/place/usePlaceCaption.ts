@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {capitalizeText} from '../../domain/capitalizeText';
 import {getLanguage} from '../../domain/language';
 import type {PlaceEntry} from '../../domain/place/types';
 import {useAppSelector} from '../../redux/hooks';
@@ -17,8 +18,7 @@ export function usePlaceCaption(place: PlaceEntry): PlaceCaption {
   const chosenLanguage = useAppSelector(selectLanguage);
   const description = place.description || t(`categories.${place.category}`);
   return {
-    // Wikidata descriptions start in lower case.
-    description: description[0].toUpperCase() + description.slice(1),
+    description: capitalizeText(description),
     languageName:
       place.lang === chosenLanguage ? null : getLanguage(place.lang).nativeName,
   };

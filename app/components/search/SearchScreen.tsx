@@ -7,7 +7,9 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useTheme} from '../../styles/theme';
 import {spacing} from '../../styles/tokens';
+import {Card} from '../../ui/Card';
 import {SearchField} from '../../ui/SearchField';
+import {TodayPlaceRow} from '../daily/TodayPlaceRow';
 import {getSearchRowKey, type SearchRow} from './createSearchRows';
 import {SearchRowView} from './SearchRowView';
 import {SearchStart} from './SearchStart';
@@ -50,10 +52,15 @@ export function SearchScreen(): ReactElement {
           </View>
         )}
         ListEmptyComponent={
-          <SearchStart
-            recentSearches={search.recentSearches}
-            onSelect={search.setText}
-          />
+          <View style={styles.start}>
+            <Card>
+              <TodayPlaceRow />
+            </Card>
+            <SearchStart
+              recentSearches={search.recentSearches}
+              onSelect={search.setText}
+            />
+          </View>
         }
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
@@ -71,5 +78,6 @@ export function SearchScreen(): ReactElement {
 const styles = StyleSheet.create({
   screen: {flex: 1},
   field: {paddingVertical: spacing.sm, paddingHorizontal: spacing.lg},
+  start: {gap: spacing.sm},
   row: {paddingBottom: spacing.sm},
 });

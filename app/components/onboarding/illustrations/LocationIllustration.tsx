@@ -50,10 +50,10 @@ export function LocationIllustration(): ReactElement {
           stroke={colors.ring}
           strokeWidth={4.5}
         />
-        <LandmarkPin name="cathedral" x={86} y={-90} radius={45} isSelected />
+        <LandmarkPin name="bridge" x={86} y={-90} radius={45} isSelected />
         <LandmarkPin name="castle" x={-92} y={-66} radius={32} />
         <LandmarkPin name="temple" x={-88} y={70} radius={27} />
-        <LandmarkPin name="bridge" x={104} y={52} radius={29} />
+        <LandmarkPin name="cathedral" x={104} y={52} radius={29} />
       </G>
     </Canvas>
   );

@@ -1,0 +1,4 @@
+/** For Wikidata descriptions, which start in lower case. */
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
