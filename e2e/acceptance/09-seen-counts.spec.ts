@@ -13,7 +13,7 @@ test("acceptance check 9: a seen place appears in Seen with today's date and rai
   });
   await openSavedTab(page, 'Unseen nearby');
   const countText = await page.getByText(/^0 of \d+ seen$/).innerText();
-  const row = page.getByRole('button', {name: /^Haight-Ashbury .*\d+ m/});
+  const row = page.getByRole('button', {name: /^The Booksmith .*\d+ m/});
 
   await row.click();
   await page.getByRole('checkbox', {name: 'Seen'}).click();

@@ -32,7 +32,6 @@ export const LIBRARIES: readonly Library[] = [
   ['axios', 'MIT', 'axios/axios'],
   ['date-fns', 'MIT', 'date-fns/date-fns'],
   ['date-fns-tz', 'MIT', 'marnusw/date-fns-tz'],
-  ['date-fns-tz', 'MIT', 'marnusw/date-fns-tz'],
   ['fast-xml-builder', 'MIT', 'NaturalIntelligence/fast-xml-builder'],
   ['htmlparser2', 'MIT', 'fb55/htmlparser2'],
   ['i18next', 'MIT', 'i18next/i18next'],
