@@ -23,6 +23,8 @@ interface BaseMapProps {
   bottomInset?: number;
   onViewportChange?(viewport: Viewport): void;
   onPress?(): void;
+  /** Drawn over the map and under the credits. */
+  overlay?: ReactNode;
   /** Markers and layers. */
   children?: ReactNode;
 }
@@ -31,6 +33,7 @@ interface BaseMapProps {
 export function BaseMap({
   ref,
   bottomInset = 0,
+  overlay,
   onViewportChange,
   ...viewProps
 }: BaseMapProps): ReactElement {
@@ -61,6 +64,7 @@ export function BaseMap({
         mapStyle={mapStyle}
         onViewportChange={handleViewportChange}
       />
+      {overlay}
       {source !== null && source.attribution !== '' && (
         <View style={[styles.credits, {bottom: bottomInset + spacing.xs}]}>
           <View style={[styles.backdrop, {backgroundColor: colors.surface}]} />

@@ -13,7 +13,7 @@ import {SelectionFrame} from './picker/SelectionFrame';
 import {useAreaSelection} from './picker/useAreaSelection';
 import {useRegionPicker} from './picker/useRegionPicker';
 
-const DOT_RADIUS = 2.5;
+const DOT_RADIUS = 2;
 
 export function RegionPickerScreen(): ReactElement {
   const {t} = useTranslation('regions');
@@ -31,7 +31,16 @@ export function RegionPickerScreen(): ReactElement {
           accessibilityLabel={t('picker.map')}
           bottomInset={selection.panelHeight}
           onViewportChange={selection.setViewport}
-          onPress={Keyboard.dismiss}>
+          onPress={Keyboard.dismiss}
+          overlay={
+            selection.layout && (
+              <SelectionFrame
+                layout={selection.layout}
+                onChange={selection.setFrame}
+                onScale={selection.scaleArea}
+              />
+            )
+          }>
           <map.DotLayer
             id="region-places"
             coordinates={picker.estimate.placePositions}
@@ -41,13 +50,6 @@ export function RegionPickerScreen(): ReactElement {
           />
           <UserLocationMarker />
         </BaseMap>
-        {selection.layout && (
-          <SelectionFrame
-            layout={selection.layout}
-            onChange={selection.setFrame}
-            onScale={selection.scaleArea}
-          />
-        )}
         <PickerPanel
           picker={picker}
           onHeightChange={selection.setPanelHeight}

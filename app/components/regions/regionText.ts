@@ -1,3 +1,4 @@
+import {millisecondsInMinute} from 'date-fns/constants';
 import type {TFunction} from 'i18next';
 
 import {
@@ -9,7 +10,7 @@ import type {Region, RegionFailure, RegionJob} from '../../domain/region/types';
 
 type Translate = TFunction<'regions'>;
 
-const MS_PER_MINUTE = 60_000;
+const NO_BREAK_SPACE = '\u00a0';
 
 function joinFacts(facts: ReadonlyArray<string | null>): string {
   return facts.filter(fact => fact !== null).join(' · ');
@@ -33,7 +34,7 @@ export function describeContents(
     t('card.placeCount', {count: region.placeCount}),
     formatSize(region.sizeBytes),
     getLanguage(region.lang).nativeName,
-    formatDate(new Date(region.updatedAt)),
+    formatDate(new Date(region.updatedAt)).replace(/ /g, NO_BREAK_SPACE),
   ]);
 }
 
@@ -54,9 +55,11 @@ function describeTimeLeft(
   {formatDuration}: Formatters,
   timeLeftMs: number,
 ): string {
-  return timeLeftMs < MS_PER_MINUTE
+  return timeLeftMs < millisecondsInMinute
     ? t('job.almostDone')
-    : t('job.timeLeft', {duration: formatDuration(timeLeftMs / MS_PER_MINUTE)});
+    : t('job.timeLeft', {
+        duration: formatDuration(timeLeftMs / millisecondsInMinute),
+      });
 }
 
 export function describeProgress(

@@ -1,14 +1,7 @@
 import {groupBy} from '../collections';
-import {splitAtAntimeridian} from '../geo/boundingBox';
-import {projectLatitude, projectLongitude} from '../geo/mercator';
+import {getTile, getTileIndex, listTiles, type Tile} from '../geo/tiles';
 import type {BoundingBox, Coordinate} from '../geo/types';
 import {assignWeight, drawSample, type Weighted} from './sampling';
-
-export interface Tile {
-  zoom: number;
-  x: number;
-  y: number;
-}
 
 /**
  * How many tiles with and without places to sample, down to `maxDepth` zooms below
@@ -22,35 +15,6 @@ const STRATA = [
 ];
 /** Bounds the time that sorting places into tiles takes. */
 const MAX_PLACE_COUNT = 300;
-
-function getTile({lat, lon}: Coordinate, zoom: number): Tile {
-  const getIndex = (fraction: number) =>
-    Math.max(0, Math.min(2 ** zoom - 1, Math.floor(fraction * 2 ** zoom)));
-  return {
-    zoom,
-    x: getIndex(projectLongitude(lon)),
-    y: getIndex(projectLatitude(lat)),
-  };
-}
-
-function getTileIndex({zoom, x, y}: Tile): number {
-  return y * 2 ** zoom + x;
-}
-
-/** Returns the tiles of one zoom that `bbox` touches. */
-export function listTiles(bbox: BoundingBox, zoom: number): Tile[] {
-  const tiles = new Map<number, Tile>();
-  for (const [west, south, east, north] of splitAtAntimeridian(bbox)) {
-    const first = getTile({lat: north, lon: west}, zoom);
-    const last = getTile({lat: south, lon: east}, zoom);
-    for (let y = first.y; y <= last.y; y += 1) {
-      for (let x = first.x; x <= last.x; x += 1) {
-        tiles.set(getTileIndex({zoom, x, y}), {zoom, x, y});
-      }
-    }
-  }
-  return [...tiles.values()];
-}
 
 /** Returns the tiles of one zoom with their place counts, emptiest first. */
 function countPlacesPerTile(

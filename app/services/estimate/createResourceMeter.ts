@@ -4,7 +4,7 @@ import {
   parseRetryAfterMs,
   throwIfFailedStatus,
 } from '../api/request/httpStatus';
-import {RequestError} from '../api/RequestError';
+import {sendGetRequest} from '../api/request/transport';
 import type {RequestOptions} from '../api/types';
 import {createLruCache} from '../createLruCache';
 import type {Services} from '../Services';
@@ -21,24 +21,18 @@ const MAX_CACHED_SIZE_COUNT = 500;
 const EMPTY_STATUSES = [204, 404];
 
 export function createResourceMeter(services: Services): ResourceMeter {
-  const {clock, config, http} = services;
   const sizesByUrl = createLruCache<number>(MAX_CACHED_SIZE_COUNT);
   const runRequest = createRequestRunner(
     services,
-    createRequestQueue(clock, RATE_LIMIT),
+    createRequestQueue(services.clock, RATE_LIMIT),
   );
 
   async function fetchSize(url: string, signal: AbortSignal): Promise<number> {
-    const {status, headers, data} = await http
-      .get<ArrayBuffer>(url, {
-        signal,
-        responseType: 'arraybuffer',
-        headers: {'User-Agent': config.userAgent},
-        validateStatus: () => true,
-      })
-      .catch(error => {
-        throw new RequestError('unreachable', `GET ${url} failed: ${error}`);
-      });
+    const {status, headers, data} = await sendGetRequest<ArrayBuffer>(
+      services,
+      url,
+      {signal, responseType: 'arraybuffer'},
+    );
     if (EMPTY_STATUSES.includes(status)) {
       return 0;
     }

@@ -5,6 +5,7 @@ import {
   type Weighted,
 } from '../../domain/estimate/sampling';
 import {drawTileSample} from '../../domain/estimate/tileSample';
+import {getTileUrl} from '../../domain/geo/tiles';
 import type {RequestOptions} from '../api/types';
 import type {Runtime} from '../createRuntime';
 import {MAX_PACK_ZOOM} from '../download/job/downloadMap';
@@ -24,11 +25,8 @@ function drawTileUrls(
     Math.min(MAX_PACK_ZOOM, maxZoom),
     hits.map(({item}) => item),
   );
-  return sample.map(({item: {zoom, x, y}, weight}) => ({
-    item: tileTemplate
-      .replace('{z}', String(zoom))
-      .replace('{x}', String(x))
-      .replace('{y}', String(y)),
+  return sample.map(({item, weight}) => ({
+    item: getTileUrl(tileTemplate, item),
     weight,
   }));
 }

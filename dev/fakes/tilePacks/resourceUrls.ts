@@ -1,8 +1,4 @@
-import {splitAtAntimeridian} from '../../../app/domain/geo/boundingBox';
-import {
-  projectLatitude,
-  projectLongitude,
-} from '../../../app/domain/geo/mercator';
+import {getTileUrl, listTiles} from '../../../app/domain/geo/tiles';
 import type {TilePackRequest} from '../../../app/services/platform/tilePacks';
 
 // MapLibre Native fetches 130 ranges per font stack; these cover European scripts.
@@ -21,14 +17,6 @@ export interface StyleDocument {
   layers?: Array<{layout?: {'text-font'?: string[]}}>;
 }
 
-function getIndexRange(start: number, end: number, zoom: number): number[] {
-  const getIndex = (fraction: number) =>
-    Math.max(0, Math.min(2 ** zoom - 1, Math.floor(fraction * 2 ** zoom)));
-  const firstIndex = getIndex(start);
-  const length = getIndex(end) - firstIndex + 1;
-  return Array.from({length}, (_, offset) => firstIndex + offset);
-}
-
 export function getTileUrls(
   {tiles = [], minzoom = 0, maxzoom = 22}: TileSource,
   {bbox, minZoom, maxZoom}: TilePackRequest,
@@ -36,28 +24,7 @@ export function getTileUrls(
   const urls = new Set<string>();
   const lastZoom = tiles.length > 0 ? Math.min(maxZoom, maxzoom) : -1;
   for (let zoom = Math.max(minZoom, minzoom); zoom <= lastZoom; zoom += 1) {
-    for (const [west, south, east, north] of splitAtAntimeridian(bbox)) {
-      const columns = getIndexRange(
-        projectLongitude(west),
-        projectLongitude(east),
-        zoom,
-      );
-      const rows = getIndexRange(
-        projectLatitude(north),
-        projectLatitude(south),
-        zoom,
-      );
-      for (const x of columns) {
-        rows.forEach(y =>
-          urls.add(
-            tiles[0]
-              .replace('{z}', String(zoom))
-              .replace('{x}', String(x))
-              .replace('{y}', String(y)),
-          ),
-        );
-      }
-    }
+    listTiles(bbox, zoom).forEach(tile => urls.add(getTileUrl(tiles[0], tile)));
   }
   return [...urls];
 }

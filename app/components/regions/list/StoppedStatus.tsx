@@ -21,26 +21,16 @@ export function StoppedStatus({region}: {region: Region}): ReactElement | null {
   }
   return (
     <View style={styles.status}>
+      <Text
+        aria-live="polite"
+        variant="secondaryStrong"
+        color={failure ? 'error' : 'textSecondary'}>
+        {failure ? describeFailure(t, region, failure) : t('card.cancelled')}
+      </Text>
       <View style={styles.row}>
-        {failure === null ? (
-          <View style={styles.text}>
-            <Text variant="secondaryStrong" color="textSecondary">
-              {t('card.cancelled')}
-            </Text>
-            <Text variant="caption" color="textSecondary">
-              {t('card.cancelledHint')}
-            </Text>
-          </View>
-        ) : (
-          <View aria-live="polite" style={styles.text}>
-            <Text variant="secondaryStrong" color="error">
-              {describeFailure(t, region, failure)}
-            </Text>
-            <Text variant="caption" color="textSecondary">
-              {t(`failure.hints.${failure.cause}`)}
-            </Text>
-          </View>
-        )}
+        <Text variant="caption" color="textSecondary" style={styles.hint}>
+          {t(failure ? `failure.hints.${failure.cause}` : 'card.cancelledHint')}
+        </Text>
         <Button
           variant="secondary"
           isCompact
@@ -51,7 +41,6 @@ export function StoppedStatus({region}: {region: Region}): ReactElement | null {
             {name},
           )}
           onPress={() => runCommand(commands => commands.retry(id))}
-          style={styles.button}
         />
       </View>
       <SkipPhotosButton region={region} />
@@ -60,14 +49,12 @@ export function StoppedStatus({region}: {region: Region}): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  status: {gap: spacing.sm, pointerEvents: 'box-none'},
+  status: {gap: spacing.xs + 2},
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: spacing.sm,
-    pointerEvents: 'box-none',
+    alignItems: 'center',
+    gap: spacing.md,
   },
-  text: {flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 2},
-  // Clears the touch area of the menu button above.
-  button: {alignSelf: 'flex-end', marginTop: spacing.sm},
+  hint: {flexGrow: 1, flexShrink: 1, flexBasis: 110},
 });

@@ -31,7 +31,7 @@ export function StorageMeter(): ReactElement {
     return (
       <Notice
         message={t('storage.failed')}
-        action={{label: tCommon('retry'), onPress: () => void refetch()}}
+        action={{label: tCommon('retry'), onPress: refetch}}
       />
     );
   }

@@ -35,13 +35,7 @@ export function PickerPanel({
   return (
     <View
       onLayout={({nativeEvent}) => onHeightChange(nativeEvent.layout.height)}
-      style={[
-        styles.panel,
-        {
-          backgroundColor: colors.surface,
-          paddingBottom: insets.bottom + spacing.md,
-        },
-      ]}>
+      style={[styles.panel, {backgroundColor: colors.surface}]}>
       <ScrollView
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}>
@@ -70,6 +64,7 @@ export function PickerPanel({
         isDisabled={picker.isBlocked}
         isLoading={picker.isStarting || estimate.status === 'loading'}
         onPress={picker.startDownload}
+        style={{marginBottom: insets.bottom + spacing.md}}
       />
       <PromptDialog
         isOpen={isEditingName}

@@ -29,7 +29,7 @@ export interface Corner {
 export const MIN_FRAME_SIDE = 72;
 const MAX_DEFAULT_ASPECT_RATIO = 1.1;
 
-function clamp(value: number, min: number, max: number): number {
+function clampValue(value: number, min: number, max: number): number {
   return Math.max(min, Math.min(max, value));
 }
 
@@ -60,13 +60,17 @@ export function getDefaultFrame(limits: Frame): Frame {
 }
 
 export function clampFrame(frame: Frame, limits: Frame): Frame {
-  const left = clamp(frame.left, limits.left, limits.right - MIN_FRAME_SIDE);
-  const top = clamp(frame.top, limits.top, limits.bottom - MIN_FRAME_SIDE);
+  const left = clampValue(
+    frame.left,
+    limits.left,
+    limits.right - MIN_FRAME_SIDE,
+  );
+  const top = clampValue(frame.top, limits.top, limits.bottom - MIN_FRAME_SIDE);
   return {
     left,
     top,
-    right: clamp(frame.right, left + MIN_FRAME_SIDE, limits.right),
-    bottom: clamp(frame.bottom, top + MIN_FRAME_SIDE, limits.bottom),
+    right: clampValue(frame.right, left + MIN_FRAME_SIDE, limits.right),
+    bottom: clampValue(frame.bottom, top + MIN_FRAME_SIDE, limits.bottom),
   };
 }
 
@@ -85,8 +89,8 @@ export function moveCorner(
   };
   return {
     ...frame,
-    [xEdge]: clamp(frame[xEdge] + offset.x, ...ranges[xEdge]),
-    [yEdge]: clamp(frame[yEdge] + offset.y, ...ranges[yEdge]),
+    [xEdge]: clampValue(frame[xEdge] + offset.x, ...ranges[xEdge]),
+    [yEdge]: clampValue(frame[yEdge] + offset.y, ...ranges[yEdge]),
   };
 }
 

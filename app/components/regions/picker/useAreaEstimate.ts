@@ -106,6 +106,6 @@ export function useAreaEstimate(
     result: isDone ? estimateQuery.data : undefined,
     placePositions,
     namesake: namesakeQuery.data ?? null,
-    retry: () => void failedQuery?.refetch(),
+    retry: () => failedQuery?.refetch(),
   };
 }

@@ -22,7 +22,7 @@ import {
 
 /** The default frame is then about 5 km wide. */
 const CITY_ZOOM = 12;
-/** The panel's height with a one-line notice. */
+/** The panel's height with a one-line notice, without the bottom inset. */
 const USUAL_PANEL_HEIGHT = 236;
 /** The panel can grow by this much, one line of text, before the frame has to move. */
 const PANEL_HEIGHT_TOLERANCE = 20;
@@ -56,14 +56,12 @@ export function useAreaSelection(): AreaSelection {
   const [draggedFrame, setFrame] = useState<Frame | null>(null);
   const [panelHeight, setPanelHeight] = useState(0);
   // Never shrinks: a notice that moves the frame changes the area, and so the notice.
-  const [reservedHeight, setReservedHeight] = useState(
-    USUAL_PANEL_HEIGHT + insets.bottom,
-  );
+  const [reservedHeight, setReservedHeight] = useState(USUAL_PANEL_HEIGHT);
   const padding = {
     left: spacing.xxl,
     right: spacing.xxl,
     top: insets.top + spacing.sm + sizes.searchField + spacing.xl,
-    bottom: reservedHeight + CREDITS_HEIGHT + spacing.md,
+    bottom: insets.bottom + reservedHeight + CREDITS_HEIGHT + spacing.md,
   };
   const store = useStore<RootState>();
   const [initialCamera] = useState(() => {
@@ -90,9 +88,10 @@ export function useAreaSelection(): AreaSelection {
     setFrame,
     setPanelHeight(height) {
       setPanelHeight(height);
-      setReservedHeight(reserved =>
-        height > reserved + PANEL_HEIGHT_TOLERANCE ? height : reserved,
-      );
+      const contentHeight = height - insets.bottom;
+      if (contentHeight > reservedHeight + PANEL_HEIGHT_TOLERANCE) {
+        setReservedHeight(contentHeight);
+      }
     },
     scaleArea(factor) {
       // The destination of a move in progress, so that quick taps add up.

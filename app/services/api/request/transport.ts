@@ -1,3 +1,4 @@
+import type {AxiosRequestConfig, AxiosResponse} from 'axios';
 import * as z from 'zod';
 
 import type {Services} from '../../Services';
@@ -12,23 +13,36 @@ export interface JsonReply {
   retryAfterMs: number;
 }
 
-/** Sends one GET request and rejects unless its status is 200. */
-export async function fetchJson(
-  {http, config}: Pick<Services, 'http' | 'config'>,
+type HttpServices = Pick<Services, 'http' | 'config'>;
+
+/** Sends one GET request with the app's User-Agent, and resolves whatever its status. */
+export function sendGetRequest<Body>(
+  {http, config}: HttpServices,
   url: string,
-  signal: AbortSignal,
-  params?: QueryParameters,
-): Promise<JsonReply> {
-  const {status, headers, data} = await http
-    .get<unknown>(url, {
-      params,
-      signal,
+  options: Pick<AxiosRequestConfig, 'params' | 'responseType' | 'signal'>,
+): Promise<AxiosResponse<Body>> {
+  return http
+    .get<Body>(url, {
+      ...options,
       headers: {'User-Agent': config.userAgent},
       validateStatus: () => true,
     })
     .catch(error => {
       throw new RequestError('unreachable', `GET ${url} failed: ${error}`);
     });
+}
+
+/** Sends one GET request and rejects unless its status is 200. */
+export async function fetchJson(
+  services: HttpServices,
+  url: string,
+  signal: AbortSignal,
+  params?: QueryParameters,
+): Promise<JsonReply> {
+  const {status, headers, data} = await sendGetRequest<unknown>(services, url, {
+    params,
+    signal,
+  });
   const retryAfterMs = parseRetryAfterMs(headers['retry-after']);
   throwIfFailedStatus(url, status, retryAfterMs);
   return {body: data, retryAfterMs};
