@@ -41,7 +41,9 @@ export function NativeMapView(props: MapViewProps): ReactElement {
         touchRotate={false}
         onDidFinishLoadingStyle={handleStyleLoad}
         onRegionDidChange={handleRegionChange}
-        onPress={pressHandlers.createSurfaceHandler(() => onPress?.())}>
+        onPress={pressHandlers.createSurfaceHandler<unknown>(() =>
+          onPress?.(),
+        )}>
         <Camera
           ref={cameraRef}
           initialViewState={initialViewState}
