@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {type RefObject, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -13,6 +14,7 @@ import {
   selectSelectedPlace,
 } from '../../redux/selectionSlice';
 import {MAX_MAP_ZOOM} from '../../services/platform/map';
+import {showToast} from '../../ui/toast';
 import type {BaseMapHandle} from './BaseMap';
 import {type UserCamera, useUserCamera} from './camera/useUserCamera';
 import {useCameraFocus} from './camera/useCameraFocus';
@@ -44,6 +46,7 @@ interface MapScreenModel {
 export function useMapScreen(): MapScreenModel {
   const {t} = useTranslation('map');
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const mapRef = useRef<BaseMapHandle>(null);
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [placeList, setPlaceList] = useState<PlaceList | null>(null);
@@ -51,7 +54,11 @@ export function useMapScreen(): MapScreenModel {
     state => selectSelectedPlace(state) !== null,
   );
   const controls = useControlLayout(viewport, hasSelection);
-  const {layout, area} = useMapPins(viewport, controls.obstacles);
+  const {layout, area} = useMapPins(viewport, controls.obstacles, () => {
+    if (navigation.isFocused()) {
+      showToast(t('retrying'));
+    }
+  });
   const camera = useUserCamera(mapRef);
   useCameraFocus(mapRef, viewport !== null, controls.padding);
 

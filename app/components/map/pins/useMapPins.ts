@@ -1,7 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
 import {createSelector} from '@reduxjs/toolkit';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {PlaceFilter} from '../../../domain/clustering/filterPlaces';
 import {getClusteringArea} from '../../../domain/clustering/getClusteringArea';
@@ -15,13 +13,12 @@ import {
   selectSeenIdentities,
 } from '../../../redux/savedSlice';
 import {selectSelectedPlace} from '../../../redux/selectionSlice';
-import {showToast} from '../../../ui/toast';
 import {type PlacesInArea, usePlacesInArea} from '../usePlacesInArea';
 import {createPinSelector} from './createPinSelector';
 
 const NO_PINS: PinLayout = {pins: [], dots: [], visibleClusters: []};
 
-const selectPlaceFilter = createSelector(
+export const selectPlaceFilter = createSelector(
   [
     selectMarkFilter,
     selectCategories,
@@ -40,21 +37,16 @@ const selectPlaceFilter = createSelector(
 export function useMapPins(
   viewport: Viewport | null,
   obstacles: readonly Rectangle[],
+  onRetry?: () => void,
 ): {layout: PinLayout; area: PlacesInArea} {
-  const {t} = useTranslation('map');
   const filter = useAppSelector(selectPlaceFilter);
   const selectedPlace = useAppSelector(selectSelectedPlace);
-  const navigation = useNavigation();
   const [selectPins] = useState(createPinSelector);
   const area = usePlacesInArea({
     circle: viewport && getViewportCircle(viewport),
     bbox: viewport ? getClusteringArea(viewport) : undefined,
     sort: 'relevance',
-    onRetry() {
-      if (navigation.isFocused()) {
-        showToast(t('retrying'));
-      }
-    },
+    onRetry,
   });
   const {places} = area;
   return {
