@@ -26,11 +26,7 @@ const routeStopSchema = z.object({
   dwellMin: z.int().min(DWELL_MINUTES_RANGE.min).max(DWELL_MINUTES_RANGE.max),
 });
 
-export const itineraryNameSchema = z
-  .string()
-  .trim()
-  .min(1)
-  .max(MAX_NAME_LENGTH);
+const itineraryNameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH);
 
 export const itinerarySchema = z.object({
   id: z.uuid(),

@@ -7,7 +7,7 @@ import type {Coordinate} from '../geo/types';
 import {getLeg, scheduleRoute, type RoutePlan} from './schedule';
 import type {RouteStop, Walk, WalkStop} from './types';
 
-export const ARRIVAL_RADIUS_M = 50;
+const ARRIVAL_RADIUS_M = 50;
 /** A smaller deviation from the plan counts as on schedule. */
 const SCHEDULE_TOLERANCE_MINUTES = 3;
 
@@ -41,7 +41,7 @@ export function getDestination(walk: Walk): Coordinate | null {
 }
 
 /** Returns the last stop that was visited, or else the start. */
-export function getLastWaypoint(walk: Walk): Coordinate {
+function getLastWaypoint(walk: Walk): Coordinate {
   const visitedStops = walk.stops.filter(stop => stop.status === 'visited');
   return visitedStops[visitedStops.length - 1]?.place ?? walk.start;
 }
