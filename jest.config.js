@@ -23,6 +23,7 @@ function createPlatformProject(platform) {
     resolver: '<rootDir>/test/setup/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: [
+      '<rootDir>/test/setup/abortListeners.ts',
       '<rootDir>/test/setup/failOnConsole.ts',
       '<rootDir>/test/setup/uiLibraries.ts',
     ],

@@ -1,5 +1,3 @@
-import {shallowEqual} from 'react-redux';
-
 import {
   type DailyPick,
   isPending,
@@ -61,7 +59,11 @@ export function createPickWriter(
   }
 
   async function savePicks(nextPicks: readonly DailyPick[]): Promise<void> {
-    if (!shallowEqual(nextPicks, selectPicks(store.getState()))) {
+    const picks = selectPicks(store.getState());
+    const hasChanged =
+      nextPicks.length !== picks.length ||
+      nextPicks.some((pick, index) => pick !== picks[index]);
+    if (hasChanged) {
       await document.save(nextPicks);
       store.dispatch(picksChanged(nextPicks));
     }

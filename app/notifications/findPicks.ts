@@ -8,9 +8,6 @@ import type {RootState} from '../redux/store';
 import type {RequestOptions} from '../services/api/types';
 import type {Runtime} from '../services/createRuntime';
 
-/** Extra candidates, for those that turn out to be seen or picked before. */
-const SPARE_CANDIDATE_COUNT = 4;
-
 function getPickedIdentities(state: RootState): Set<string> {
   return new Set(selectPicks(state).map(pick => getPlaceIdentity(pick.place)));
 }
@@ -23,18 +20,14 @@ export async function fetchWorldwidePicks(
   options: RequestOptions,
 ): Promise<DailyPick[]> {
   const lang = selectLanguage(state);
-  const seenIdentities = selectSeenIdentities(state);
-  const pickedIdentities = getPickedIdentities(state);
+  const excludedIdentities = new Set([
+    ...selectSeenIdentities(state),
+    ...getPickedIdentities(state),
+  ]);
   const places = await onlinePlaces
-    .fetchRandomPlaces(dates.length + SPARE_CANDIDATE_COUNT, lang, options)
+    .fetchRandomPlaces(dates.length, lang, {...options, excludedIdentities})
     .catch(() => []);
-  return places
-    .filter(place => {
-      const identity = getPlaceIdentity(place);
-      return !seenIdentities.has(identity) && !pickedIdentities.has(identity);
-    })
-    .slice(0, dates.length)
-    .map((place, index) => createPick(dates[index], place, lang));
+  return places.map((place, index) => createPick(dates[index], place, lang));
 }
 
 /** Resolves to a pick for each of `dates`, or to none if no region has an unseen place. */

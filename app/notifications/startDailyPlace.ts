@@ -42,7 +42,8 @@ export async function startDailyPlace(
 
   const enqueue = createSerialQueue();
   let controller = new AbortController();
-  let cancelTimer: Unsubscribe | undefined;
+  let cancelMidnightTimer: Unsubscribe | undefined;
+  let stopTriggers: Unsubscribe | undefined;
 
   /** Supersedes the synchronization that is running or queued. */
   function requestSync(): void {
@@ -51,23 +52,27 @@ export async function startDailyPlace(
     const {signal} = controller;
     void enqueue(async () => {
       if (!signal.aborted) {
-        cancelTimer?.();
-        cancelTimer = startMidnightTimer(services, requestSync);
+        cancelMidnightTimer?.();
+        cancelMidnightTimer = startMidnightTimer(services, requestSync);
         const writePicks = createPickWriter(store, services, document);
         await synchronizePicks({store, runtime, writePicks, signal});
       }
     });
   }
 
-  const stopTriggers = watchSyncTriggers(store, runtime, requestSync);
+  // Deferred, so that the first synchronization does not delay the first screen.
+  const cancelStart = services.clock.startTimer(() => {
+    stopTriggers = watchSyncTriggers(store, runtime, requestSync);
+  }, 0);
   const stopTaps = services.notifier.onOpen(({id}) =>
     openNotification(store, id),
   );
 
   return () => {
     stopTaps();
-    stopTriggers();
-    cancelTimer?.();
+    cancelStart();
+    stopTriggers?.();
+    cancelMidnightTimer?.();
     controller.abort();
     return enqueue(() => Promise.resolve());
   };

@@ -12,6 +12,10 @@ export interface RequestOptions {
 
 export type UserRequestOptions = Omit<RequestOptions, 'priority'>;
 
+export interface RandomPlaceOptions extends RequestOptions {
+  excludedIdentities?: ReadonlySet<string>;
+}
+
 export interface AreaCoverage {
   /** Geosearch cut its reply, so the area holds more places than were loaded. */
   isTruncated: boolean;
@@ -51,7 +55,7 @@ export interface OnlinePlaces {
   fetchRandomPlaces(
     count: number,
     lang: string,
-    options: RequestOptions,
+    options: RandomPlaceOptions,
   ): Promise<Place[]>;
   /** Increases whenever the cache changes. */
   getRevision(): number;

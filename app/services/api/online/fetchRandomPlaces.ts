@@ -1,8 +1,11 @@
-import {FALLBACK_LANGUAGE} from '../../../domain/place/identity';
+import {
+  FALLBACK_LANGUAGE,
+  getPlaceIdentity,
+} from '../../../domain/place/identity';
 import {mergePlaces} from '../../../domain/place/mergePlaces';
 import type {Place, PlaceEntry} from '../../../domain/place/types';
 import {compareNotability} from '../../../domain/ranking/compareNotability';
-import type {RequestOptions} from '../types';
+import type {RandomPlaceOptions} from '../types';
 import type {WikipediaClient} from '../wikipedia/types';
 import {fetchFullPlaces} from './fetchFullPlaces';
 
@@ -22,7 +25,7 @@ export async function fetchRandomPlaces(
   wikipedia: WikipediaClient,
   count: number,
   lang: string,
-  options: RequestOptions,
+  {excludedIdentities, ...options}: RandomPlaceOptions,
 ): Promise<Place[]> {
   let candidates: readonly PlaceEntry[] = [];
   for (
@@ -32,7 +35,13 @@ export async function fetchRandomPlaces(
     sampleCount++
   ) {
     const sample = await wikipedia.fetchRandomEntries(options);
-    candidates = selectEntriesWithPhotos([...candidates, ...sample], lang);
+    const allowedEntries = sample.filter(
+      entry => !excludedIdentities?.has(getPlaceIdentity(entry)),
+    );
+    candidates = selectEntriesWithPhotos(
+      [...candidates, ...allowedEntries],
+      lang,
+    );
   }
   if (lang !== FALLBACK_LANGUAGE) {
     const localized = await wikipedia.fetchEntries(candidates, lang, options);

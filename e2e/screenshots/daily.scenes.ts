@@ -1,0 +1,44 @@
+import {openMainTab, openSettingsRow} from '../support/savedItems';
+import {expect, scene} from '../support/scenes';
+
+const ENABLED = {notifyEnabled: true};
+
+scene('daily place, on', async ({app, page, capture}) => {
+  await app.launch({
+    settings: ENABLED,
+    device: {notificationsPermission: 'granted', canScheduleExactly: false},
+  });
+  await expect.poll(() => app.getPendingNotifications()).not.toEqual([]);
+  await page.getByRole('button', {name: 'Search places'}).click();
+  await capture('daily-search');
+  await page.getByRole('button', {name: 'Back'}).click();
+  await openMainTab(page, 'Settings');
+  await page.getByText('may arrive').scrollIntoViewIfNeeded();
+  await capture('daily-exact-alarm');
+  await openSettingsRow(page, 'Time');
+  await capture('daily-time');
+});
+
+scene(
+  'daily place, denied and loading',
+  async ({app, page, server, capture}) => {
+    await app.launch({device: {promptAnswer: 'deny'}});
+    await openMainTab(page, 'Settings');
+    await page.getByRole('switch', {name: 'Daily notification'}).click();
+    await page.getByText('turned off').scrollIntoViewIfNeeded();
+    await capture('daily-denied');
+    server.setInterceptor(() => ({type: 'noResponse'}));
+    await openSettingsRow(page, 'Discover somewhere new');
+    await capture('daily-loading');
+  },
+);
+
+scene('daily place, offline', async ({app, page, capture}) => {
+  await app.launch({
+    settings: ENABLED,
+    device: {notificationsPermission: 'granted', isAirplaneMode: true},
+  });
+  await openSettingsRow(page, 'Discover somewhere new');
+  await page.getByText('Nothing to suggest').scrollIntoViewIfNeeded();
+  await capture('daily-offline');
+});
