@@ -55,7 +55,13 @@ export async function startDailyPlace(
         cancelMidnightTimer?.();
         cancelMidnightTimer = startMidnightTimer(services, requestSync);
         const writePicks = createPickWriter(store, services, document);
-        await synchronizePicks({store, runtime, writePicks, signal});
+        await synchronizePicks({
+          store,
+          runtime,
+          writePicks,
+          signal,
+          startedAtMs: services.clock.getTimeMs(),
+        });
       }
     });
   }

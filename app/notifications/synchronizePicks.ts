@@ -31,14 +31,17 @@ interface SyncOptions {
   runtime: Runtime;
   writePicks: PickWriter;
   signal: AbortSignal;
+  startedAtMs: number;
 }
 
 function getPlanContext({
   store,
+  startedAtMs,
   runtime: {services},
 }: SyncOptions): PlanContext {
   return {
     nowMs: services.clock.getTimeMs(),
+    startedAtMs,
     timeZone: services.device.getTimeZone(),
     notifyTime: selectActiveNotifyTime(store.getState()),
   };

@@ -8,6 +8,7 @@ const TOMORROW = '2027-01-12';
 function createContext(now: string, changes = {}) {
   return {
     nowMs: Date.parse(now),
+    startedAtMs: Date.parse(now),
     timeZone: 'UTC',
     notifyTime: '10:00',
     ...changes,
@@ -38,6 +39,14 @@ test('plans today and the next 14 days', () => {
 test('a pick that is added after its time has no notification', () => {
   const picks = createPlan(createContext('2027-01-11T15:00Z'));
   expect(findPick(picks, TODAY).notifyAtMs).toBeNull();
+});
+
+test('a time that passed during the search is caught up', () => {
+  const startedAtMs = Date.parse('2027-01-11T09:59:50Z');
+  const picks = createPlan(
+    createContext('2027-01-11T10:00:10Z', {startedAtMs}),
+  );
+  expectPendingAt(picks, TODAY, '2027-01-11T10:01:10Z');
 });
 
 test('a later time gives a notification to a date that had none', () => {

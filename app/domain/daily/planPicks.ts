@@ -2,13 +2,15 @@ import type {PlaceEntry} from '../place/types';
 import {type DailyPick, findPick, isPending} from './dailyPick';
 import {getInstantMs, getLocalDate, shiftDate} from './localDate';
 
-export const DAYS_AHEAD = 14;
+const DAYS_AHEAD = 14;
 /** Past picks are kept so that an old notification still opens its place. */
 const MAX_PICK_COUNT = 120;
 const CATCH_UP_DELAY_MS = 60_000;
 
 export interface PlanContext {
   nowMs: number;
+  /** When the search for new picks began. A time that has passed since then is caught up. */
+  startedAtMs: number;
   timeZone: string;
   /** HH:mm; null while notifications are off. */
   notifyTime: string | null;
@@ -30,7 +32,7 @@ export function getPlannedDates({
 
 function getNotifyAtMs(
   pick: DailyPick,
-  {nowMs, timeZone, notifyTime}: PlanContext,
+  {nowMs, startedAtMs, timeZone, notifyTime}: PlanContext,
 ): number | null {
   if (notifyTime === null) {
     return null;
@@ -39,11 +41,13 @@ function getNotifyAtMs(
   if (instantMs > nowMs) {
     return instantMs;
   }
-  if (pick.notifyAtMs === null) {
+  if (pick.notifyAtMs === null && instantMs <= startedAtMs) {
     return null;
   }
-  // A new time or time zone has put a pending notification in the past, but its date is still owed one.
-  const fallbacksMs = [pick.notifyAtMs, nowMs + CATCH_UP_DELAY_MS];
+  // A new time, a new time zone or a slow search has missed the instant, but the date still needs its notification.
+  const fallbacksMs = [pick.notifyAtMs, nowMs + CATCH_UP_DELAY_MS].filter(
+    timeMs => timeMs !== null,
+  );
   return (
     fallbacksMs.find(timeMs => getLocalDate(timeMs, timeZone) === pick.date) ??
     null
