@@ -23,6 +23,16 @@ const ORB_HALOS = [
 const CLOUD =
   'a8 8 0 0 1 2-16a14 14 0 0 1 26-6a11 11 0 0 1 17 7a7.5 7.5 0 0 1 1 15z';
 const PINE = 'l9-15h-4l7-13h-3l6-14l6 14h-3l7 13h-4l9 15z';
+const MOUNTAIN_SHAPES = [
+  ['farRidge', 'M0 300L48 268L110 310L290 300L345 262L390 290V372H0Z'],
+  ['mountain', 'M-10 372Q100 310 152 186H188Q240 310 370 372Z'],
+  ['mountainShade', 'M176 186H188Q240 310 370 372H214Q186 290 176 186Z'],
+  [
+    'snow',
+    'M152 186H188Q200 214 215 238L198 230L188 250L172 230L156 250L146 230L125 238Q140 214 152 186Z',
+  ],
+  ['snowShade', 'M176 186H188Q200 214 215 238L198 230L188 250L182 243Z'],
+] as const;
 const PAGODA_FLOORS = [
   {y: 366, scale: 1},
   {y: 343, scale: 0.86},
@@ -62,26 +72,9 @@ export function Landscape(): ReactElement {
         fill={palette.cloud}
         opacity={0.75}
       />
-      <Path
-        d="M0 300L48 268L110 310L290 300L345 262L390 290V372H0Z"
-        fill={palette.farRidge}
-      />
-      <Path
-        d="M-10 372Q100 310 152 186H188Q240 310 370 372Z"
-        fill={palette.mountain}
-      />
-      <Path
-        d="M176 186H188Q240 310 370 372H214Q186 290 176 186Z"
-        fill={palette.mountainShade}
-      />
-      <Path
-        d="M152 186H188Q200 214 215 238L198 230L188 250L172 230L156 250L146 230L125 238Q140 214 152 186Z"
-        fill={palette.snow}
-      />
-      <Path
-        d="M176 186H188Q200 214 215 238L198 230L188 250L182 243Z"
-        fill={palette.snowShade}
-      />
+      {MOUNTAIN_SHAPES.map(([paint, path]) => (
+        <Path key={paint} d={path} fill={palette[paint]} />
+      ))}
       <Rect
         y={HORIZON_Y - 1}
         width={CANVAS_WIDTH}
