@@ -34,6 +34,9 @@ export const shadows = {
 
 export const durationsMs = {short: 150, medium: 250} as const;
 
+/** Limits on the system text size. Titles grow less, as they do in both phones' own type scales. */
+export const maxFontScales = {text: 2, title: 1.6, toolbar: 1.3} as const;
+
 export const typography = {
   screenTitle: {fontSize: 28, lineHeight: 34, fontWeight: '700'},
   sheetTitle: {fontSize: 22, lineHeight: 28, fontWeight: '700'},

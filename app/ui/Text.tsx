@@ -1,18 +1,22 @@
-import type {ReactElement, ReactNode} from 'react';
-import type {TextProps as NativeTextProps} from 'react-native';
-import {Text as PaperText} from 'react-native-paper';
+import type {ReactElement, ReactNode, Ref} from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  StyleSheet,
+} from 'react-native';
 
 import type {ColorName} from '../styles/colors';
 import {useTheme} from '../styles/theme';
-import {type TextVariant, typography} from '../styles/tokens';
-
-const MAX_FONT_SCALE = 2;
+import {maxFontScales, type TextVariant, typography} from '../styles/tokens';
 
 export interface TextProps extends NativeTextProps {
+  ref?: Ref<NativeText>;
   variant?: TextVariant;
   color?: ColorName;
   children: ReactNode;
 }
+
+const TITLE_VARIANTS: readonly TextVariant[] = ['screenTitle', 'sheetTitle'];
 
 export function Text({
   variant = 'body',
@@ -21,11 +25,14 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const {colors} = useTheme();
+  const isTitle = TITLE_VARIANTS.includes(variant);
   return (
-    <PaperText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+    <NativeText
+      maxFontSizeMultiplier={isTitle ? maxFontScales.title : maxFontScales.text}
       {...textProps}
-      style={[typography[variant], {color: colors[color]}, style]}
+      style={[styles.text, typography[variant], {color: colors[color]}, style]}
     />
   );
 }
+
+const styles = StyleSheet.create({text: {textAlign: 'left'}});

@@ -1,18 +1,18 @@
 import type {ReactElement} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfigParams} from 'react-native-toast-message';
 
 import {useTheme} from '../styles/theme';
-import {radii, shadows, sizes, spacing} from '../styles/tokens';
+import {durationsMs, radii, shadows, sizes, spacing} from '../styles/tokens';
 import {Text} from './Text';
+import {useCurrentToastOffset} from './toastOffset';
 import {Touchable} from './Touchable';
 import type {Action} from './types';
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 7000;
-/** Clears the tab bar and the Place sheet's actions. */
-const BOTTOM_OFFSET = 80;
 
 function ToastView({
   text1,
@@ -55,12 +55,15 @@ const TOAST_CONFIG = {
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const offset = useCurrentToastOffset() ?? insets.bottom + sizes.tabBar;
+  const duration = useReducedMotion() ? 0 : durationsMs.short;
   return (
     <Toast
       config={TOAST_CONFIG}
       type="message"
       position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      bottomOffset={offset + spacing.sm}
+      animationConfig={{type: 'timing', duration}}
     />
   );
 }

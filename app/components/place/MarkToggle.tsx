@@ -8,13 +8,12 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import type {ColorName} from '../../styles/colors';
-import {durationsMs, sizes, spacing} from '../../styles/tokens';
+import {durationsMs, maxFontScales, sizes, spacing} from '../../styles/tokens';
 import {Icon} from '../../ui/Icon';
 import {Text} from '../../ui/Text';
 import {Touchable} from '../../ui/Touchable';
 
 const PEAK_SCALE = 1.3;
-const MAX_LABEL_SCALE = 1.3;
 
 interface MarkToggleProps {
   label: string;
@@ -58,7 +57,9 @@ export function MarkToggle({
           color={isOn ? activeColor : 'textPrimary'}
         />
       </Animated.View>
-      <Text variant="captionStrong" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+      <Text
+        variant="captionStrong"
+        maxFontSizeMultiplier={maxFontScales.toolbar}>
         {label}
       </Text>
     </Touchable>

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import type {PlaceEntry} from '../../domain/place/types';
 import {spacing} from '../../styles/tokens';
 import {IconButton} from '../../ui/IconButton';
+import {useTitleFocus} from '../../ui/overlay/OverlayLayer';
 import {Tag} from '../../ui/Tag';
 import {ArticleText, type LocalizedText} from './ArticleText';
 import {PlaceDistance} from './PlaceDistance';
@@ -24,10 +25,15 @@ export function PlaceHeading({
   const {t} = useTranslation('place');
   const {description, languageName} = usePlaceCaption(entry);
   const {isSpeaking, toggleSpeech} = useReadAloud(summary.text, summary.lang);
+  const titleRef = useTitleFocus();
   return (
     <View style={styles.heading}>
       <View style={styles.text}>
-        <ArticleText role="heading" variant="sheetTitle" lang={entry.lang}>
+        <ArticleText
+          ref={titleRef}
+          role="heading"
+          variant="sheetTitle"
+          lang={entry.lang}>
           {entry.title}
         </ArticleText>
         <ArticleText

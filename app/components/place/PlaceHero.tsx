@@ -13,7 +13,7 @@ import {useSharpPhoto} from './photo/useSharpPhoto';
 import {ZoomableImage} from './photo/ZoomableImage';
 import {PlacePhoto} from './PlacePhoto';
 import {usePlacePhoto} from './usePlacePhoto';
-import {usePlaceSheetHeight} from './usePlaceSheetHeight';
+import {useMaxPlaceSheetHeight} from './usePlaceSheetHeight';
 
 const PHOTO_SHARE_OF_SHEET = 0.35;
 const ICON_BANNER_HEIGHT = 96;
@@ -38,7 +38,9 @@ export function PlaceHero({
   const [hasZoomed, setHasZoomed] = useState(false);
   const sharpUri = useSharpPhoto(hasZoomed || isViewerOpen ? place : null);
   const uris = [uri, sharpUri].filter(source => source !== null);
-  const photoHeight = Math.round(usePlaceSheetHeight() * PHOTO_SHARE_OF_SHEET);
+  const photoHeight = Math.round(
+    useMaxPlaceSheetHeight() * PHOTO_SHARE_OF_SHEET,
+  );
   const height = uri !== null || isLoading ? photoHeight : ICON_BANNER_HEIGHT;
   return (
     <View style={[styles.hero, {height}]}>

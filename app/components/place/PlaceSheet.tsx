@@ -1,23 +1,27 @@
 import {BottomSheetScrollView} from '@gorhom/bottom-sheet';
-import {type ReactElement, useMemo} from 'react';
+import type {ReactElement} from 'react';
 
 import {getPlaceKey} from '../../domain/place/identity';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
-import {placeDeselected, selectSelectedPlace} from '../../redux/selectionSlice';
+import {
+  placeDeselected,
+  selectSelectedPlace,
+  sheetContentMeasured,
+} from '../../redux/selectionSlice';
+import {SHEET_HANDLE_HEIGHT} from '../../ui/overlay/SheetFrame';
 import {SheetOverlay} from '../../ui/overlay/SheetOverlay';
 import {PlaceActions} from './PlaceActions';
 import {PlaceContent} from './PlaceContent';
-import {usePlaceSheetHeight} from './usePlaceSheetHeight';
+import {useMaxPlaceSheetHeight} from './usePlaceSheetHeight';
+
+/** The sheet adds its collapsed height, which fits the content. */
+const SNAP_POINTS = ['100%'];
 
 /** The one sheet that shows the selected place, above whichever screen is open. */
 export function PlaceSheet({isOverMap}: {isOverMap: boolean}): ReactElement {
   const dispatch = useAppDispatch();
   const place = useAppSelector(selectSelectedPlace);
-  const collapsedHeight = usePlaceSheetHeight();
-  const snapPoints = useMemo(
-    () => [collapsedHeight, '100%'],
-    [collapsedHeight],
-  );
+  const maxHeight = useMaxPlaceSheetHeight();
 
   function closeSheet(): void {
     dispatch(placeDeselected());
@@ -28,14 +32,18 @@ export function PlaceSheet({isOverMap}: {isOverMap: boolean}): ReactElement {
       isOpen={place !== null}
       onClose={closeSheet}
       label={place?.title ?? ''}
+      contentKey={place ? getPlaceKey(place) : undefined}
       hasBackdrop={!isOverMap}
-      enableDynamicSizing={false}
-      snapPoints={snapPoints}
+      maxDynamicContentSize={maxHeight}
+      snapPoints={SNAP_POINTS}
       footer={place && <PlaceActions place={place} />}>
       {place && (
         <BottomSheetScrollView
           key={getPlaceKey(place)}
-          enableFooterMarginAdjustment>
+          enableFooterMarginAdjustment
+          onContentSizeChange={(_width, height) =>
+            dispatch(sheetContentMeasured(height + SHEET_HANDLE_HEIGHT))
+          }>
           <PlaceContent entry={place} onClose={closeSheet} />
         </BottomSheetScrollView>
       )}

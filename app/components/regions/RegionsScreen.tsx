@@ -4,7 +4,8 @@ import {ScrollView, StyleSheet} from 'react-native';
 
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {spacing} from '../../styles/tokens';
-import {Button, type ButtonProps} from '../../ui/Button';
+import type {ButtonProps} from '../../ui/Button';
+import {ButtonBar} from '../../ui/ButtonBar';
 import {EmptyState} from '../../ui/EmptyState';
 import {Screen} from '../../ui/Screen';
 import {RegionCard} from './list/RegionCard';
@@ -44,9 +45,7 @@ export function RegionsScreen(): ReactElement {
           />
         )}
       </ScrollView>
-      {regionIds.length > 0 && (
-        <Button {...downloadButton} style={styles.button} />
-      )}
+      {regionIds.length > 0 && <ButtonBar buttons={[downloadButton]} />}
       <RegionOverlays overlay={overlay} onChange={setOverlay} />
     </Screen>
   );
@@ -59,5 +58,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
     gap: spacing.md,
   },
-  button: {marginHorizontal: spacing.lg, marginVertical: spacing.md},
 });

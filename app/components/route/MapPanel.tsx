@@ -4,8 +4,8 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {useTheme} from '../../styles/theme';
 import {radii, shadows, spacing} from '../../styles/tokens';
 import type {ButtonProps} from '../../ui/Button';
-import {ButtonBar} from './ButtonBar';
-import {useLayoutHeight} from './useLayoutHeight';
+import {ButtonBar} from '../../ui/ButtonBar';
+import {useLayoutHeight} from '../../ui/useLayoutHeight';
 
 interface MapPanelProps {
   /** Reports the height of the map that the panel covers. */
@@ -39,8 +39,7 @@ export function MapPanel({
         contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
-      <ButtonBar buttons={buttons} />
-      <View style={{height: bottomInset}} />
+      <ButtonBar buttons={buttons} bottomInset={bottomInset} />
     </View>
   );
 }

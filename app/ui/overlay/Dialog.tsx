@@ -1,16 +1,18 @@
 import type {ReactElement, ReactNode} from 'react';
 import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {Portal} from 'react-native-paper';
-import Animated, {FadeIn} from 'react-native-reanimated';
+import Animated, {FadeIn, FadeInDown} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useTheme} from '../../styles/theme';
 import {durationsMs, radii, spacing} from '../../styles/tokens';
 import {Button, type ButtonProps} from '../Button';
 import {Text} from '../Text';
-import {useBackButton} from '../useBackButton';
 import {useKeyboardHeight} from '../useKeyboardHeight';
-import {useOverlayFocus} from './OverlayHost';
+import {OverlayLayer} from './OverlayLayer';
+import {OverlayTitle} from './OverlayTitle';
+
+const CARD_ENTRANCE = FadeInDown.duration(durationsMs.medium);
 
 export interface DialogProps {
   isOpen: boolean;
@@ -34,8 +36,6 @@ function OpenDialog({
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
-  useBackButton(true, onClose);
-  useOverlayFocus(true);
   return (
     <Animated.View
       entering={FadeIn.duration(durationsMs.short)}
@@ -53,17 +53,13 @@ function OpenDialog({
         onPress={closesOnBackdrop ? onClose : undefined}
         style={StyleSheet.absoluteFill}
       />
-      <View
-        role="dialog"
-        aria-label={title}
-        onAccessibilityEscape={onClose}
+      <Animated.View
+        entering={CARD_ENTRANCE}
         style={[styles.dialog, {backgroundColor: colors.surface}]}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}>
-          <Text role="heading" variant="sheetTitle">
-            {title}
-          </Text>
+          <OverlayTitle>{title}</OverlayTitle>
           {message !== undefined && (
             <Text color="textSecondary">{message}</Text>
           )}
@@ -74,7 +70,7 @@ function OpenDialog({
             ))}
           </View>
         </ScrollView>
-      </View>
+      </Animated.View>
     </Animated.View>
   );
 }
@@ -83,7 +79,9 @@ function OpenDialog({
 export function Dialog(props: DialogProps): ReactElement | null {
   return props.isOpen ? (
     <Portal>
-      <OpenDialog {...props} />
+      <OverlayLayer isOpen onClose={props.onClose} label={props.title}>
+        <OpenDialog {...props} />
+      </OverlayLayer>
     </Portal>
   ) : null;
 }

@@ -2,49 +2,61 @@ import {
   createContext,
   type ReactElement,
   type ReactNode,
+  useCallback,
   useContext,
   useEffect,
+  useId,
   useState,
 } from 'react';
-import {StyleSheet, View} from 'react-native';
+import {type AccessibilityProps, StyleSheet, View} from 'react-native';
 import {Portal} from 'react-native-paper';
 
-const ChangeOverlayCountContext = createContext<(delta: number) => void>(
-  () => undefined,
-);
+/** Puts an overlay on top of the stack, and returns the function that removes it. */
+type PushOverlay = (id: string) => () => void;
+
+const PushOverlayContext = createContext<PushOverlay>(() => () => undefined);
+const TopOverlayContext = createContext<string | undefined>(undefined);
+
+/** Returns the props that hide a view from VoiceOver and TalkBack while `isCovered`. */
+export function getCoveredProps(isCovered: boolean): AccessibilityProps {
+  return {
+    accessibilityElementsHidden: isCovered,
+    importantForAccessibility: isCovered ? 'no-hide-descendants' : 'auto',
+  };
+}
 
 /** Hosts sheets and dialogs, and hides `children` from screen readers behind them. */
 export function OverlayHost({children}: {children: ReactNode}): ReactElement {
-  const [overlayCount, setOverlayCount] = useState(0);
-  const [changeOverlayCount] = useState(
-    () => (delta: number) => setOverlayCount(count => count + delta),
-  );
-  const isCovered = overlayCount > 0;
+  const [overlayIds, setOverlayIds] = useState<readonly string[]>([]);
+  const pushOverlay = useCallback<PushOverlay>(id => {
+    setOverlayIds(ids => [...ids, id]);
+    return () => setOverlayIds(ids => ids.filter(otherId => otherId !== id));
+  }, []);
   return (
-    <ChangeOverlayCountContext value={changeOverlayCount}>
-      <Portal.Host>
-        <View
-          accessibilityElementsHidden={isCovered}
-          importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
-          collapsable={false}
-          style={styles.content}>
-          {children}
-        </View>
-      </Portal.Host>
-    </ChangeOverlayCountContext>
+    <PushOverlayContext value={pushOverlay}>
+      <TopOverlayContext value={overlayIds[overlayIds.length - 1]}>
+        <Portal.Host>
+          <View
+            {...getCoveredProps(overlayIds.length > 0)}
+            collapsable={false}
+            style={styles.content}>
+            {children}
+          </View>
+        </Portal.Host>
+      </TopOverlayContext>
+    </PushOverlayContext>
   );
 }
 
-/** Confines screen readers to the overlays while `isOpen`. */
-export function useOverlayFocus(isOpen: boolean): void {
-  const changeOverlayCount = useContext(ChangeOverlayCountContext);
-  useEffect(() => {
-    if (!isOpen) {
-      return undefined;
-    }
-    changeOverlayCount(1);
-    return () => changeOverlayCount(-1);
-  }, [isOpen, changeOverlayCount]);
+/** Keeps an overlay in the stack while `isOpen`, and returns whether it is on top. */
+export function useOverlayStack(isOpen: boolean): boolean {
+  const id = useId();
+  const pushOverlay = useContext(PushOverlayContext);
+  useEffect(
+    () => (isOpen ? pushOverlay(id) : undefined),
+    [id, isOpen, pushOverlay],
+  );
+  return useContext(TopOverlayContext) === id;
 }
 
 const styles = StyleSheet.create({content: {flex: 1}});

@@ -7,6 +7,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../../styles/tokens';
 import {IconButton} from '../IconButton';
 import {Text} from '../Text';
+import {OverlayTitle} from './OverlayTitle';
 import {SheetOverlay} from './SheetOverlay';
 
 export interface SheetProps {
@@ -36,9 +37,7 @@ export function Sheet({
   const header = (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <Text role="heading" variant="sheetTitle" numberOfLines={2}>
-          {title}
-        </Text>
+        <OverlayTitle numberOfLines={3}>{title}</OverlayTitle>
         {subtitle !== undefined && (
           <Text variant="secondary" color="textSecondary">
             {subtitle}

@@ -17,6 +17,9 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../../styles/theme';
 import {durationsMs, radii, shadows, spacing} from '../../styles/tokens';
 
+const INDICATOR_HEIGHT = 5;
+export const SHEET_HANDLE_HEIGHT = INDICATOR_HEIGHT + 2 * spacing.sm;
+
 const ANIMATION = {duration: durationsMs.medium};
 
 export type SheetFrameProps = BottomSheetProps & {
@@ -81,5 +84,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   handle: {paddingVertical: spacing.sm, alignItems: 'center'},
-  indicator: {width: 38, height: 5, borderRadius: 3},
+  indicator: {width: 38, height: INDICATOR_HEIGHT, borderRadius: 3},
 });

@@ -7,19 +7,12 @@ import {
   useEffect,
   useRef,
 } from 'react';
-import {
-  AccessibilityInfo,
-  Keyboard,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import {Keyboard, Pressable, StyleSheet} from 'react-native';
 import {Portal} from 'react-native-paper';
 import Animated, {clamp, useAnimatedStyle} from 'react-native-reanimated';
 
 import {useTheme} from '../../styles/theme';
-import {useBackButton} from '../useBackButton';
-import {useOverlayFocus} from './OverlayHost';
+import {OverlayLayer} from './OverlayLayer';
 import {SheetFrame, type SheetFrameProps} from './SheetFrame';
 import {useExitTransition} from './useExitTransition';
 
@@ -28,8 +21,9 @@ const CloseSheetContext = createContext<() => void>(() => undefined);
 type SheetOverlayProps = Omit<SheetFrameProps, 'ref'> & {
   isOpen: boolean;
   onClose(): void;
-  /** Announced when the sheet opens. */
   label: string;
+  /** The sheet returns to its lowest snap point when this changes. */
+  contentKey?: string;
   /** Without a backdrop the screen behind the sheet stays interactive. */
   hasBackdrop?: boolean;
 };
@@ -61,6 +55,7 @@ function MountedSheet({
   isOpen,
   onClose,
   label,
+  contentKey,
   hasBackdrop = true,
   ...frameProps
 }: SheetOverlayProps): ReactElement {
@@ -69,18 +64,12 @@ function MountedSheet({
     if (isOpen) {
       Keyboard.dismiss();
       sheet.current?.snapToIndex(0);
-      AccessibilityInfo.announceForAccessibility(label);
     } else {
       sheet.current?.close();
     }
-  }, [isOpen, label]);
+  }, [isOpen, contentKey]);
   return (
-    <View
-      role="dialog"
-      aria-label={label}
-      aria-hidden={!isOpen}
-      onAccessibilityEscape={onClose}
-      style={[StyleSheet.absoluteFill, isOpen ? styles.open : styles.closing]}>
+    <OverlayLayer isOpen={isOpen} onClose={onClose} label={label}>
       <CloseSheetContext value={onClose}>
         <SheetFrame
           {...frameProps}
@@ -90,16 +79,14 @@ function MountedSheet({
           onClose={isOpen ? onClose : undefined}
         />
       </CloseSheetContext>
-    </View>
+    </OverlayLayer>
   );
 }
 
 /** A dismissible sheet above the whole app. The caller lays out its content. */
 export function SheetOverlay(props: SheetOverlayProps): ReactElement | null {
-  const {isOpen, onClose} = props;
+  const {isOpen} = props;
   const mountedProps = useExitTransition(isOpen, props);
-  useBackButton(isOpen, onClose);
-  useOverlayFocus(isOpen);
   return (
     mountedProps && (
       <Portal>
@@ -108,8 +95,3 @@ export function SheetOverlay(props: SheetOverlayProps): ReactElement | null {
     )
   );
 }
-
-const styles = StyleSheet.create({
-  open: {pointerEvents: 'box-none'},
-  closing: {pointerEvents: 'none'},
-});

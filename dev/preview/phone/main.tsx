@@ -1,4 +1,5 @@
 import './followFrameColorScheme';
+import './accessibilityEvents';
 
 import {createRoot} from 'react-dom/client';
 

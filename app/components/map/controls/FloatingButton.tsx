@@ -1,13 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {radii, sizes, spacing} from '../../../styles/tokens';
+import {maxFontScales, radii, sizes, spacing} from '../../../styles/tokens';
 import {Text} from '../../../ui/Text';
 import {Touchable} from '../../../ui/Touchable';
 import {useSurfaceStyle} from '../../../ui/useSurfaceStyle';
-
-// Two of these buttons must fit side by side on a 320-point screen.
-const MAX_FONT_SCALE = 1.3;
 
 interface FloatingButtonProps {
   icon: ReactNode;
@@ -32,7 +29,7 @@ export function FloatingButton({
       <Text
         variant="secondaryStrong"
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScales.toolbar}
         style={styles.label}>
         {label}
       </Text>

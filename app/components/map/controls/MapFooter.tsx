@@ -6,6 +6,8 @@ import type {Cluster} from '../../../domain/clustering/types';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {spacing} from '../../../styles/tokens';
 import {Icon} from '../../../ui/Icon';
+import {useLayoutHeight} from '../../../ui/useLayoutHeight';
+import {useToastClearance} from '../../../ui/useToastClearance';
 import {RouteTray} from '../../route/RouteTray';
 import {CREDITS_HEIGHT} from '../BaseMap';
 import type {PlacesInArea} from '../usePlacesInArea';
@@ -33,8 +35,10 @@ export function MapFooter({
 }: MapFooterProps): ReactElement {
   const {t} = useTranslation('map');
   const {openScreen} = useAppNavigation();
+  const [height, onLayout] = useLayoutHeight(0);
+  useToastClearance(height);
   return (
-    <View style={styles.footer}>
+    <View onLayout={onLayout} style={styles.footer}>
       <View style={styles.buttons}>
         <View onLayout={layoutHandlers.list} style={styles.list}>
           <PlaceListButton

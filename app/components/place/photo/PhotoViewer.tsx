@@ -9,8 +9,9 @@ import type {PhotoCredit} from '../../../domain/place/types';
 import {useTheme} from '../../../styles/theme';
 import {durationsMs, spacing} from '../../../styles/tokens';
 import {IconButton} from '../../../ui/IconButton';
+import {OverlayLayer} from '../../../ui/overlay/OverlayLayer';
+import {OverlayTitle} from '../../../ui/overlay/OverlayTitle';
 import {Text} from '../../../ui/Text';
-import {useBackButton} from '../../../ui/useBackButton';
 import {PhotoCreditLabel} from './PhotoCreditLabel';
 import {ZoomableImage} from './ZoomableImage';
 
@@ -31,46 +32,44 @@ export function PhotoViewer({
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const label = t('photo.label', {title});
-  useBackButton(true, onClose);
   return (
     <Portal>
-      <Animated.View
-        role="dialog"
-        aria-label={label}
-        entering={FadeIn.duration(durationsMs.short)}
-        onAccessibilityEscape={onClose}
-        style={[
-          styles.viewer,
-          {
-            backgroundColor: colors.photoBackground,
-            paddingTop: insets.top,
-            paddingBottom: insets.bottom,
-          },
-        ]}>
-        <StatusBar barStyle="light-content" />
-        <View style={styles.header}>
-          <Text
-            variant="bodyStrong"
-            color="onPhoto"
-            numberOfLines={2}
-            style={styles.title}>
-            {title}
-          </Text>
-          <IconButton
-            icon="close"
-            color="onPhoto"
-            label={t('photo.close')}
-            onPress={onClose}
-          />
-        </View>
-        <ZoomableImage uris={uris} resizeMode="contain" label={label} />
-        <View style={styles.footer}>
-          <Text variant="caption" color="onPhoto" style={styles.hint}>
-            {t('photo.hint')}
-          </Text>
-          <PhotoCreditLabel credit={credit} isExpanded />
-        </View>
-      </Animated.View>
+      <OverlayLayer isOpen onClose={onClose} label={label}>
+        <Animated.View
+          entering={FadeIn.duration(durationsMs.short)}
+          style={[
+            styles.viewer,
+            {
+              backgroundColor: colors.photoBackground,
+              paddingTop: insets.top,
+              paddingBottom: insets.bottom,
+            },
+          ]}>
+          <StatusBar barStyle="light-content" />
+          <View style={styles.header}>
+            <OverlayTitle
+              variant="bodyStrong"
+              color="onPhoto"
+              numberOfLines={2}
+              style={styles.title}>
+              {title}
+            </OverlayTitle>
+            <IconButton
+              icon="close"
+              color="onPhoto"
+              label={t('photo.close')}
+              onPress={onClose}
+            />
+          </View>
+          <ZoomableImage uris={uris} resizeMode="contain" label={label} />
+          <View style={styles.footer}>
+            <Text variant="caption" color="onPhoto" style={styles.hint}>
+              {t('photo.hint')}
+            </Text>
+            <PhotoCreditLabel credit={credit} isExpanded />
+          </View>
+        </Animated.View>
+      </OverlayLayer>
     </Portal>
   );
 }

@@ -3,11 +3,11 @@ import {type LayoutChangeEvent, useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {spacing} from '../../../styles/tokens';
-import {useLayoutHeight} from '../useLayoutHeight';
+import {SHEET_HANDLE_HEIGHT} from '../../../ui/overlay/SheetFrame';
+import {useLayoutHeight} from '../../../ui/useLayoutHeight';
 
 export const RESTING_INDEX = 1;
 
-const HANDLE_HEIGHT = 22;
 /** The resting sheet takes this share of its area, but shows at least a few stops. */
 const RESTING_SHARE = 0.55;
 const MIN_RESTING_LIST_HEIGHT = 190;
@@ -36,7 +36,7 @@ export function useSheetLayout(): SheetLayout {
   const [snapIndex, setSnapIndex] = useState(RESTING_INDEX);
 
   const fullHeight = areaHeight - insets.top - spacing.sm;
-  const collapsedHeight = HANDLE_HEIGHT + summaryHeight;
+  const collapsedHeight = SHEET_HANDLE_HEIGHT + summaryHeight;
   const restingHeight = Math.max(
     areaHeight * RESTING_SHARE,
     collapsedHeight + MIN_RESTING_LIST_HEIGHT,
