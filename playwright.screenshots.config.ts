@@ -2,12 +2,12 @@ import {defineConfig} from '@playwright/test';
 
 import {createPlaywrightConfig} from './e2e/support/createPlaywrightConfig';
 
-// A project selects the variants that `capture` saves; `all` saves the four in one pass.
+// A project selects the variants that `capture` saves; `all` saves them all in one pass.
 const REQUESTED_PROJECTS = process.argv.some(argument =>
   argument.startsWith('--project'),
 );
 process.env.SCREENSHOT_PROJECTS ??= REQUESTED_PROJECTS
-  ? 'all,light,dark,light-small,dark-small'
+  ? 'all,light,dark,light-small,dark-small,large-text'
   : 'all';
 
 export default defineConfig(createPlaywrightConfig(), {

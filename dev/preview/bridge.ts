@@ -14,6 +14,8 @@ export interface PreviewBridge {
   clock: ScaledClock;
   /** Returns the map that the user sees, or null. */
   getVisibleMap(): MapLibreMap | null;
+  /** Sets the system text size, where 1 is the default and 2 is 200%. */
+  setFontScale(scale: number): void;
   /** Kills the app and saves its data. The next page load taps `notificationId` before it mounts the app. */
   stopApp(notificationId?: string): Promise<void>;
   /** Call only after `stopApp`. */

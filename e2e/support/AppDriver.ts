@@ -107,6 +107,13 @@ export class AppDriver {
     );
   }
 
+  async setFontScale(fontScale: number): Promise<void> {
+    await this.page.evaluate(
+      scale => window.wayside.setFontScale(scale),
+      fontScale,
+    );
+  }
+
   async setFreeBytes(freeBytes: number): Promise<void> {
     await this.page.evaluate(
       bytes => window.wayside.fake.disk.setFreeBytes(bytes),

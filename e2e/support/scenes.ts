@@ -3,15 +3,15 @@ import path from 'node:path';
 import type {AppDriver} from './AppDriver';
 import {test} from './fixtures';
 
-const OUTPUT_DIRECTORY = 'screenshots';
+const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? 'screenshots';
 const REGULAR_SIZE = {width: 390, height: 844};
 const SMALL_SIZE = {width: 320, height: 568};
-// In this order, each variant differs from the previous one in one setting.
 const VARIANTS = [
-  {name: 'light', colorScheme: 'light', size: REGULAR_SIZE},
-  {name: 'dark', colorScheme: 'dark', size: REGULAR_SIZE},
-  {name: 'dark-small', colorScheme: 'dark', size: SMALL_SIZE},
-  {name: 'light-small', colorScheme: 'light', size: SMALL_SIZE},
+  {name: 'light', colorScheme: 'light', size: REGULAR_SIZE, fontScale: 1},
+  {name: 'dark', colorScheme: 'dark', size: REGULAR_SIZE, fontScale: 1},
+  {name: 'dark-small', colorScheme: 'dark', size: SMALL_SIZE, fontScale: 1},
+  {name: 'light-small', colorScheme: 'light', size: SMALL_SIZE, fontScale: 1},
+  {name: 'large-text', colorScheme: 'light', size: REGULAR_SIZE, fontScale: 2},
 ] as const;
 const QUIET_PERIOD_MS = 400;
 const MAX_SETTLE_MS = 8000;
@@ -43,10 +43,11 @@ async function waitUntilSettled({page}: AppDriver): Promise<void> {
 
 async function showVariant(
   app: AppDriver,
-  {colorScheme, size}: (typeof VARIANTS)[number],
+  {colorScheme, size, fontScale}: (typeof VARIANTS)[number],
 ): Promise<void> {
   await app.page.emulateMedia({colorScheme});
   await app.page.setViewportSize(size);
+  await app.setFontScale(fontScale);
   await waitUntilSettled(app);
 }
 

@@ -43,6 +43,12 @@ body :not([style*='font-family: Ionicons']) {
   font-family: var(--system-font) !important;
 }
 
+/* Set by fontScale.ts. */
+[data-scaled-text] {
+  font-size: var(--font-size) !important;
+  line-height: var(--line-height) !important;
+}
+
 /* A page cannot set env(safe-area-inset-*), so pad the element that SafeAreaProvider measures. */
 body > [style*='safe-area-inset'] {
   padding: var(--inset-top) 0 var(--inset-bottom) !important;

@@ -19,6 +19,7 @@ import {
   pickBrowserFile,
 } from './browserAdapters';
 import {persistDisk} from './diskPersistence';
+import {setFontScale} from './fontScale';
 
 // A browser opens 6 connections per host. With 5 stalled, the map and the panel still have one.
 const BROWSER_RATE_LIMITS = {
@@ -96,6 +97,7 @@ export async function startPhone({
     fake,
     clock,
     getVisibleMap,
+    setFontScale,
     async stopApp(notificationId) {
       tappedNotificationId = notificationId;
       fake.kill();
