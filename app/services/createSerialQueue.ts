@@ -7,7 +7,11 @@ export function createSerialQueue(): SerialQueue {
   let tail: Promise<unknown> = Promise.resolve();
   return task => {
     const result = tail.then(task);
-    tail = result.catch(() => undefined);
+    // The tail must not retain the result, which can be a whole file.
+    tail = result.then(
+      () => undefined,
+      () => undefined,
+    );
     return result;
   };
 }

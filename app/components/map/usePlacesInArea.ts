@@ -1,4 +1,5 @@
-import {keepPreviousData, skipToken, useQuery} from '@tanstack/react-query';
+import {createSelector} from '@reduxjs/toolkit';
+import {skipToken, useQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
 
 import {
@@ -15,6 +16,7 @@ import {selectIsOnline} from '../../redux/deviceSlice';
 import {useAppSelector} from '../../redux/hooks';
 import {selectSavedPlaces} from '../../redux/savedSlice';
 import {selectLanguage} from '../../redux/settingsSlice';
+import {useStoredPlaces} from './useStoredPlaces';
 
 interface PlacesInAreaOptions {
   /** The area to search online. Null suspends all loading. */
@@ -23,6 +25,8 @@ interface PlacesInAreaOptions {
   bbox?: BoundingBox;
   /** Decides which places an overfull geosearch keeps. */
   sort: 'distance' | 'relevance';
+  /** Shows the most notable stored places while the first result loads. */
+  showsOverview?: boolean;
   /** Called before each wait for a retry. */
   onRetry?(): void;
 }
@@ -43,32 +47,35 @@ export interface PlacesInArea {
 
 const NO_PLACES: readonly PlaceEntry[] = [];
 
+const selectSortedSavedPlaces = createSelector(selectSavedPlaces, places =>
+  [...places].sort(compareNotability),
+);
+
+/** Returns the same array for as long as the box's edges are unchanged. */
+function useStableBoundingBox(
+  bbox: BoundingBox | undefined,
+): BoundingBox | undefined {
+  // eslint-disable-next-line react-hooks/exhaustive-deps
+  return useMemo(() => bbox, [bbox?.join()]);
+}
+
 export function usePlacesInArea({
   circle,
-  bbox = circle ? getCircleBoundingBox(circle) : undefined,
+  bbox: requestedBbox = circle ? getCircleBoundingBox(circle) : undefined,
   sort,
+  showsOverview = false,
   onRetry,
 }: PlacesInAreaOptions): PlacesInArea {
-  const {onlinePlaces, storedPlaces} = useRuntime();
+  const {onlinePlaces} = useRuntime();
   const lang = useAppSelector(selectLanguage);
   const isOnline = useAppSelector(selectIsOnline);
-  const savedPlaces = useAppSelector(selectSavedPlaces);
-  const storedRevision = useRevision(storedPlaces);
+  const savedPlaces = useAppSelector(selectSortedSavedPlaces);
   const onlineRevision = useRevision(onlinePlaces);
   const searchArea = circle && isOnline ? getSearchArea(circle) : null;
+  const bbox = useStableBoundingBox(requestedBbox);
+  const stored = useStoredPlaces(bbox, lang, showsOverview);
 
-  // The services cache both results within their own bounds, hence `gcTime: 0`.
-  const storedQuery = useQuery({
-    queryKey: ['storedPlaces', bbox, lang, storedRevision],
-    queryFn: bbox
-      ? async () => ({
-          bbox,
-          places: await storedPlaces.queryBoundingBox(bbox, lang),
-        })
-      : skipToken,
-    placeholderData: keepPreviousData,
-    gcTime: 0,
-  });
+  // The service caches the result within its own bounds, hence `gcTime: 0`.
   const searchQuery = useQuery({
     queryKey: ['onlinePlaces', searchArea, lang, sort],
     queryFn: searchArea
@@ -78,34 +85,29 @@ export function usePlacesInArea({
     gcTime: 0,
   });
 
-  // Following the stored result's box makes all three lists change in one render.
-  const loadedBbox = storedQuery.data?.bbox ?? bbox;
   const onlineEntries = useMemo(
     () =>
-      loadedBbox && isOnline && onlineRevision > 0
-        ? onlinePlaces.queryBoundingBox(loadedBbox, lang)
+      bbox && isOnline && onlineRevision > 0
+        ? onlinePlaces.queryBoundingBox(bbox, lang)
         : NO_PLACES,
-    [isOnline, lang, loadedBbox, onlinePlaces, onlineRevision],
+    [bbox, isOnline, lang, onlinePlaces, onlineRevision],
   );
-  const storedEntries = storedQuery.data?.places ?? NO_PLACES;
   const places = useMemo(() => {
-    const savedEntries = savedPlaces
-      .filter(place => loadedBbox && containsCoordinate(loadedBbox, place))
-      .sort(compareNotability);
+    const savedEntries = savedPlaces.filter(
+      place => bbox && containsCoordinate(bbox, place),
+    );
     return addPlaces(
-      storedEntries,
+      stored.places,
       addPlaces(onlineEntries, savedEntries, lang),
       lang,
     );
-  }, [lang, loadedBbox, onlineEntries, savedPlaces, storedEntries]);
+  }, [bbox, lang, onlineEntries, savedPlaces, stored.places]);
 
   const coverage = searchQuery.data;
-  const failedQueries = [storedQuery, searchQuery].filter(
-    query => query.isError && !query.isFetching,
-  );
+  const hasSearchFailed = searchQuery.isError && !searchQuery.isFetching;
   return {
     places,
-    isLoading: storedQuery.isFetching || searchQuery.isFetching,
+    isLoading: stored.isLoading || searchQuery.isFetching,
     isTruncated: Boolean(
       circle &&
       searchArea &&
@@ -116,7 +118,14 @@ export function usePlacesInArea({
       ),
     ),
     isTooWide: circle !== null && isOnline && searchArea === null,
-    hasFailed: failedQueries.length > 0,
-    retry: () => failedQueries.forEach(query => query.refetch()),
+    hasFailed: stored.hasFailed || hasSearchFailed,
+    retry() {
+      if (stored.hasFailed) {
+        stored.retry();
+      }
+      if (hasSearchFailed) {
+        void searchQuery.refetch();
+      }
+    },
   };
 }

@@ -11,7 +11,6 @@ interface Candidate {
   members: PlaceEntry[];
 }
 
-const NEIGHBOUR_OFFSETS = [-1, 0, 1];
 const NO_CANDIDATES: Candidate[] = [];
 
 /**
@@ -23,8 +22,10 @@ export function clusterPlaces(
   places: readonly PlaceEntry[],
   zoom: number,
 ): Cluster[] {
+  // On Hermes, iterators, global lookups and calls dominate the cost of these loops.
+  const {floor} = Math;
   const worldSize = getWorldSize(zoom);
-  const columnCount = Math.floor(worldSize / CLUSTER_RADIUS);
+  const columnCount = floor(worldSize / CLUSTER_RADIUS);
   const cellSize = worldSize / columnCount;
   const clusters: Cluster[] = [];
   const candidatesByCell = new Map<number, Candidate[]>();
@@ -33,23 +34,24 @@ export function clusterPlaces(
   function addCluster(place: PlaceEntry, x: number, y: number): void {
     const members = [place];
     clusters.push({members});
-    for (const columnOffset of NEIGHBOUR_OFFSETS) {
-      const column = Math.floor(x / cellSize) + columnOffset;
+    const centerColumn = floor(x / cellSize);
+    const centerRow = floor(y / cellSize);
+    for (let column = centerColumn - 1; column <= centerColumn + 1; column++) {
       // -1 or 1 for a column beyond the antimeridian.
-      const worldIndex = Math.floor(column / columnCount);
+      const worldIndex = floor(column / columnCount);
       const candidate = {x: x - worldIndex * worldSize, y, members};
-      for (const rowOffset of NEIGHBOUR_OFFSETS) {
-        const row = Math.floor(y / cellSize) + rowOffset;
+      for (let row = centerRow - 1; row <= centerRow + 1; row++) {
         const cell = (row - worldIndex) * columnCount + column;
-        const candidates = candidatesByCell.get(cell) ?? [];
-        candidates.push(candidate);
-        candidatesByCell.set(cell, candidates);
+        const candidates = candidatesByCell.get(cell);
+        if (candidates === undefined) {
+          candidatesByCell.set(cell, [candidate]);
+        } else {
+          candidates.push(candidate);
+        }
       }
     }
   }
 
-  // On Hermes, iterators, global lookups and calls dominate the cost of this loop.
-  const {floor} = Math;
   const squaredRadius = CLUSTER_RADIUS ** 2;
   for (let placeIndex = 0; placeIndex < places.length; placeIndex++) {
     const place = places[placeIndex];

@@ -2,22 +2,33 @@ import {compareNotability} from '../ranking/compareNotability';
 import {FALLBACK_LANGUAGE, getPlaceIdentity} from './identity';
 import type {PlaceEntry} from './types';
 
-function mergeSorted<Entry extends PlaceEntry>(
+/** Merges two lists that are sorted most notable first, and keeps duplicates. */
+export function mergeSorted<Entry extends PlaceEntry>(
   first: readonly Entry[],
   second: readonly Entry[],
 ): readonly Entry[] {
-  const merged: Entry[] = [];
+  if (first.length === 0) {
+    return second;
+  }
+  // On Hermes, `push`, iterators and calls would dominate the cost of this loop.
+  const merged = new Array<Entry>(first.length + second.length);
   let secondIndex = 0;
-  for (const entry of first) {
+  for (let firstIndex = 0; firstIndex < first.length; firstIndex++) {
+    const entry = first[firstIndex];
     while (
       secondIndex < second.length &&
+      second[secondIndex].notability >= entry.notability &&
       compareNotability(second[secondIndex], entry) < 0
     ) {
-      merged.push(second[secondIndex++]);
+      merged[firstIndex + secondIndex] = second[secondIndex];
+      secondIndex += 1;
     }
-    merged.push(entry);
+    merged[firstIndex + secondIndex] = entry;
   }
-  return merged.concat(second.slice(secondIndex));
+  for (; secondIndex < second.length; secondIndex++) {
+    merged[first.length + secondIndex] = second[secondIndex];
+  }
+  return merged;
 }
 
 function getLanguagePreference(entry: PlaceEntry, lang: string): number {
@@ -25,6 +36,16 @@ function getLanguagePreference(entry: PlaceEntry, lang: string): number {
     return 2;
   }
   return entry.lang === FALLBACK_LANGUAGE ? 1 : 0;
+}
+
+function isPreferred(
+  entry: PlaceEntry,
+  rival: PlaceEntry,
+  lang: string,
+): boolean {
+  return (
+    getLanguagePreference(entry, lang) > getLanguagePreference(rival, lang)
+  );
 }
 
 /**
@@ -37,18 +58,15 @@ export function mergePlaces<Entry extends PlaceEntry>(
   lang: string,
 ): readonly Entry[] {
   const preferredEntries = new Map<string, Entry>();
-  for (const list of lists) {
-    for (const entry of list) {
+  lists.forEach(list =>
+    list.forEach(entry => {
       const identity = getPlaceIdentity(entry);
       const rival = preferredEntries.get(identity);
-      if (
-        rival === undefined ||
-        getLanguagePreference(entry, lang) > getLanguagePreference(rival, lang)
-      ) {
+      if (rival === undefined || isPreferred(entry, rival, lang)) {
         preferredEntries.set(identity, entry);
       }
-    }
-  }
+    }),
+  );
 
   // Deleting the key keeps one copy of an object that several lists hold.
   function takePreferredEntry(entry: Entry): boolean {
@@ -66,22 +84,33 @@ export function mergePlaces<Entry extends PlaceEntry>(
 
 /**
  * Equals `mergePlaces([places, additions], lang)` for lists that each hold one
- * article per identity, and is faster if `additions` is the shorter list.
+ * article per identity, and is faster if `additions` is the shorter list. It
+ * returns `places` itself if `additions` change nothing.
  */
-export function addPlaces(
-  places: readonly PlaceEntry[],
-  additions: readonly PlaceEntry[],
+export function addPlaces<Entry extends PlaceEntry>(
+  places: readonly Entry[],
+  additions: readonly Entry[],
   lang: string,
-): readonly PlaceEntry[] {
+): readonly Entry[] {
   if (places.length === 0 || additions.length === 0) {
     return additions.length === 0 ? places : additions;
   }
-  const addedIdentities = new Set(additions.map(getPlaceIdentity));
-  const overlapping: PlaceEntry[] = [];
-  const distinct: PlaceEntry[] = [];
-  for (const place of places) {
-    const isAdded = addedIdentities.has(getPlaceIdentity(place));
-    (isAdded ? overlapping : distinct).push(place);
-  }
-  return mergeSorted(mergePlaces([overlapping, additions], lang), distinct);
+  // A Map keeps the order of insertion, so its values stay sorted.
+  const newEntries = new Map<string, Entry>();
+  additions.forEach(entry => newEntries.set(getPlaceIdentity(entry), entry));
+  const keptPlaces = places.filter(place => {
+    const identity = getPlaceIdentity(place);
+    const addition = newEntries.get(identity);
+    if (addition === undefined) {
+      return true;
+    }
+    const isKept = !isPreferred(addition, place, lang);
+    if (isKept) {
+      newEntries.delete(identity);
+    }
+    return isKept;
+  });
+  return newEntries.size === 0
+    ? places
+    : mergeSorted(keptPlaces, Array.from(newEntries.values()));
 }

@@ -6,36 +6,48 @@ import type {IndexEntry} from './indexChunk';
 type EntryList = readonly IndexEntry[];
 
 /** Merges one list per region into one list with one article per identity. */
-export type EntryMerger = (
-  lists: readonly EntryList[],
-  lang: string,
-) => Promise<EntryList>;
+export interface EntryMerger {
+  /** Returns null if `lists` need merging, which can take more than a frame. */
+  findMerged(lists: readonly EntryList[], lang: string): EntryList | null;
+  mergeLists(lists: readonly EntryList[], lang: string): Promise<EntryList>;
+}
+
+function dropEmptyLists(lists: readonly EntryList[]): EntryList[] {
+  return lists.filter(list => list.length > 0);
+}
 
 /** Keeps the last result: while whole regions stay in view, each pan passes the same lists. */
 export function createEntryMerger(clock: Clock): EntryMerger {
   let last: {lists: EntryList[]; lang: string; merged: EntryList} | null = null;
 
-  return async (allLists, lang) => {
-    const lists = allLists.filter(list => list.length > 0);
+  const findMerged: EntryMerger['findMerged'] = (allLists, lang) => {
+    const lists = dropEmptyLists(allLists);
     // One region's list already holds one article per identity.
     if (lists.length < 2) {
       return lists[0] ?? [];
     }
-    if (
-      last?.lang === lang &&
+    return last?.lang === lang &&
       last.lists.length === lists.length &&
       last.lists.every((list, index) => list === lists[index])
-    ) {
-      return last.merged;
-    }
+      ? last.merged
+      : null;
+  };
+
+  const mergeLists: EntryMerger['mergeLists'] = async (allLists, lang) => {
+    const lists = dropEmptyLists(allLists);
     const yieldIfDue = createTimeSlicer(clock);
     let merged = lists[0];
     for (const list of lists.slice(1)) {
       await yieldIfDue();
-      // `addPlaces` returns only entries that it received.
-      merged = addPlaces(merged, list, lang) as EntryList;
+      merged = addPlaces(merged, list, lang);
     }
     last = {lists, lang, merged};
     return merged;
+  };
+
+  return {
+    findMerged,
+    mergeLists: async (lists, lang) =>
+      findMerged(lists, lang) ?? mergeLists(lists, lang),
   };
 }

@@ -64,6 +64,42 @@ test('a street-level query reads under a twentieth of the store', async () => {
   expect(disk.bytesRead).toBeLessThan(disk.getUsedBytes() / 20);
 });
 
+test('an overview of the most notable places precedes the full result', async () => {
+  const {store} = await createStore(CITY_PLACES);
+  const onOverview = jest.fn();
+
+  const entries = await store.queryBoundingBox(CITY, 'en', onOverview);
+
+  expect(onOverview.mock.calls).toEqual([[entries.slice(0, 400)]]);
+});
+
+test('a region that fits one chunk gives no overview', async () => {
+  const {store} = await createStore(CITY_PLACES.slice(0, 400));
+  const onOverview = jest.fn();
+
+  await store.queryBoundingBox(CITY, 'en', onOverview);
+
+  expect(onOverview).not.toHaveBeenCalled();
+});
+
+test('queryLoadedPlaces answers only for a box whose chunks are in memory', async () => {
+  const {store} = await createStore(CITY_PLACES);
+
+  const entries = await store.queryBoundingBox(STREET, 'en');
+
+  expect(store.queryLoadedPlaces(STREET, 'en')).toEqual(entries);
+  expect(store.queryLoadedPlaces(CITY, 'en')).toBeNull();
+});
+
+test('queryLoadedPlaces does not answer from a removed region', async () => {
+  const {store} = await createStore([createPlace()]);
+  await store.queryBoundingBox(CITY, 'en');
+
+  await store.removeRegion('region-0');
+
+  expect(store.queryLoadedPlaces(CITY, 'en')).toBeNull();
+});
+
 test('concurrent queries return the same entry objects', async () => {
   const {store} = await createStore(CITY_PLACES);
 

@@ -1,5 +1,6 @@
 import {getPlaceKey} from '../../domain/place/identity';
 import {createEmitter} from '../createEmitter';
+import {waitForDelay} from '../timing';
 import {createAsyncCache} from './asyncCache';
 import {createEntryMerger} from './createEntryMerger';
 import type {IndexEntry} from './indexChunk';
@@ -16,8 +17,10 @@ export function createPlaceStore(services: StorageServices): PlaceStore {
   const changes = createEmitter();
   const damage = createEmitter();
   const shards = createPlaceShards(services, damage.emit);
-  const mergeRegionEntries = createEntryMerger(services.clock);
+  const merger = createEntryMerger(services.clock);
   let revision = 0;
+  /** The resolved value of `indexLists`; null while it is loading. */
+  let openIndexes: readonly RegionIndex[] | null = null;
 
   const indexes = createAsyncCache<RegionIndex | null>(async regionId => {
     const result = await createManifestFile(files, regionId).read();
@@ -35,9 +38,14 @@ export function createPlaceStore(services: StorageServices): PlaceStore {
   }
 
   const indexLists = createAsyncCache(async () => {
+    const startRevision = revision;
     const regionIds = await listRegionIds();
     const opened = await Promise.all(regionIds.map(indexes.get));
-    return opened.filter(index => index !== null);
+    const list = opened.filter(index => index !== null);
+    if (revision === startRevision) {
+      openIndexes = list;
+    }
+    return list;
   });
 
   async function collectEntries(
@@ -48,8 +56,15 @@ export function createPlaceStore(services: StorageServices): PlaceStore {
     for (const index of await indexLists.get('all')) {
       lists.push(await getEntries(index));
     }
-    return mergeRegionEntries(lists, lang);
+    return merger.mergeLists(lists, lang);
   }
+
+  const queryLoadedPlaces: PlaceStore['queryLoadedPlaces'] = (bbox, lang) => {
+    const lists = openIndexes?.map(index => index.queryLoadedEntries(bbox));
+    return lists?.every(list => list !== null)
+      ? merger.findMerged(lists, lang)
+      : null;
+  };
 
   const titleIndexes = createAsyncCache<TitleIndex>(async lang => {
     const entries = await collectEntries(lang, index => index.getAllEntries());
@@ -62,6 +77,7 @@ export function createPlaceStore(services: StorageServices): PlaceStore {
   function replaceIndex(regionId: string, index: RegionIndex | null): void {
     indexes.set(regionId, index);
     indexLists.clear();
+    openIndexes = null;
     titleIndexes.clear();
     revision += 1;
     changes.emit();
@@ -70,8 +86,20 @@ export function createPlaceStore(services: StorageServices): PlaceStore {
   return {
     shards,
     listRegionIds,
-    queryBoundingBox: (bbox, lang) =>
-      collectEntries(lang, index => index.queryBoundingBox(bbox)),
+    queryLoadedPlaces,
+    async queryBoundingBox(bbox, lang, onOverview) {
+      if (onOverview) {
+        const overview = await collectEntries(lang, index =>
+          index.queryOverview(bbox),
+        );
+        if (queryLoadedPlaces(bbox, lang) === null) {
+          onOverview(overview);
+          // Lets the caller render before the other chunks are parsed.
+          await waitForDelay(services.clock, 0);
+        }
+      }
+      return collectEntries(lang, index => index.queryBoundingBox(bbox));
+    },
     getTitleIndex: titleIndexes.get,
     getRegionEntries: async regionId =>
       (await indexes.get(regionId))?.getAllEntries() ?? [],

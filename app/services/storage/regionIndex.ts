@@ -1,3 +1,4 @@
+import {splitIntoBatches} from '../../domain/collections';
 import {
   containsCoordinate,
   intersectsBoundingBox,
@@ -6,15 +7,26 @@ import {
 import type {BoundingBox} from '../../domain/geo/types';
 import {createTimeSlicer} from '../createTimeSlicer';
 import {getChunkEntry, type IndexEntry} from './indexChunk';
-import {readIndexChunk, type RegionManifest} from './regionManifest';
+import {
+  OVERVIEW_CHUNK_NUMBER,
+  readIndexChunk,
+  type RegionManifest,
+} from './regionManifest';
 import type {StorageServices} from './types';
 
 /** One region's entries, most notable first. Chunks load on first use and stay in memory. */
 export interface RegionIndex {
   manifest: RegionManifest;
   queryBoundingBox(bbox: BoundingBox): Promise<readonly IndexEntry[]>;
+  /** Returns null if a chunk that intersects `bbox` is not in memory. */
+  queryLoadedEntries(bbox: BoundingBox): readonly IndexEntry[] | null;
+  /** Reads only the chunk of the most notable places. */
+  queryOverview(bbox: BoundingBox): Promise<readonly IndexEntry[]>;
   getAllEntries(): Promise<readonly IndexEntry[]>;
 }
+
+/** Reading several files at once hides the latency of each. */
+const CONCURRENT_READ_COUNT = 8;
 
 /** `chunkBox` never crosses the antimeridian. */
 function containsChunk(
@@ -59,55 +71,83 @@ export function openRegionIndex(
   async function loadChunks(numbers: readonly number[]): Promise<void> {
     const yieldIfDue = createTimeSlicer(clock);
     const unloaded = numbers.filter(number => !chunkRanks[number]);
-    for (const chunkNumber of unloaded) {
+    for (const batch of splitIntoBatches(unloaded, CONCURRENT_READ_COUNT)) {
       await yieldIfDue();
-      await loadChunk(chunkNumber);
+      await Promise.all(batch.map(loadChunk));
     }
   }
 
-  async function getAllEntries(): Promise<readonly IndexEntry[]> {
-    await loadChunks(chunkNumbers);
+  function findChunks(bbox: BoundingBox): number[] {
+    return chunkNumbers.filter(chunkNumber =>
+      intersectsBoundingBox(chunkBoxes[chunkNumber], bbox),
+    );
+  }
+
+  function collectAllEntries(): readonly IndexEntry[] {
     // A damaged chunk leaves holes.
     allEntries ??= entriesByRank.filter(Boolean);
     return allEntries;
   }
 
-  /** Flagging the matches by rank orders them without a sort. */
+  /** The chunks `numbers` must be loaded. */
   function collectMatches(
     bbox: BoundingBox,
     numbers: readonly number[],
-  ): IndexEntry[] {
-    const {placeCount} = region;
-    const isMatch = new Uint8Array(placeCount);
+  ): readonly IndexEntry[] {
+    if (
+      numbers.length === chunkBoxes.length &&
+      chunkBoxes.every(chunkBox => containsChunk(bbox, chunkBox))
+    ) {
+      return collectAllEntries();
+    }
+    // Flagging the matches by rank orders them without a sort.
+    const isMatch = new Uint8Array(numbers.length > 0 ? region.placeCount : 0);
     for (const chunkNumber of numbers) {
       const isContained = containsChunk(bbox, chunkBoxes[chunkNumber]);
-      chunkRanks[chunkNumber]?.forEach(rank => {
+      const ranks = chunkRanks[chunkNumber] ?? [];
+      for (let row = 0; row < ranks.length; row++) {
+        const rank = ranks[row];
         if (isContained || containsCoordinate(bbox, entriesByRank[rank])) {
           isMatch[rank] = 1;
         }
-      });
+      }
     }
     const matches: IndexEntry[] = [];
-    for (let rank = 0; rank < placeCount; rank++) {
-      if (isMatch[rank] === 1) {
-        matches.push(entriesByRank[rank]);
-      }
+    for (
+      let rank = isMatch.indexOf(1);
+      rank !== -1;
+      rank = isMatch.indexOf(1, rank + 1)
+    ) {
+      matches.push(entriesByRank[rank]);
     }
     return matches;
   }
 
+  async function queryChunks(
+    bbox: BoundingBox,
+    numbers: readonly number[],
+  ): Promise<readonly IndexEntry[]> {
+    await loadChunks(numbers);
+    return collectMatches(bbox, numbers);
+  }
+
   return {
     manifest,
-    getAllEntries,
-    async queryBoundingBox(bbox) {
-      if (chunkBoxes.every(chunkBox => containsChunk(bbox, chunkBox))) {
-        return getAllEntries();
-      }
-      const numbers = chunkNumbers.filter(chunkNumber =>
-        intersectsBoundingBox(chunkBoxes[chunkNumber], bbox),
-      );
-      await loadChunks(numbers);
-      return collectMatches(bbox, numbers);
+    queryBoundingBox: bbox => queryChunks(bbox, findChunks(bbox)),
+    queryLoadedEntries(bbox) {
+      const numbers = findChunks(bbox);
+      return numbers.every(number => chunkRanks[number])
+        ? collectMatches(bbox, numbers)
+        : null;
+    },
+    queryOverview: bbox =>
+      queryChunks(
+        bbox,
+        findChunks(bbox).filter(number => number === OVERVIEW_CHUNK_NUMBER),
+      ),
+    async getAllEntries() {
+      await loadChunks(chunkNumbers);
+      return collectAllEntries();
     },
   };
 }

@@ -13,6 +13,10 @@ import {
   getRegionDirectory,
   MANIFEST_FILE_NAME,
 } from './paths';
+import {writeBothCopies} from './writeBothCopies';
+
+/** This chunk holds the region's most notable places. Each other chunk holds neighbouring places. */
+export const OVERVIEW_CHUNK_NUMBER = 0;
 
 /** Names a region's current index, which is also its membership list. Writing it commits a job's text. */
 export interface RegionManifest {
@@ -37,13 +41,20 @@ export function createManifestFile(
   files: FileSystem,
   regionId: string,
 ): JsonFile<RegionManifest> {
-  return createJsonFile({
+  const file = createJsonFile({
     files,
     path: `${getRegionDirectory(regionId)}/${MANIFEST_FILE_NAME}`,
     schema: manifestSchema,
-    // An earlier manifest names an index that no longer exists.
-    keepsPreviousCopy: false,
   });
+  // An earlier manifest names an index that no longer exists, so both copies hold the current one.
+  return {
+    ...file,
+    async read() {
+      const result = await file.read();
+      return 'value' in result ? {status: 'ok', value: result.value} : result;
+    },
+    write: manifest => writeBothCopies(file, manifest),
+  };
 }
 
 export function getChunkPath(

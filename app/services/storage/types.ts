@@ -20,10 +20,17 @@ export interface TitleIndex {
  * unchanged entry keeps its object identity between calls.
  */
 export interface StoredPlaces {
+  /** `onOverview` first receives the matches among each region's most notable places, unless those are all. */
   queryBoundingBox(
     bbox: BoundingBox,
     lang: string,
+    onOverview?: (entries: readonly PlaceEntry[]) => void,
   ): Promise<readonly PlaceEntry[]>;
+  /** Like `queryBoundingBox`, but returns null if it would have to read files or merge regions. */
+  queryLoadedPlaces(
+    bbox: BoundingBox,
+    lang: string,
+  ): readonly PlaceEntry[] | null;
   getTitleIndex(lang: string): Promise<TitleIndex>;
   getRegionEntries(regionId: string): Promise<readonly PlaceEntry[]>;
   /** Reads one shard. Resolves to null if no region stores the article. */

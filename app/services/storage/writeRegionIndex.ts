@@ -59,8 +59,8 @@ function splitRows(
 }
 
 /**
- * Writes the index of `places` as chunks of neighbouring places, and returns
- * the manifest. No reader sees the chunks until the manifest is saved.
+ * Writes the index of `places` as the overview chunk and chunks of neighbouring
+ * places, and returns the manifest. No reader sees the chunks until the manifest is saved.
  */
 export async function writeRegionIndex(
   {files, clock}: StorageServices,
@@ -89,8 +89,13 @@ export async function writeRegionIndex(
     textBytes += text.length + JSON.stringify(rows).length;
   }
 
-  if (places.length > 0) {
-    await writeChunks(await rankPlaces(places, yieldIfDue));
+  const ranked = await rankPlaces(places, yieldIfDue);
+  const groups = [
+    ranked.slice(0, MAX_CHUNK_SIZE),
+    ranked.slice(MAX_CHUNK_SIZE),
+  ];
+  for (const group of groups.filter(({length}) => length > 0)) {
+    await writeChunks(group);
   }
   return {jobId, region, textBytes, chunkBoxes};
 }

@@ -46,6 +46,7 @@ export function useMapPins(
     circle: viewport && getViewportCircle(viewport),
     bbox: viewport ? getClusteringArea(viewport) : undefined,
     sort: 'relevance',
+    showsOverview: true,
     onRetry,
   });
   const {places} = area;

@@ -1,7 +1,7 @@
 import {containsCoordinate} from '../../../domain/geo/boundingBox';
 import type {BoundingBox} from '../../../domain/geo/types';
 import {getPlaceKey} from '../../../domain/place/identity';
-import {mergePlaces} from '../../../domain/place/mergePlaces';
+import {mergePlaces, mergeSorted} from '../../../domain/place/mergePlaces';
 import type {PlaceEntry, PlaceReference} from '../../../domain/place/types';
 import {compareNotability} from '../../../domain/ranking/compareNotability';
 import {createLruCache} from '../../createLruCache';
@@ -21,33 +21,49 @@ export interface EntryCache {
 }
 
 export function createEntryCache(): EntryCache {
-  /** `entry` is null for a deleted article, so that it is not requested again. */
-  const cache = createLruCache<{lang: string; entry: PlaceEntry | null}>(
-    MAX_CACHED_ENTRY_COUNT,
-  );
+  /** Holds null for a deleted article, so that it is not requested again. */
+  const cache = createLruCache<PlaceEntry | null>(MAX_CACHED_ENTRY_COUNT);
+  /** The cached entries by reader's language, most notable first, so that no pan sorts. */
+  const sortedEntries = new Map<string, readonly PlaceEntry[]>();
   const getCacheKey = (reference: PlaceReference, lang: string) =>
     `${lang}|${getPlaceKey(reference)}`;
+
+  function dropEvictedEntries(): void {
+    const cachedEntries = new Set(cache.getValues());
+    sortedEntries.forEach((entries, lang) =>
+      sortedEntries.set(
+        lang,
+        entries.filter(entry => cachedEntries.has(entry)),
+      ),
+    );
+  }
 
   return {
     has: (hit, lang) => cache.get(getCacheKey(hit, lang)) !== undefined,
     add(hits, entriesByHitKey, lang) {
+      const newEntries: PlaceEntry[] = [];
       for (const hit of hits) {
         const entry = entriesByHitKey.get(getPlaceKey(hit)) ?? null;
-        cache.set(getCacheKey(hit, lang), {lang, entry});
+        cache.set(getCacheKey(hit, lang), entry);
         if (entry) {
           // The other wiki's geosearch then finds the linked article cached.
-          cache.set(getCacheKey(entry, lang), {lang, entry});
+          cache.set(getCacheKey(entry, lang), entry);
+          newEntries.push(entry);
         }
       }
+      newEntries.sort(compareNotability);
+      sortedEntries.set(
+        lang,
+        mergeSorted(sortedEntries.get(lang) ?? [], newEntries),
+      );
+      dropEvictedEntries();
     },
     queryBoundingBox(bbox, lang) {
-      const entries = new Set<PlaceEntry>();
-      for (const {entry, lang: readerLang} of cache.getValues()) {
-        if (entry && readerLang === lang && containsCoordinate(bbox, entry)) {
-          entries.add(entry);
-        }
-      }
-      return mergePlaces([Array.from(entries).sort(compareNotability)], lang);
+      const entries = sortedEntries.get(lang) ?? [];
+      return mergePlaces(
+        [entries.filter(entry => containsCoordinate(bbox, entry))],
+        lang,
+      );
     },
   };
 }

@@ -1,0 +1,74 @@
+import {skipToken, useQuery} from '@tanstack/react-query';
+import {useEffect, useMemo, useRef, useState} from 'react';
+
+import {containsCoordinate} from '../../domain/geo/boundingBox';
+import type {BoundingBox} from '../../domain/geo/types';
+import type {PlaceEntry} from '../../domain/place/types';
+import {useRevision, useRuntime} from '../../providers/hooks';
+
+type PlaceList = readonly PlaceEntry[];
+
+interface StoredPlacesResult {
+  /** While loading: the places of the previous result, or of the overview, that lie in the box. */
+  places: PlaceList;
+  isLoading: boolean;
+  hasFailed: boolean;
+  retry(): void;
+}
+
+/**
+ * Returns the stored places in `bbox`, in the same render if their index chunks
+ * are in memory. `bbox` must keep its identity while it is unchanged.
+ */
+export function useStoredPlaces(
+  bbox: BoundingBox | undefined,
+  lang: string,
+  showsOverview: boolean,
+): StoredPlacesResult {
+  const {storedPlaces} = useRuntime();
+  const revision = useRevision(storedPlaces);
+  const [overview, setOverview] = useState<PlaceList>([]);
+  const loadedPlaces = useMemo(
+    () => (bbox ? storedPlaces.queryLoadedPlaces(bbox, lang) : []),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- `revision` invalidates the result.
+    [bbox, lang, revision, storedPlaces],
+  );
+
+  const previousPlaces = useRef<PlaceList>(null);
+  const unloadedBbox = loadedPlaces === null ? bbox : undefined;
+  const query = useQuery({
+    queryKey: ['storedPlaces', unloadedBbox, lang, revision],
+    queryFn: unloadedBbox
+      ? () =>
+          storedPlaces.queryBoundingBox(
+            unloadedBbox,
+            lang,
+            showsOverview && !previousPlaces.current ? setOverview : undefined,
+          )
+      : skipToken,
+    // The store caches its entries.
+    gcTime: 0,
+  });
+
+  const completePlaces = loadedPlaces ?? query.data;
+  useEffect(() => {
+    if (bbox && completePlaces) {
+      previousPlaces.current = completePlaces;
+    }
+  }, [bbox, completePlaces]);
+  const places = useMemo(
+    () =>
+      completePlaces ??
+      (previousPlaces.current ?? overview).filter(
+        place => bbox && containsCoordinate(bbox, place),
+      ),
+    [bbox, completePlaces, overview],
+  );
+
+  return {
+    places,
+    isLoading: query.isFetching,
+    hasFailed: query.isError && !query.isFetching,
+    retry: query.refetch,
+  };
+}
