@@ -14,6 +14,8 @@ export interface Formatters {
   formatSize(bytes: number): string;
   formatDate(date: Date): string;
   formatTime(date: Date): string;
+  /** Returns the name of the article language `code`, as written inside a sentence. */
+  formatLanguage(code: string): string;
 }
 
 interface FormatterOptions {
@@ -83,6 +85,7 @@ export function createFormatters({
     },
     formatDate: date => dateFormat.format(date),
     formatTime: date => timeFormat.format(date),
+    formatLanguage: code => t(`languages:${code}`, {defaultValue: code}),
   };
 }
 

@@ -4,32 +4,41 @@ import 'intl-pluralrules';
 import i18next from 'i18next';
 import {initReactI18next} from 'react-i18next';
 import {
-  en as enPickerText,
+  de,
+  en,
+  es,
+  fr,
+  it,
   registerTranslation,
+  type TranslationsType,
 } from 'react-native-paper-dates';
 
-import {en} from './en';
+import {type InterfaceLanguage, resources} from './resources';
+import {DEFAULT_LOCALE, selectLocale} from './selectLocale';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'common';
-    resources: typeof en;
+    resources: typeof resources.en;
   }
 }
 
-const resources = {en};
-const pickerTexts = {en: enPickerText};
-const DEFAULT_LOCALE = 'en';
+const TIME_PICKER_TEXTS: Record<InterfaceLanguage, TranslationsType> = {
+  en,
+  es,
+  fr,
+  de,
+  it,
+};
 
 /** Uses the first of `localeTags` that has a translation, with its regional formats. */
 export function initializeI18n(localeTags: readonly string[]): void {
-  for (const [language, text] of Object.entries(pickerTexts)) {
+  for (const [language, text] of Object.entries(TIME_PICKER_TEXTS)) {
     registerTranslation(language, text);
   }
   void i18next.use(initReactI18next).init({
     resources,
-    lng:
-      localeTags.find(tag => tag.split('-')[0] in resources) ?? DEFAULT_LOCALE,
+    lng: selectLocale(localeTags),
     fallbackLng: DEFAULT_LOCALE,
     defaultNS: 'common',
     initAsync: false,

@@ -35,7 +35,7 @@ export async function startDailyPhone({
   regions,
   device,
 }: DiskSeed & {device?: Partial<DeviceState>} = {}) {
-  initializeI18n(['en-GB']);
+  initializeI18n(device?.localeTags ?? ['en-GB']);
   const server = await startFakeServer({dataset: createWorld()});
   cleanups.push(server.close);
   const clock = createScaledClock(1, START_MS);

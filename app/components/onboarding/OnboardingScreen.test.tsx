@@ -31,7 +31,7 @@ test('the language defaults to the device locale', async () => {
   await renderOnboarding({localeTags: ['es-MX']});
 
   expect(
-    await screen.findByLabelText('Article language: Español'),
+    await screen.findByLabelText('Idioma de los artículos: Español'),
   ).toBeOnTheScreen();
 });
 

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
 import type {PlaceEntry} from '../../domain/place/types';
+import {useFormatters} from '../../providers/useFormatters';
 import {spacing} from '../../styles/tokens';
 import {IconButton} from '../../ui/IconButton';
 import {useTitleFocus} from '../../ui/overlay/OverlayLayer';
@@ -23,6 +24,7 @@ export function PlaceHeading({
   summary,
 }: PlaceHeadingProps): ReactElement {
   const {t} = useTranslation('place');
+  const {formatLanguage} = useFormatters();
   const {description, languageName} = usePlaceCaption(entry);
   const {isSpeaking, toggleSpeech} = useReadAloud(summary.text, summary.lang);
   const titleRef = useTitleFocus();
@@ -47,7 +49,9 @@ export function PlaceHeading({
           <View style={styles.language}>
             <Tag
               icon="language"
-              label={t('articleLanguage', {language: languageName})}
+              label={t('articleLanguage', {
+                language: formatLanguage(entry.lang),
+              })}
             />
           </View>
         )}

@@ -69,7 +69,7 @@ export function RadarPlaceholder({radar}: {radar: Radar}): ReactElement {
           title={t('outsideRegions.title')}
           message={t('outsideRegions.message')}
           action={{
-            label: t('outsideRegions.openRegions'),
+            label: t('common:openRegions'),
             onPress: () => openTab('Regions'),
           }}
         />
@@ -88,7 +88,7 @@ export function RadarPlaceholder({radar}: {radar: Radar}): ReactElement {
                   }),
                   onPress: () => radar.setRadiusM(widerRadiusM),
                 }
-              : {label: t('empty.openMap'), onPress: () => openTab('Map')}
+              : {label: t('common:exploreMap'), onPress: () => openTab('Map')}
           }
         />
       );

@@ -85,7 +85,7 @@ test('Update offers a newly chosen language', async () => {
     regions: [{...TOWN_REGION, lang: 'en'}],
     settings: {lang: 'es'},
   });
-  await chooseTownAction(/Update to Español/);
+  await chooseTownAction(/Update to Spanish/);
   expect(await screen.findByText(/^3 places · .* · Español/)).toBeOnTheScreen();
 });
 
@@ -105,6 +105,18 @@ test('a region whose files are gone asks to be downloaded again', async () => {
     prepare: ({fake}) => fake.disk.dropDownloads(),
   });
   expect(await screen.findByText('Needs downloading again')).toBeOnTheScreen();
+});
+
+test('a region that lost one photo says that the rest still works', async () => {
+  await openRegionsTab({
+    regions,
+    prepare: ({fake: {disk}}) =>
+      disk.removeTree(disk.listFilePaths('downloads/photos')[0]),
+  });
+  expect(
+    await screen.findByText(/the rest still works offline/),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Ready offline')).toBeNull();
 });
 
 test('a damaged region record is reported until it is dismissed', async () => {

@@ -13,7 +13,7 @@ export function DataProblemNotice({
 }: {
   style?: StyleProp<ViewStyle>;
 }): ReactElement | null {
-  const {t} = useTranslation('saved');
+  const {t} = useTranslation(['saved', 'common']);
   const {userData} = useRuntime();
   const problem = useAppSelector(selectDataProblem);
 
@@ -28,7 +28,7 @@ export function DataProblemNotice({
         icon="warning-outline"
         tone="warning"
         message={t(`problem.${problem}`)}
-        action={{label: t('problem.dismiss'), onPress: dismissProblem}}
+        action={{label: t('common:dismiss'), onPress: dismissProblem}}
         style={style}
       />
     )

@@ -29,7 +29,7 @@ export function MarkList({
   getSubtitle,
   headerAction,
 }: MarkListProps): ReactElement {
-  const {t} = useTranslation('saved');
+  const {t} = useTranslation(['saved', 'common']);
   const {openTab} = useAppNavigation();
   if (marks.length === 0) {
     return (
@@ -37,7 +37,7 @@ export function MarkList({
         icon={EMPTY_ICONS[kind]}
         title={t(`${kind}.emptyTitle`)}
         message={t(`${kind}.emptyMessage`)}
-        action={{label: t('exploreMap'), onPress: () => openTab('Map')}}
+        action={{label: t('common:exploreMap'), onPress: () => openTab('Map')}}
       />
     );
   }

@@ -35,7 +35,7 @@ export function SearchEmptyState({
     noResults: clearAction,
     noOfflineResults: clearAction,
     noRegions: {
-      label: t('empty.openRegions'),
+      label: t('common:openRegions'),
       onPress: () => openTab('Regions'),
     },
     failed: {label: t('common:retry'), onPress: search.retryOnline},

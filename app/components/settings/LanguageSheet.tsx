@@ -4,7 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {capitalizeText} from '../../domain/capitalizeText';
 import {type Language, LANGUAGES} from '../../domain/language';
+import {useFormatters} from '../../providers/useFormatters';
 import {spacing} from '../../styles/tokens';
 import {EmptyState} from '../../ui/EmptyState';
 import {Icon} from '../../ui/Icon';
@@ -31,9 +33,16 @@ function LanguageList({
   languages = LANGUAGES,
 }: LanguageListProps): ReactElement {
   const {t} = useTranslation('settings');
+  const {formatLanguage} = useFormatters();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const [query, setQuery] = useState('');
+
+  function getDescription({code, nativeName}: Language): string | undefined {
+    const name = capitalizeText(formatLanguage(code));
+    return name === nativeName ? undefined : name;
+  }
+
   return (
     <>
       <View style={styles.search}>
@@ -45,7 +54,7 @@ function LanguageList({
         />
       </View>
       <BottomSheetFlatList
-        data={searchLanguages(languages, query, value)}
+        data={searchLanguages(languages, query, value, formatLanguage)}
         keyExtractor={(language: Language) => language.code}
         initialNumToRender={14}
         keyboardShouldPersistTaps="handled"
@@ -55,11 +64,7 @@ function LanguageList({
             role="radio"
             aria-checked={item.code === value}
             label={item.nativeName}
-            description={
-              item.englishName === item.nativeName
-                ? undefined
-                : item.englishName
-            }
+            description={getDescription(item)}
             trailing={
               item.code === value && (
                 <Icon name="checkmark" size={22} color="accentText" />

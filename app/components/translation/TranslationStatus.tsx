@@ -2,9 +2,9 @@ import {type ReactElement, useSyncExternalStore} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
-import {getLanguage} from '../../domain/language';
 import type {Region} from '../../domain/region/types';
 import {useRuntime} from '../../providers/hooks';
+import {useFormatters} from '../../providers/useFormatters';
 import {spacing} from '../../styles/tokens';
 import {Button} from '../../ui/Button';
 import {Notice} from '../../ui/Notice';
@@ -20,6 +20,7 @@ export function TranslationStatus({
   region: Region;
 }): ReactElement | null {
   const {t} = useTranslation(['translation', 'common']);
+  const {formatLanguage} = useFormatters();
   const {translations} = useRuntime();
   const {translateRegion, installDialog} = useTranslateRegion();
   const counts = useSyncExternalStore(translations.subscribe, () =>
@@ -28,7 +29,7 @@ export function TranslationStatus({
   if (translateLang === null || translateState === 'unavailable') {
     return null;
   }
-  const language = getLanguage(translateLang).nativeName;
+  const language = formatLanguage(translateLang);
 
   if (translateState === 'running') {
     const done = counts ? counts.translatedCount + counts.failedCount : 0;

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {getLanguage} from '../../domain/language';
 import type {Region} from '../../domain/region/types';
+import {useFormatters} from '../../providers/useFormatters';
 import {Tag} from '../../ui/Tag';
 
 export function TranslationTag({
@@ -11,11 +11,12 @@ export function TranslationTag({
   region: Region;
 }): ReactElement | null {
   const {t} = useTranslation('translation');
+  const {formatLanguage} = useFormatters();
   const {translateLang, translateState} = region;
   return translateLang !== null && translateState === 'done' ? (
     <Tag
       icon="language"
-      label={t('done', {language: getLanguage(translateLang).nativeName})}
+      label={t('done', {language: formatLanguage(translateLang)})}
     />
   ) : null;
 }

@@ -2,8 +2,8 @@ import {type ReactElement, useState} from 'react';
 import {Platform} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
-import {getLanguage} from '../../domain/language';
 import {useRuntime} from '../../providers/hooks';
+import {useFormatters} from '../../providers/useFormatters';
 import {ConfirmDialog} from '../../ui/overlay/ConfirmDialog';
 import {showToast} from '../../ui/toast';
 
@@ -20,15 +20,15 @@ interface TranslateRegion {
 
 export function useTranslateRegion(): TranslateRegion {
   const {t} = useTranslation(['translation', 'common']);
+  const {formatLanguage} = useFormatters();
   const {translations, services} = useRuntime();
   const [missingLanguages, setMissingLanguages] = useState<LanguageNames>();
 
   async function startJob(regionId: string, targetLang: string): Promise<void> {
     const result = await translations.translate(regionId, targetLang);
     const names = {
-      source:
-        'sourceLang' in result ? getLanguage(result.sourceLang).nativeName : '',
-      target: getLanguage(targetLang).nativeName,
+      source: 'sourceLang' in result ? formatLanguage(result.sourceLang) : '',
+      target: formatLanguage(targetLang),
     };
     if (result.status === 'notInstalled') {
       setMissingLanguages(names);

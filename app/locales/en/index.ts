@@ -1,5 +1,6 @@
 import common from './common.json';
 import daily from './daily.json';
+import languages from './languages.json';
 import map from './map.json';
 import onboarding from './onboarding.json';
 import place from './place.json';
@@ -14,6 +15,7 @@ import translation from './translation.json';
 export const en = {
   common,
   daily,
+  languages,
   map,
   onboarding,
   place,

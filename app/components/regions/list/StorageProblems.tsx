@@ -5,7 +5,7 @@ import {useRuntime} from '../../../providers/hooks';
 import {Notice} from '../../../ui/Notice';
 
 export function StorageProblems(): ReactElement | null {
-  const {t} = useTranslation('regions');
+  const {t} = useTranslation(['regions', 'common']);
   const {regions} = useRuntime();
   const problems = useSyncExternalStore(regions.subscribe, regions.getProblems);
   return problems.length === 0 ? null : (
@@ -13,7 +13,7 @@ export function StorageProblems(): ReactElement | null {
       tone="warning"
       icon="warning-outline"
       message={problems.map(problem => t(`problems.${problem}`)).join('\n\n')}
-      action={{label: t('problems.dismiss'), onPress: regions.dismissProblems}}
+      action={{label: t('common:dismiss'), onPress: regions.dismissProblems}}
     />
   );
 }

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
-import {getLanguage} from '../../../domain/language';
 import type {Region} from '../../../domain/region/types';
+import {useFormatters} from '../../../providers/useFormatters';
 import {useAppSelector} from '../../../redux/hooks';
 import {selectLanguage} from '../../../redux/settingsSlice';
 import type {ListRowProps} from '../../../ui/ListRow';
@@ -15,6 +15,7 @@ export function useRegionMenu(
   openOverlay: (overlay: RegionOverlay) => void,
 ): ListRowProps[] {
   const {t} = useTranslation('regions');
+  const {formatLanguage} = useFormatters();
   const {t: tCommon} = useTranslation();
   const {runCommand, showOnMap} = useRegionActions();
   const lang = useAppSelector(selectLanguage);
@@ -38,9 +39,7 @@ export function useRegionMenu(
     },
     isReady &&
       lang !== region.lang && {
-        label: t('menu.updateLanguage', {
-          language: getLanguage(lang).nativeName,
-        }),
+        label: t('menu.updateLanguage', {language: formatLanguage(lang)}),
         description: t('menu.updateLanguageHint'),
         icon: 'globe-outline',
         onPress: () => runCommand(commands => commands.update(regionId, lang)),
