@@ -25,6 +25,9 @@ import type {RootStackParamList, TabParamList} from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+// From iOS 26 a swipe anywhere on a screen goes back, which competes with a pan of the map.
+const MAP_SCREEN_OPTIONS = {fullScreenGestureEnabled: false};
+
 export function RootNavigator(): ReactElement {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
@@ -62,8 +65,13 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen
                 name="RegionPicker"
                 component={RegionPickerScreen}
+                options={MAP_SCREEN_OPTIONS}
               />
-              <Stack.Screen name="Walk" component={WalkScreen} />
+              <Stack.Screen
+                name="Walk"
+                component={WalkScreen}
+                options={MAP_SCREEN_OPTIONS}
+              />
               <Stack.Screen name="Backup" component={BackupScreen} />
               <Stack.Screen name="About" component={AboutScreen} />
             </>

@@ -57,11 +57,10 @@ export function TabNavigator(): ReactElement {
     };
   }
 
+  // Keep the default `detachInactiveScreens`. Without it an inactive tab gets
+  // `display: none`, for which iOS destroys its native views, the map included.
   return (
-    <Tabs.Navigator
-      // Detaching a screen on iOS leaves a dragged route stop stuck.
-      detachInactiveScreens={false}
-      screenOptions={({route}) => getTabOptions(route.name)}>
+    <Tabs.Navigator screenOptions={({route}) => getTabOptions(route.name)}>
       <Tabs.Screen name="Map" component={MapScreen} />
       <Tabs.Screen name="Regions" component={RegionsScreen} />
       <Tabs.Screen name="Route" component={RouteScreen} />
