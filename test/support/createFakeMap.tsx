@@ -38,6 +38,7 @@ export interface FakeMap {
 function Marker({
   id,
   accessibilityLabel,
+  isDecorative,
   onPress,
   children,
 }: MapMarkerProps): ReactElement {
@@ -45,6 +46,7 @@ function Marker({
     <Pressable
       testID={`map-marker-${id}`}
       role={onPress ? 'button' : 'img'}
+      aria-hidden={isDecorative}
       aria-label={accessibilityLabel}
       onPress={onPress}>
       {children}

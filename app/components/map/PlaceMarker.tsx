@@ -1,10 +1,7 @@
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {
-  getLabelHeight,
-  PIN_DIAMETERS,
-} from '../../domain/clustering/pinGeometry';
+import {PIN_DIAMETERS} from '../../domain/clustering/pinGeometry';
 import type {Pin, PinLabel} from '../../domain/clustering/types';
 import {getPlaceKey} from '../../domain/place/identity';
 import type {PlaceEntry} from '../../domain/place/types';
@@ -18,8 +15,7 @@ import {SelectionAnimation} from './pins/SelectionAnimation';
 /** Room for the badges and the shadow, as Android clips a marker to its layout box. */
 const PIN_PADDING = 7;
 
-// A labelled pin is lowest, so that its label's box takes no taps from neighbours.
-const Z_INDEXES = {labelled: 1, plain: 2, selected: 20};
+const Z_INDEXES = {plain: 2, selected: 20};
 
 interface PlaceMarkerProps {
   place: PlaceEntry;
@@ -51,54 +47,44 @@ export function PlaceMarker({
   const {isDark} = useTheme();
   const [photoLoadCount, setPhotoLoadCount] = useState(0);
   const isSelected = variant === 'selected';
-  const appearance = [
-    variant,
-    badge,
-    label?.lines,
-    isFavourite,
-    isSeen,
-    isDark,
-  ];
+  const zIndex = isSelected ? Z_INDEXES.selected : Z_INDEXES.plain;
+  const diameter = PIN_DIAMETERS[variant];
+  const appearance = [variant, badge, isFavourite, isSeen, isDark];
   return (
-    <map.Marker
-      id={id}
-      coordinate={place}
-      zIndex={
-        isSelected
-          ? Z_INDEXES.selected
-          : Z_INDEXES[label ? 'labelled' : 'plain']
-      }
-      accessibilityLabel={accessibilityLabel}
-      contentRevision={[...appearance, place.photoKey, photoLoadCount].join()}
-      onPress={onPress}>
-      {/* Equal padding above and below keeps the photo on the coordinate. */}
-      <View
-        aria-hidden
-        style={[
-          styles.frame,
-          label && {
-            minWidth: label.width,
-            paddingVertical: getLabelHeight(label),
-          },
-        ]}>
-        <SelectionAnimation isSelected={isSelected} style={styles.pin}>
-          <PhotoPin
-            place={place}
-            diameter={PIN_DIAMETERS[variant]}
-            isSelected={isSelected}
-            onPhotoLoad={() => setPhotoLoadCount(count => count + 1)}
-          />
-          {badge !== undefined && <PinCountBadge text={badge} />}
-          {isFavourite && <PinMarkBadge mark="favourite" />}
-          {isSeen && <PinMarkBadge mark="seen" />}
-        </SelectionAnimation>
-        {label && <PinTitle label={label} bottom={PIN_PADDING} />}
-      </View>
-    </map.Marker>
+    <>
+      {label && (
+        <PinTitle
+          id={`${id}:title`}
+          coordinate={place}
+          zIndex={zIndex - 1}
+          label={label}
+          pinRadius={diameter / 2}
+          onPress={onPress}
+        />
+      )}
+      <map.Marker
+        id={id}
+        coordinate={place}
+        zIndex={zIndex}
+        accessibilityLabel={accessibilityLabel}
+        contentRevision={[...appearance, place.photoKey, photoLoadCount].join()}
+        onPress={onPress}>
+        <View aria-hidden>
+          <SelectionAnimation isSelected={isSelected} style={styles.pin}>
+            <PhotoPin
+              place={place}
+              diameter={diameter}
+              isSelected={isSelected}
+              onPhotoLoad={() => setPhotoLoadCount(count => count + 1)}
+            />
+            {badge !== undefined && <PinCountBadge text={badge} />}
+            {isFavourite && <PinMarkBadge mark="favourite" />}
+            {isSeen && <PinMarkBadge mark="seen" />}
+          </SelectionAnimation>
+        </View>
+      </map.Marker>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  frame: {alignItems: 'center'},
-  pin: {padding: PIN_PADDING},
-});
+const styles = StyleSheet.create({pin: {padding: PIN_PADDING}});

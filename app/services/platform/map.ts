@@ -23,12 +23,19 @@ export interface MapViewProps {
   children?: ReactNode;
 }
 
-/** Centres `children` on `coordinate`. They must not handle touches themselves. */
+/**
+ * Centres `children` on `coordinate`. They must not handle touches themselves:
+ * their whole layout box is the marker's touch area, whatever its `zIndex`.
+ */
 export interface MapMarkerProps {
   id: string;
   coordinate: Coordinate;
+  /** Moves the marker down, in points. Defaults to 0. */
+  offsetY?: number;
   zIndex: number;
   accessibilityLabel: string;
+  /** Screen readers skip the marker, except on iOS, whose map lists all of them. */
+  isDecorative?: boolean;
   /** Android draws a snapshot of `children`, and takes a new one when this value changes. */
   contentRevision: string;
   onPress?(): void;

@@ -7,8 +7,10 @@ import {useMapController, type TapHandler} from './MapController';
 
 export function MapMarker({
   coordinate: {lat, lon},
+  offsetY = 0,
   zIndex,
   accessibilityLabel,
+  isDecorative,
   onPress,
   children,
 }: MapMarkerProps): JSX.Element {
@@ -37,19 +39,20 @@ export function MapMarker({
   }, [map, marker, element, markerTapHandlers]);
 
   useLayoutEffect(() => {
-    marker.setLngLat({lat, lon});
+    marker.setLngLat({lat, lon}).setOffset([0, offsetY]);
     element.style.zIndex = String(zIndex);
     element.style.pointerEvents = 'none';
     element.removeAttribute('role');
     element.removeAttribute('aria-label');
-  }, [marker, element, lat, lon, zIndex]);
+  }, [marker, element, lat, lon, offsetY, zIndex]);
 
   return createPortal(
     <div
       className="map-marker"
       role={onPress ? 'button' : 'img'}
+      aria-hidden={isDecorative}
       aria-label={accessibilityLabel}
-      tabIndex={onPress ? 0 : undefined}
+      tabIndex={onPress && !isDecorative ? 0 : undefined}
       onKeyDown={({key}) => key === 'Enter' && onPress?.()}>
       {children}
     </div>,

@@ -6,41 +6,62 @@ import {
   LABEL_METRICS,
 } from '../../../domain/clustering/pinGeometry';
 import type {PinLabel} from '../../../domain/clustering/types';
+import {useServices} from '../../../providers/hooks';
+import type {MapMarkerProps} from '../../../services/platform/map';
 import {useTheme} from '../../../styles/theme';
 import {radii, shadows} from '../../../styles/tokens';
 import {Text} from '../../../ui/Text';
 
-interface PinTitleProps {
+/** Room for the shadow, as Android clips a marker to its layout box. */
+const SHADOW_MARGIN = 3;
+
+interface PinTitleProps extends Pick<
+  MapMarkerProps,
+  'id' | 'coordinate' | 'zIndex' | 'onPress'
+> {
   label: PinLabel;
-  bottom: number;
+  pinRadius: number;
 }
 
-/** Its size ignores the system text size, because the pin layout reserves a fixed box. */
-export function PinTitle({label, bottom}: PinTitleProps): ReactElement {
-  const {colors} = useTheme();
+/**
+ * The title below a pin. It is a separate marker, because one box around both
+ * would take the taps on neighbouring pins. Its size ignores the system text
+ * size, because the pin layout reserves a fixed box.
+ */
+export function PinTitle({
+  label,
+  pinRadius,
+  ...markerProps
+}: PinTitleProps): ReactElement {
+  const {map} = useServices();
+  const {colors, isDark} = useTheme();
+  const height = getLabelHeight(label);
   return (
-    <View
-      style={[
-        styles.box,
-        {bottom, width: label.width, height: getLabelHeight(label)},
-      ]}>
-      <View style={[styles.plate, {backgroundColor: colors.surface}]}>
-        {label.lines.map((line, index) => (
-          <Text
-            key={index}
-            allowFontScaling={false}
-            numberOfLines={1}
-            style={styles.text}>
-            {line}
-          </Text>
-        ))}
+    <map.Marker
+      {...markerProps}
+      offsetY={pinRadius + height / 2}
+      accessibilityLabel={label.lines.join(' ')}
+      isDecorative
+      contentRevision={[label.lines, isDark].join()}>
+      <View style={[styles.box, {width: label.width, height}]}>
+        <View style={[styles.plate, {backgroundColor: colors.surface}]}>
+          {label.lines.map((line, index) => (
+            <Text
+              key={index}
+              allowFontScaling={false}
+              numberOfLines={1}
+              style={styles.text}>
+              {line}
+            </Text>
+          ))}
+        </View>
       </View>
-    </View>
+    </map.Marker>
   );
 }
 
 const styles = StyleSheet.create({
-  box: {position: 'absolute', alignItems: 'center'},
+  box: {margin: SHADOW_MARGIN, alignItems: 'center'},
   plate: {
     maxWidth: '100%',
     marginTop: LABEL_METRICS.gap,

@@ -6,12 +6,14 @@ import type {MapMarkerProps} from '../../platform/map';
 /** The single native child that a MapLibre annotation requires. */
 export function MarkerContent({
   accessibilityLabel,
+  isDecorative = false,
   onPress,
   children,
 }: MapMarkerProps): ReactElement {
   return (
     <View
-      accessible
+      accessible={!isDecorative}
+      aria-hidden={isDecorative}
       role={onPress ? 'button' : 'img'}
       aria-label={accessibilityLabel}
       onAccessibilityTap={onPress}
