@@ -10,7 +10,14 @@ const isIos = Platform.OS === 'ios';
 
 it('reads the locale settings', () => {
   expect(nativeDevice.getLocaleTags()).toEqual(['en-GB', 'it-IT']);
-  expect(nativeDevice.getTimeZone()).toBe('Europe/Rome');
+});
+
+it('reads the time zone from Intl, which must accept its name later', () => {
+  jest
+    .spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions')
+    .mockReturnValueOnce({timeZone: 'Asia/Kolkata'});
+
+  expect(nativeDevice.getTimeZone()).toBe('Asia/Kolkata');
 });
 
 it('counts purgeable space as free on iOS', async () => {

@@ -8,7 +8,6 @@ import {getFreeDiskStorage} from 'react-native-device-info';
 import {trigger} from 'react-native-haptic-feedback';
 import {
   getLocales,
-  getTimeZone,
   uses24HourClock,
   usesMetricSystem,
 } from 'react-native-localize';
@@ -19,7 +18,8 @@ export const nativeDevice: Device = {
   getLocaleTags: () => getLocales().map(locale => locale.languageTag),
   usesMetricSystem,
   uses24HourClock,
-  getTimeZone,
+  // Hermes on iOS rejects names such as Asia/Kolkata until Intl has resolved them as its default.
+  getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
   async getFreeBytes() {
     // `important` includes the space that iOS frees on demand.
     const freeBytes = await getFreeDiskStorage('important');

@@ -36,7 +36,6 @@ export const deviceModules = {
   RNHapticFeedback: {trigger: jest.fn()},
   RNLocalize: {
     getLocales: () => [{languageTag: 'en-GB'}, {languageTag: 'it-IT'}],
-    getTimeZone: () => 'Europe/Rome',
     uses24HourClock: () => true,
     usesMetricSystem: () => true,
   },
