@@ -3,6 +3,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {renderApp} from '../../test/renderApp';
 
 test('a failed start offers a restart that leads to the map', async () => {
+  const errorLog = jest.spyOn(console, 'error').mockImplementation(() => {});
   const app = await renderApp({
     prepare({fake}) {
       fake.disk.injectFault = ({name}) =>
@@ -12,6 +13,10 @@ test('a failed start offers a restart that leads to the map', async () => {
   const restartButton = await screen.findByRole('button', {
     name: 'Restart Wayside',
   });
+  expect(errorLog.mock.calls).toEqual([
+    ['startSession failed', expect.any(Error)],
+  ]);
+  errorLog.mockRestore();
   app.disk.injectFault = null;
   fireEvent.press(restartButton);
   expect(await screen.findByRole('button', {name: 'Radar'})).toBeVisible();

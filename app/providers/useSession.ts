@@ -1,3 +1,4 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {useCallback, useEffect, useRef, useState} from 'react';
 
 import {createSerialQueue} from '../services/createSerialQueue';
@@ -13,10 +14,23 @@ type SessionState =
  */
 export type RestartApp = (whileStopped?: () => Promise<void>) => Promise<void>;
 
+// Two sessions must never use the storage at once. The queue outlives the hook,
+// because Android remounts the app when it recreates the activity.
+const getSessionQueue = weakMapMemoize((_services: Services) =>
+  createSerialQueue(),
+);
+
+/** Resolves to null after a failure, whose cause only the device log shows. */
+function tryStartSession(services: Services): Promise<Session | null> {
+  return startSession(services).catch(error => {
+    console.error('startSession failed', error);
+    return null;
+  });
+}
+
 export function useSession(services: Services): [SessionState, RestartApp] {
   const [state, setState] = useState<SessionState>({status: 'starting'});
-  // Serialized, so that two sessions never use the storage at once.
-  const [enqueue] = useState(createSerialQueue);
+  const enqueue = getSessionQueue(services);
   const activeSession = useRef<Session | null>(null);
 
   const stopSession = useCallback(async (): Promise<void> => {
@@ -33,7 +47,7 @@ export function useSession(services: Services): [SessionState, RestartApp] {
           await stopSession();
           await whileStopped?.();
         } finally {
-          const session = await startSession(services).catch(() => null);
+          const session = await tryStartSession(services);
           activeSession.current = session;
           setState(session ? {status: 'running', session} : {status: 'failed'});
           await services.device.hideSplashScreen();
