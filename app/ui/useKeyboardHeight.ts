@@ -3,7 +3,8 @@ import {Keyboard, Platform} from 'react-native';
 
 /** Returns the height of the on-screen keyboard, or 0 while it is hidden. */
 export function useKeyboardHeight(): number {
-  const [height, setHeight] = useState(0);
+  // No event is sent for a keyboard that is already open.
+  const [height, setHeight] = useState(() => Keyboard.metrics()?.height ?? 0);
   useEffect(() => {
     // Android emits only the `Did` events.
     const phase = Platform.OS === 'ios' ? 'Will' : 'Did';

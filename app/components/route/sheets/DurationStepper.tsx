@@ -50,7 +50,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  value: {flexGrow: 1, flexShrink: 1, textAlign: 'center'},
+  // With `flexGrow`, Yoga would measure the stepper as wide as its parent.
+  value: {flexShrink: 1, textAlign: 'center'},
 });
