@@ -41,10 +41,13 @@ export function startSaved(): AppThunk<Promise<Unsubscribe>> {
   return async (dispatch, _, {userData}) => {
     const unsubscribe = userData.subscribe(() =>
       dispatch(
-        savedSlice.actions.userDataChanged({
-          ...userData.getItems(),
-          problem: userData.getProblem(),
-        }),
+        savedSlice.actions.userDataChanged(
+          // Immer skips a frozen value, and would otherwise walk every mark.
+          Object.freeze({
+            ...userData.getItems(),
+            problem: userData.getProblem(),
+          }),
+        ),
       ),
     );
     await userData.start((entry, signal) => dispatch(loadPlace(entry, signal)));

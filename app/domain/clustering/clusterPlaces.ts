@@ -61,16 +61,13 @@ export function clusterPlaces(
     const cell = floor(y / cellSize) * columnCount + floor(x / cellSize);
     const candidates = candidatesByCell.get(cell) ?? NO_CANDIDATES;
     let members: PlaceEntry[] | null = null;
-    for (
-      let index = 0;
-      members === null && index < candidates.length;
-      index++
-    ) {
+    for (let index = 0; index < candidates.length; index++) {
       const candidate = candidates[index];
       const xDistance = x - candidate.x;
       const yDistance = y - candidate.y;
       if (xDistance * xDistance + yDistance * yDistance < squaredRadius) {
         members = candidate.members;
+        break;
       }
     }
     if (members === null) {

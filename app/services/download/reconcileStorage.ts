@@ -1,53 +1,11 @@
-import {markDataMissing} from '../../domain/region/transitions';
-import type {Region} from '../../domain/region/types';
 import type {RegionContext} from './context';
 import {
   inspectStorage,
   type RegionInventory,
   type StorageInventory,
 } from './inspectStorage';
-import {getUsablePackStatus, measureRegion} from './measureStorage';
 import {removeObsoleteFiles, removeOrphans} from './removeOrphans';
-
-/** Fails a usable region that lost data, and otherwise corrects its totals. */
-async function verifyRegion(
-  {registry, services}: RegionContext,
-  {region, hasDirectory, contents}: RegionInventory,
-  photoSizes: ReadonlyMap<string, number>,
-): Promise<void> {
-  const pack = await getUsablePackStatus(services.tilePacks, region.tilePackId);
-  const measured =
-    contents &&
-    measureRegion(contents.manifest, pack, contents.photoKeys, photoSizes);
-  const isWhole =
-    pack !== null &&
-    contents !== null &&
-    measured !== null &&
-    contents.storedPlaceCount === contents.placeKeys.size &&
-    (region.job !== null ||
-      measured.missingPhotoCount <= region.missingPhotoCount);
-
-  if (!isWhole) {
-    const remains = {
-      isMapComplete: pack !== null,
-      placeCount: hasDirectory ? region.placeCount : 0,
-      sizeBytes: measured?.sizeBytes ?? pack?.completedBytes ?? 0,
-    };
-    await registry.forceChange(region.id, current => ({
-      ...markDataMissing(current),
-      ...remains,
-    }));
-    return;
-  }
-  const {lang, placeCount} = contents.manifest.region;
-  const totals = {lang, placeCount, ...measured};
-  const fields = Object.keys(totals) as Array<keyof typeof totals>;
-  await registry.forceChange(region.id, (current): Region =>
-    fields.every(field => current[field] === totals[field])
-      ? current
-      : {...current, ...totals},
-  );
-}
+import {verifyRegion} from './verifyRegion';
 
 function isMembershipUnreadable({
   region,
@@ -79,8 +37,9 @@ async function reconcileStorage(context: RegionContext): Promise<void> {
   if (registry.isComplete) {
     await removeOrphans(context);
   }
-  const inventory = await inspectStorage(context);
+  // The cheap step goes first, so that at launch the first pins do not wait for the parsing.
   const photoSizes = await photos.listPhotos('downloads');
+  const inventory = await inspectStorage(context);
   for (const entry of inventory.regions) {
     if (entry.region.isUsableOffline) {
       await verifyRegion(context, entry, photoSizes);

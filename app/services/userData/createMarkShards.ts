@@ -8,7 +8,7 @@ import {createUserFile, getFileStem} from './createUserFile';
 import {mapInBatches} from './mapInBatches';
 
 /** Part of the file format, as is `getShardIndex`. Start-up reads every shard. */
-const SHARD_COUNT = 8;
+const SHARD_COUNT = 16;
 const shardSchema = z.array(markSchema);
 
 /** Maps an identity to its new mark, or to null for a removal. */
