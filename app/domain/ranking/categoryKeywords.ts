@@ -8,7 +8,7 @@ export const CATEGORY_WORDS: KeywordTable = {
     catacomb catacombs cemetery citadel column fort fortress forum gate mausoleum
     memorial monument necropolis obelisk pyramid ruin ruins tomb walls
     castillo monumento ruinas termas foro arco cementerio château thermes cimetière
-    burg denkmal castello terme porta mausoleo castelo кремль крепость памятник قلعة`,
+    burg denkmal castel castello terme porta mausoleo castelo кремль крепость памятник قلعة`,
   religion: `abbey basilica cathedral chapel church convent monastery mosque
     oratory priory sanctuary shrine synagogue temple
     basílica capilla catedral iglesia mezquita monasterio templo abbaye basilique
@@ -41,7 +41,7 @@ export const CATEGORY_WORDS: KeywordTable = {
     riot riots sack shooting siege tournament treaty
     asedio atentado batalla attentat bataille schlacht assedio battaglia битва معركة`,
   organisation: `academy agency airline association bank broadcaster charity club
-    college company corporation council embassy federation firm
+    college company congregation corporation council embassy federation firm
     foundation hospital institute institution manufacturer ministry newspaper
     organisation organization party publisher regiment school society team university
     embajada empresa escuela instituto universidad ambassade école entreprise

@@ -5,6 +5,7 @@ const SIGHT: NotabilitySignals = {
   hasPhoto: false,
   lengthBytes: 10_000,
   category: 'history',
+  hasText: true,
 };
 
 test.each([{languageCount: 20}, {hasPhoto: true}, {lengthBytes: 20_000}])(
@@ -24,6 +25,23 @@ test.each(['organisation', 'event', 'area'] as const)(
     ).toBeLessThan(getNotability(SIGHT));
   },
 );
+
+test('ranks an unclassified title with a photo like a sight', () => {
+  const sight = {...SIGHT, hasPhoto: true};
+
+  expect(getNotability({...sight, category: 'other', hasText: false})).toBe(
+    getNotability(sight),
+  );
+});
+
+test.each([
+  {hasPhoto: true, hasText: true},
+  {hasPhoto: false, hasText: false},
+])('ranks an unclassified article with %j below a sight', signals => {
+  expect(getNotability({...SIGHT, ...signals, category: 'other'})).toBeLessThan(
+    getNotability({...SIGHT, ...signals}),
+  );
+});
 
 test('is an integer', () => {
   expect(Number.isInteger(getNotability(SIGHT))).toBe(true);

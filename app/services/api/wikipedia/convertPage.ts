@@ -47,6 +47,7 @@ export function convertPageToEntry(
     hasPhoto: thumbUrl !== null,
     lengthBytes: page.length ?? 0,
     category,
+    hasText: Boolean(description ?? page.extract),
   });
   const isEnglish = lang === FALLBACK_LANGUAGE;
   return {
