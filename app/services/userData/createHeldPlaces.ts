@@ -19,6 +19,7 @@ export interface HeldPlaces {
   /** Like `hold`, for thousands of places: they are completed one at a time. */
   holdMany(places: readonly PlaceEntry[]): Promise<void>;
   getPlace(entry: PlaceEntry): Promise<Place | null>;
+  updateSummary(place: Place): Promise<void>;
   /** Call it only when every list and document has registered its places. */
   removeUnheld(): Promise<void>;
 }
@@ -89,6 +90,7 @@ export function createHeldPlaces(
       completer.completeBacklog();
     },
     getPlace: entry => tasks.run(() => copies.read(getCopyName(entry))),
+    updateSummary: place => enqueue(() => copies.updateSummary(place)),
     removeUnheld: () => enqueue(removeUnheldCopies),
   };
 }

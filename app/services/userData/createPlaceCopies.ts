@@ -13,6 +13,8 @@ export interface PlaceCopies {
   read(name: string): Promise<Place | null>;
   /** Keeps an existing valid copy. */
   add(place: Place): Promise<void>;
+  /** Does nothing unless a copy exists and `place` has a later summary. */
+  updateSummary(place: Place): Promise<void>;
   remove(name: string): Promise<void>;
 }
 
@@ -58,6 +60,20 @@ export function createPlaceCopies(files: FileSystem): PlaceCopies {
           ...place,
           regionId: null,
           thumbLocalPath: null,
+        });
+      }
+    },
+    async updateSummary(place) {
+      const name = getCopyName(place);
+      const copy = await readCopy(name);
+      const {summary, lastRevisionId, fetchedAt} = place;
+      if (copy && summary !== '' && fetchedAt > copy.fetchedAt) {
+        // The photo fields stay, because they describe the stored thumbnail.
+        await openFile(name).write({
+          ...copy,
+          summary,
+          lastRevisionId,
+          fetchedAt,
         });
       }
     },

@@ -73,6 +73,7 @@ export function createUserData({services, photos}: UserDataOptions): UserData {
     getItems: () => getSavedItems(lists),
     openDocument: documents.open,
     getPlace: heldPlaces.getPlace,
+    updateSummary: place => tasks.run(() => heldPlaces.updateSummary(place)),
     merge: items => tasks.run(() => merger.merge(items)),
     getProblem: problems.getProblem,
     dismissProblem: () => tasks.run(problems.dismiss),

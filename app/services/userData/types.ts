@@ -68,6 +68,8 @@ export interface UserData {
   openDocument<Value>(options: UserDocumentOptions<Value>): UserDocument<Value>;
   /** Resolves to the held copy of the article, or to null if there is none. */
   getPlace(entry: PlaceEntry): Promise<Place | null>;
+  /** Replaces the held copy's summary if that of `place` was fetched later and is not empty. */
+  updateSummary(place: Place): Promise<void>;
   /** Adds the items that are not saved yet, and resolves to their counts. */
   merge(items: SavedItems): Promise<SavedItemCounts>;
   /** Returns the worst problem that was not dismissed, also from earlier launches. */
