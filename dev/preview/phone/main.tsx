@@ -1,5 +1,6 @@
 import './followFrameColorScheme';
 import './accessibilityEvents';
+import './keyboardMetrics';
 
 import {createRoot} from 'react-dom/client';
 
