@@ -12,11 +12,13 @@ import {useSummary} from './useSummary';
 
 interface PlaceContentProps {
   entry: PlaceEntry;
+  isOverMap: boolean;
   onClose(): void;
 }
 
 export function PlaceContent({
   entry,
+  isOverMap,
   onClose,
 }: PlaceContentProps): ReactElement {
   const details = usePlaceDetails(entry);
@@ -24,7 +26,12 @@ export function PlaceContent({
   const summary = useSummary(place);
   return (
     <View style={styles.content}>
-      <PlaceHero entry={entry} place={place} onClose={onClose} />
+      <PlaceHero
+        entry={entry}
+        isOverMap={isOverMap}
+        place={place}
+        onClose={onClose}
+      />
       <PlaceHeading entry={place ?? entry} summary={summary} />
       <PlaceSummary
         details={summary.isLoading ? {status: 'loading'} : details}

@@ -14,6 +14,7 @@ import {ZoomableImage} from './photo/ZoomableImage';
 import {PlacePhoto} from './PlacePhoto';
 import {usePlacePhoto} from './usePlacePhoto';
 import {useMaxPlaceSheetHeight} from './usePlaceSheetHeight';
+import {useShowOnMap} from './useShowOnMap';
 
 const PHOTO_SHARE_OF_SHEET = 0.35;
 const ICON_BANNER_HEIGHT = 96;
@@ -22,6 +23,7 @@ interface PlaceHeroProps {
   entry: PlaceEntry;
   /** Null until the details are loaded. */
   place: Place | null;
+  isOverMap: boolean;
   onClose(): void;
 }
 
@@ -29,10 +31,12 @@ interface PlaceHeroProps {
 export function PlaceHero({
   entry,
   place,
+  isOverMap,
   onClose,
 }: PlaceHeroProps): ReactElement {
   const {t} = useTranslation(['place', 'common']);
   const {shareLink} = useExternalActions();
+  const showOnMap = useShowOnMap();
   const {uri, isLoading} = usePlacePhoto(entry);
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const [hasZoomed, setHasZoomed] = useState(false);
@@ -71,6 +75,15 @@ export function PlaceHero({
           style={styles.expand}
         />
       )}
+      {!isOverMap && (
+        <IconButton
+          variant="floating"
+          icon="map-outline"
+          label={t('showOnMap')}
+          onPress={() => showOnMap(entry)}
+          style={styles.map}
+        />
+      )}
       <View style={styles.buttons}>
         <IconButton
           variant="floating"
@@ -105,6 +118,7 @@ const styles = StyleSheet.create({
   },
   credit: {position: 'absolute', left: spacing.sm, bottom: 0, maxWidth: '75%'},
   expand: {position: 'absolute', right: spacing.sm, bottom: spacing.sm},
+  map: {position: 'absolute', top: spacing.sm, left: spacing.sm},
   buttons: {
     position: 'absolute',
     top: spacing.sm,

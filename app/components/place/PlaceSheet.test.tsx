@@ -81,6 +81,13 @@ test('a summary that is missing offline loads on reconnect', async () => {
   expect(await screen.findByText(BRIDGE.extract)).toBeVisible();
 });
 
+test('says so while Wikipedia is slow to send the summary', async () => {
+  const {app, pin} = await renderMap();
+  app.server.setMode('unresponsive');
+  fireEvent.press(pin);
+  expect(await screen.findByText(/slow to answer/)).toBeVisible();
+});
+
 test('Retry loads a summary whose request failed', async () => {
   const {app, pin} = await renderMap();
   app.server.setInterceptor(() => ({type: 'status', status: 403}));

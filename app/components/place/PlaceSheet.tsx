@@ -44,7 +44,11 @@ export function PlaceSheet({isOverMap}: {isOverMap: boolean}): ReactElement {
           onContentSizeChange={(_width, height) =>
             dispatch(sheetContentMeasured(height + SHEET_HANDLE_HEIGHT))
           }>
-          <PlaceContent entry={place} onClose={closeSheet} />
+          <PlaceContent
+            entry={place}
+            isOverMap={isOverMap}
+            onClose={closeSheet}
+          />
         </BottomSheetScrollView>
       )}
     </SheetOverlay>

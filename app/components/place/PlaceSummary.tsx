@@ -6,6 +6,7 @@ import {spacing} from '../../styles/tokens';
 import {Notice} from '../../ui/Notice';
 import {Skeleton} from '../../ui/Skeleton';
 import {ArticleText} from './ArticleText';
+import {SlowConnectionNotice} from './SlowConnectionNotice';
 import {TranslationToggle} from './TranslationToggle';
 import type {PlaceDetails} from './usePlaceDetails';
 import type {Summary} from './useSummary';
@@ -34,6 +35,8 @@ export function PlaceSummary({
           ))}
         </View>
       );
+    case 'slow':
+      return <SlowConnectionNotice />;
     case 'offline':
       return (
         <Notice icon="cloud-offline-outline" message={t('summaryOffline')} />

@@ -11,6 +11,7 @@ import {OptionSheet} from '../../ui/overlay/OptionSheet';
 import {SegmentedControl} from '../../ui/SegmentedControl';
 import {Text} from '../../ui/Text';
 import {Touchable} from '../../ui/Touchable';
+import {SlowConnectionNotice} from '../place/SlowConnectionNotice';
 import {RadarDial} from './RadarDial';
 import {type Radar, RADAR_ORDERS} from './useRadar';
 
@@ -76,6 +77,7 @@ export function RadarHeader({radar}: {radar: Radar}): ReactElement {
           {!isWaiting && <OrderPicker radar={radar} />}
         </View>
       )}
+      {radar.isSlow && <SlowConnectionNotice style={styles.notice} />}
       {status === 'listing' && radar.hasFailed && (
         <Notice
           tone="warning"

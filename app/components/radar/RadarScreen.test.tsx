@@ -95,6 +95,39 @@ test('offline it lists the stored places', async () => {
   expect(await screen.findByText('2 places')).toBeVisible();
 });
 
+test('inside a region the count is complete while Wikipedia does not answer', async () => {
+  await openRadar({
+    regions: [REGION],
+    prepare: ({server}) => server.setMode('unresponsive'),
+  });
+  expect(await screen.findByText('2 places')).toBeVisible();
+});
+
+test('a range that leaves the region is searched online', async () => {
+  await openRadar({
+    regions: [{name: 'Square', bbox: [9.995, -0.005, 10.005, 0.005]}],
+  });
+  expect(await screen.findByText('Famous Temple')).toBeVisible();
+});
+
+test('without a region it says that Wikipedia is slow to answer', async () => {
+  await openRadar({prepare: ({server}) => server.setMode('unresponsive')});
+  expect(await screen.findByText(/slow to answer/)).toBeVisible();
+});
+
+test("a place's sheet leads to its position on the map", async () => {
+  const app = await openRadar();
+  fireEvent.press(await screen.findByText('Famous Temple'));
+
+  fireEvent.press(await screen.findByRole('button', {name: 'Show on map'}));
+
+  await waitFor(() =>
+    expect(screen.queryByRole('heading', {name: 'Radar'})).toBeNull(),
+  );
+  await waitFor(() => expect(app.map.getViewport().zoom).toBe(16));
+  expect(screen.getByRole('heading', {name: 'Famous Temple'})).toBeVisible();
+});
+
 test('offline outside every region it says so', async () => {
   await openRadar({device: {isAirplaneMode: true}});
   expect(await screen.findByText("You're offline here")).toBeVisible();

@@ -1,6 +1,10 @@
 import {useMemo, useState} from 'react';
 
-import {containsCoordinate} from '../../domain/geo/boundingBox';
+import {
+  containsBoundingBox,
+  containsCoordinate,
+  getCircleBoundingBox,
+} from '../../domain/geo/boundingBox';
 import type {Circle} from '../../domain/geo/types';
 import {
   findPlacesInRange,
@@ -9,14 +13,16 @@ import {
   sortByDistance,
 } from '../../domain/radar/findPlacesInRange';
 import type {RadarRadius} from '../../domain/settings/settings';
-import {useRuntime} from '../../providers/hooks';
+import {useIsSlow} from '../../providers/useIsSlow';
 import {
   selectIsOnline,
   selectLocationStatus,
   selectPosition,
 } from '../../redux/deviceSlice';
 import {useAppSelector} from '../../redux/hooks';
+import {selectLanguage} from '../../redux/settingsSlice';
 import {usePlacesInArea} from '../map/usePlacesInArea';
+import {useRegionSelector} from '../regions/regionSelectors';
 
 export const RADAR_ORDERS = ['distance', 'notability'] as const;
 export type RadarOrder = (typeof RADAR_ORDERS)[number];
@@ -41,6 +47,8 @@ export interface Radar {
   rows: readonly RadarHit[];
   isCountPartial: boolean;
   hasFailed: boolean;
+  /** There are no rows yet, and the search is taking long. */
+  isSlow: boolean;
   radiusM: RadarRadius;
   order: RadarOrder;
   setRadiusM(radiusM: RadarRadius): void;
@@ -49,7 +57,7 @@ export interface Radar {
 }
 
 export function useRadar(): Radar {
-  const {regions} = useRuntime();
+  const lang = useAppSelector(selectLanguage);
   const locationStatus = useAppSelector(selectLocationStatus);
   const isOnline = useAppSelector(selectIsOnline);
   const origin = useAppSelector(selectPosition, isWithinRefreshDistance);
@@ -61,8 +69,28 @@ export function useRadar(): Radar {
     () => origin && {center: origin, radiusM},
     [origin, radiusM],
   );
+  const bbox = range ? getCircleBoundingBox(range) : undefined;
+  const isInsideRegion = useRegionSelector(regions =>
+    regions.some(
+      region =>
+        region.isUsableOffline &&
+        origin &&
+        containsCoordinate(region.bbox, origin),
+    ),
+  );
+  const isRangeStored = useRegionSelector(regions =>
+    regions.some(
+      region =>
+        region.isUsableOffline &&
+        region.lang === lang &&
+        bbox &&
+        containsBoundingBox(region.bbox, bbox),
+    ),
+  );
   const {places, isLoading, isTruncated, hasFailed, retry} = usePlacesInArea({
-    circle: range,
+    // A region holds every place, so a geosearch could only be truncated or time out.
+    circle: isRangeStored ? null : range,
+    bbox,
     sort: order === 'distance' ? 'distance' : 'relevance',
   });
   const hits = useMemo(
@@ -73,15 +101,8 @@ export function useRadar(): Radar {
     () => (order === 'distance' ? sortByDistance(hits) : hits),
     [hits, order],
   );
-
-  function isInsideRegion(): boolean {
-    return regions
-      .getRegions()
-      .some(
-        ({bbox, isUsableOffline}) =>
-          isUsableOffline && origin && containsCoordinate(bbox, origin),
-      );
-  }
+  const isSearching = isLoading && hits.length === 0;
+  const isSlow = useIsSlow(String(bbox), isOnline && isSearching);
 
   function getStatus(): RadarStatus {
     if (locationStatus !== 'located') {
@@ -96,7 +117,7 @@ export function useRadar(): Radar {
     if (hasFailed) {
       return 'failed';
     }
-    return isOnline || isInsideRegion() ? 'empty' : 'outsideRegions';
+    return isOnline || isInsideRegion ? 'empty' : 'outsideRegions';
   }
 
   return {
@@ -104,8 +125,10 @@ export function useRadar(): Radar {
     range,
     hits,
     rows,
-    isCountPartial: isTruncated || hasFailed || (isOnline && isLoading),
+    isCountPartial:
+      isTruncated || hasFailed || (isOnline && isLoading && !isRangeStored),
     hasFailed,
+    isSlow: isSlow && isSearching,
     radiusM,
     order,
     setRadiusM,

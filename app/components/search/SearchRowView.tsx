@@ -7,6 +7,7 @@ import {Button} from '../../ui/Button';
 import {Notice} from '../../ui/Notice';
 import {Text} from '../../ui/Text';
 import {PlaceRowSkeletons} from '../place/PlaceRowSkeletons';
+import {SlowConnectionNotice} from '../place/SlowConnectionNotice';
 import type {NoticeKind, SearchRow} from './createSearchRows';
 import {SearchEmptyState} from './SearchEmptyState';
 import {SearchPlaceRow} from './SearchPlaceRow';
@@ -20,6 +21,9 @@ function SearchNotice({
   search: Search;
 }): ReactElement {
   const {t} = useTranslation(['search', 'common']);
+  if (kind === 'slow') {
+    return <SlowConnectionNotice />;
+  }
   const message = t(`notices.${kind}`);
   if (kind === 'offline' || kind === 'retrying') {
     const icon = kind === 'offline' ? 'cloud-offline-outline' : 'sync-outline';

@@ -188,6 +188,14 @@ test('says that it is retrying while Wikipedia fails', async () => {
   ).toBeOnTheScreen();
 });
 
+test('searches the stored summaries while Wikipedia does not answer', async () => {
+  const app = await openSearch(WITH_REGION);
+  app.server.setMode('unresponsive');
+  await typeQuery('bernini');
+  expect(await screen.findByText(/slow to answer/)).toBeOnTheScreen();
+  expect(await screen.findByText('Triton')).toBeOnTheScreen();
+});
+
 test('Retry repeats a failed search', async () => {
   const app = await openSearch();
   failSearches(app);

@@ -22,6 +22,7 @@ function getRowKeys(results: Partial<SearchResults>) {
     online: {status: 'done', places: []},
     summaries: {places: [], isLoading: false},
     isExpanded: false,
+    isOnlineSlow: false,
     ...results,
   }).map(getSearchRowKey);
 }
@@ -63,6 +64,16 @@ test('lists an online match that is among the collapsed stored ones', () => {
     online: {status: 'done', places: PLACES.slice(-1)},
   });
   expect(keys.slice(-3)).toEqual(['showMore', 'heading:online', 'en:7']);
+});
+
+test('lists late online matches below the summary matches', () => {
+  expect(
+    getRowKeys({
+      online: {status: 'done', places: PLACES.slice(1, 3)},
+      summaries: {places: [PLACES[1]], isLoading: false},
+      isOnlineSlow: true,
+    }),
+  ).toEqual(['en:1', 'heading:summaries', 'en:2', 'heading:online', 'en:3']);
 });
 
 test('reports unreadable regions even when nothing matches', () => {

@@ -5,7 +5,8 @@ import type {LocalMatches} from './useLocalMatches';
 import type {OnlineMatches} from './useOnlineMatches';
 import type {SummaryMatches} from './useSummaryMatches';
 
-export type NoticeKind = 'offline' | 'retrying' | 'failed' | 'storageFailed';
+export type NoticeKind =
+  'offline' | 'slow' | 'retrying' | 'failed' | 'storageFailed';
 export type EmptyKind =
   'noResults' | 'noOfflineResults' | 'noRegions' | 'failed';
 
@@ -24,6 +25,7 @@ export interface SearchResults {
   summaries: SummaryMatches;
   /** The user asked for all local matches. */
   isExpanded: boolean;
+  isOnlineSlow: boolean;
 }
 
 /** Few enough to leave the next section within reach. */
@@ -48,15 +50,18 @@ function getEmptyKind({local, online}: SearchResults): EmptyKind {
  * row moves under the user's finger.
  */
 export function createSearchRows(results: SearchResults): SearchRow[] {
-  const {local, online, summaries, isExpanded} = results;
+  const {local, online, summaries, isExpanded, isOnlineSlow} = results;
   if (local.isLoading) {
     return [{type: 'loading'}];
   }
   const localPlaces = isExpanded
     ? local.places
     : local.places.slice(0, COLLAPSED_MATCH_COUNT);
-  const onlinePlaces = excludePlaces(online.places, localPlaces);
   const summaryPlaces = excludePlaces(summaries.places, local.places);
+  const listedPlaces = [...localPlaces, ...summaryPlaces];
+  const onlinePlaces = summaries.isLoading
+    ? []
+    : excludePlaces(online.places, listedPlaces);
   const isLoading =
     summaries.isLoading ||
     online.status === 'loading' ||
@@ -66,10 +71,7 @@ export function createSearchRows(results: SearchResults): SearchRow[] {
   if (local.hasFailed) {
     rows.push({type: 'notice', kind: 'storageFailed'});
   }
-  if (
-    !isLoading &&
-    localPlaces.length + onlinePlaces.length + summaryPlaces.length === 0
-  ) {
+  if (!isLoading && listedPlaces.length + onlinePlaces.length === 0) {
     return [...rows, {type: 'empty', kind: getEmptyKind(results)}];
   }
   if (online.status === 'offline') {
@@ -80,18 +82,20 @@ export function createSearchRows(results: SearchResults): SearchRow[] {
     const count = local.places.length - localPlaces.length;
     rows.push({type: 'showMore', count});
   }
-  if (online.status === 'retrying' || online.status === 'failed') {
-    rows.push({type: 'notice', kind: online.status});
-  }
-  if (localPlaces.length > 0 && onlinePlaces.length > 0) {
-    rows.push({type: 'heading', kind: 'online'});
-  }
-  onlinePlaces.forEach(place => rows.push({type: 'place', place}));
   if (summaryPlaces.length > 0) {
     rows.push({type: 'heading', kind: 'summaries'});
   }
   summaryPlaces.forEach(place =>
     rows.push({type: 'place', place, summary: place.summary}),
   );
+  if (online.status === 'retrying' || online.status === 'failed') {
+    rows.push({type: 'notice', kind: online.status});
+  } else if (online.status === 'loading' && isOnlineSlow) {
+    rows.push({type: 'notice', kind: 'slow'});
+  }
+  if (listedPlaces.length > 0 && onlinePlaces.length > 0) {
+    rows.push({type: 'heading', kind: 'online'});
+  }
+  onlinePlaces.forEach(place => rows.push({type: 'place', place}));
   return isLoading ? [...rows, {type: 'loading'}] : rows;
 }

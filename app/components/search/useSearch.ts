@@ -3,10 +3,8 @@ import {Keyboard} from 'react-native';
 
 import type {PlaceEntry} from '../../domain/place/types';
 import {isSearchable} from '../../domain/search/queryText';
-import {useAppNavigation} from '../../navigation/useAppNavigation';
-import {useAppDispatch} from '../../redux/hooks';
-import {mapFocusRequested} from '../../redux/mapSlice';
-import {placeSelected} from '../../redux/selectionSlice';
+import {useIsSlow} from '../../providers/useIsSlow';
+import {useShowOnMap} from '../place/useShowOnMap';
 import {createSearchRows, type SearchRow} from './createSearchRows';
 import {useLocalMatches} from './useLocalMatches';
 import {useOnlineMatches} from './useOnlineMatches';
@@ -31,8 +29,7 @@ export interface Search {
 }
 
 export function useSearch(): Search {
-  const dispatch = useAppDispatch();
-  const {openTab} = useAppNavigation();
+  const showOnMap = useShowOnMap();
   const [text, setText] = useState('');
   const [expandedQuery, setExpandedQuery] = useState<string | null>(null);
   // The field shows a keystroke before the list does.
@@ -41,11 +38,17 @@ export function useSearch(): Search {
   const recentSearches = useRecentSearches();
   const local = useLocalMatches(query);
   const online = useOnlineMatches(query);
+  const isOnlineSlow = useIsSlow(
+    query,
+    online.status === 'loading' || online.status === 'retrying',
+  );
   const summaries = useSummaryMatches(
     query,
     hasQuery &&
       local.hasStoredPlaces &&
-      (online.status === 'offline' || online.status === 'failed'),
+      (isOnlineSlow ||
+        online.status === 'offline' ||
+        online.status === 'failed'),
   );
   const isExpanded = expandedQuery === query;
 
@@ -53,7 +56,7 @@ export function useSearch(): Search {
     text,
     query,
     rows: hasQuery
-      ? createSearchRows({local, online, summaries, isExpanded})
+      ? createSearchRows({local, online, summaries, isExpanded, isOnlineSlow})
       : null,
     recentSearches,
     setText,
@@ -68,11 +71,7 @@ export function useSearch(): Search {
     openPlace(place, recentQuery) {
       Keyboard.dismiss();
       recentSearches.add(recentQuery);
-      openTab('Map');
-      dispatch(placeSelected(place));
-      dispatch(
-        mapFocusRequested({coordinate: {lat: place.lat, lon: place.lon}}),
-      );
+      showOnMap(place);
     },
   };
 }

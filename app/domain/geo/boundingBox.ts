@@ -40,6 +40,17 @@ export function intersectsBoundingBox(
   );
 }
 
+/** Both boxes must span less than 180° of longitude. */
+export function containsBoundingBox(
+  outer: BoundingBox,
+  [minLon, minLat, maxLon, maxLat]: BoundingBox,
+): boolean {
+  return (
+    containsCoordinate(outer, {lat: minLat, lon: minLon}) &&
+    containsCoordinate(outer, {lat: maxLat, lon: maxLon})
+  );
+}
+
 export function getBoundingBoxCenter(bbox: BoundingBox): Coordinate {
   return {
     lat: (bbox[1] + bbox[3]) / 2,
