@@ -123,9 +123,22 @@ test('ends after a confirmation', async () => {
   expect(screen.queryByText('Walk in progress')).toBeNull();
 });
 
+test('the builder resumes the walk of an unchanged route', async () => {
+  await startWalk();
+  await passStop();
+  await pressButton('Back');
+
+  await pressButton('Resume walk');
+
+  expect(await screen.findByText('Stop 2 of 2')).toBeOnTheScreen();
+});
+
 test('asks before a new walk replaces the one in progress', async () => {
   await startWalk();
   await pressButton('Back');
+  await pressButton(/^Stop 1, Place 1, arrive/);
+  await pressButton('Move later');
+  await pressButton('Close');
 
   await pressButton('Start walk');
 

@@ -98,7 +98,7 @@ export function BuilderSheet({
             },
             {
               icon: 'walk',
-              label: t('walk.start'),
+              label: t(builder.isWalkResumable ? 'walk.resume' : 'walk.start'),
               variant: isOrderSettled ? 'filled' : 'secondary',
               isDisabled: !hasEnoughStops,
               onPress: builder.requestWalk,

@@ -1,12 +1,13 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import {createStops} from '../../../../test/fixtures/createRoute';
+import {createStops, ROUTE_ORIGIN} from '../../../../test/fixtures/createRoute';
 import {
   getStopRows,
   pressButton,
   renderRoute,
   waitForRows,
 } from '../../../../test/route/renderRoute';
+import {getCircleBoundingBox} from '../../../domain/geo/boundingBox';
 
 describe('Plan my day', () => {
   const draft = {stops: []};
@@ -17,6 +18,21 @@ describe('Plan my day', () => {
     await pressButton('Plan my day');
 
     await waitForRows(['10:05 Stone Bridge', '10:30 Old Castle']);
+  });
+
+  test('without location, continues from a start that a region suggests', async () => {
+    const bbox = getCircleBoundingBox({center: ROUTE_ORIGIN, radiusM: 1000});
+    await renderRoute({
+      draft,
+      regions: [{name: 'Town', bbox}],
+      device: {locationPermission: 'blocked', isAirplaneMode: true},
+    });
+    await pressButton('Plan my day');
+    await screen.findByText('Suggestions');
+
+    fireEvent.press(screen.getByText('Stone Bridge'));
+
+    await waitForRows(['10:00 Stone Bridge', '10:25 Old Castle']);
   });
 
   test('explains that an area is not downloaded when offline', async () => {

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
 import {useFormatters} from '../../../providers/useFormatters';
@@ -8,8 +8,10 @@ import {useAppSelector} from '../../../redux/hooks';
 import {selectDraft} from '../../../redux/routeSlice';
 import {spacing} from '../../../styles/tokens';
 import {Chip} from '../../../ui/Chip';
-import type {BuilderOverlay} from './useRouteBuilder';
+import type {BuilderOverlay} from './useBuilderOverlay';
 import {useRouteClock} from './useRouteClock';
+
+const MAX_CHIP_WIDTH = 200;
 
 /** The chips for the start point, the start time and the available time. */
 export function RouteOptions({
@@ -19,6 +21,7 @@ export function RouteOptions({
 }): ReactElement {
   const {t} = useTranslation('route');
   const {formatDuration} = useFormatters();
+  const {fontScale} = useWindowDimensions();
   const getClockTime = useRouteClock();
   const {start, startTime, availableMinutes} = useAppSelector(selectDraft);
   const isLocationDenied = useAppSelector(selectLocationStatus) === 'denied';
@@ -59,7 +62,7 @@ export function RouteOptions({
       style={styles.scroller}
       contentContainerStyle={styles.chips}>
       {chips.map(({overlay, icon, label}) => (
-        <View key={overlay} style={styles.chip}>
+        <View key={overlay} style={{maxWidth: MAX_CHIP_WIDTH * fontScale}}>
           <Chip
             icon={icon}
             label={label}
@@ -76,5 +79,4 @@ const styles = StyleSheet.create({
   // Extends over the parent's side padding, so that chips scroll to the screen's edge.
   scroller: {marginHorizontal: -spacing.lg},
   chips: {paddingHorizontal: spacing.lg, gap: spacing.xs + 2},
-  chip: {maxWidth: 200},
 });

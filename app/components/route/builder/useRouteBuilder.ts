@@ -15,36 +15,29 @@ import {planDraft, type PlanOutcome} from '../../../redux/route/planDraft';
 import {
   selectDraftItinerary,
   selectHasUnsavedChanges,
-  selectStartCoordinate,
 } from '../../../redux/route/selectors';
 import {startWalk} from '../../../redux/route/walkThunks';
 import {selectDraft, selectWalk} from '../../../redux/routeSlice';
 import {showToast} from '../../../ui/toast';
 import {useItineraryActions} from '../useItineraryActions';
-
-export type BuilderOverlay =
-  | 'start'
-  | 'time'
-  | 'timePicker'
-  | 'hours'
-  | 'addStop'
-  | 'menu'
-  | 'name'
-  | 'replaceWalk';
+import {type BuilderOverlay, useBuilderOverlay} from './useBuilderOverlay';
 
 export interface RouteBuilder {
   overlay: BuilderOverlay | null;
   setOverlay(overlay: BuilderOverlay | null): void;
+  handleStartPicked(): void;
   /** The saved name, or else one made from the first and the last stop. */
   name: string;
   hasEnoughStops: boolean;
-  /** The order was optimized, planned or saved, and has not changed since. */
+  /** The order was optimized, planned, saved or is being walked, and has not changed since. */
   isOrderSettled: boolean;
   isPlanning: boolean;
+  /** The walk in progress has the draft's stops, in the same order. */
+  isWalkResumable: boolean;
   planDay(): void;
   optimizeOrder(): void;
   saveRoute(): void;
-  /** Asks first if another walk is in progress. */
+  /** Resumes the draft's walk, or starts one. Asks first if another walk is in progress. */
   requestWalk(): void;
   openNewWalk(): void;
 }
@@ -62,16 +55,12 @@ export function useRouteBuilder(): RouteBuilder {
   const {dispatch, getState} = useAppStore();
   const {stops} = useAppSelector(selectDraft);
   const itinerary = useAppSelector(selectDraftItinerary);
+  const walk = useAppSelector(selectWalk);
   const isSaved = !useAppSelector(selectHasUnsavedChanges);
-  const [overlay, setOverlay] = useState<BuilderOverlay | null>(null);
+  const {overlay, setOverlay, requireStart, handleStartPicked} =
+    useBuilderOverlay();
   const [settledOrderKey, setSettledOrderKey] = useState<string | null>(null);
   const [isPlanning, setIsPlanning] = useState(false);
-
-  /** Returns a handler that runs `action`, or asks for a start point while there is none. */
-  function requireStart(action: () => void): () => void {
-    return () =>
-      selectStartCoordinate(getState()) ? action() : setOverlay('start');
-  }
 
   function settleOrder(): void {
     setSettledOrderKey(getOrderKey(selectDraft(getState()).stops));
@@ -125,6 +114,8 @@ export function useRouteBuilder(): RouteBuilder {
     openScreen('Walk');
   }
 
+  const isWalkResumable =
+    walk !== null && getOrderKey(walk.stops) === getOrderKey(stops);
   const defaultName = t('itinerary.defaultName', {
     first: stops[0]?.place.title,
     last: stops[stops.length - 1]?.place.title,
@@ -132,18 +123,21 @@ export function useRouteBuilder(): RouteBuilder {
   return {
     overlay,
     setOverlay,
+    handleStartPicked,
     name: itinerary?.name ?? defaultName.slice(0, MAX_NAME_LENGTH).trim(),
     hasEnoughStops: stops.length >= MIN_STOP_COUNT,
-    isOrderSettled: isSaved || settledOrderKey === getOrderKey(stops),
+    isOrderSettled:
+      isSaved || isWalkResumable || settledOrderKey === getOrderKey(stops),
     isPlanning,
-    planDay,
+    isWalkResumable,
+    planDay: requireStart(planDay),
     optimizeOrder: requireStart(optimizeOrder),
     saveRoute: requireStart(() =>
       itinerary ? saveDraftAs(itinerary.name) : setOverlay('name'),
     ),
-    requestWalk: requireStart(() =>
-      selectWalk(getState()) ? setOverlay('replaceWalk') : openNewWalk(),
-    ),
+    requestWalk: isWalkResumable
+      ? () => openScreen('Walk')
+      : requireStart(() => (walk ? setOverlay('replaceWalk') : openNewWalk())),
     openNewWalk,
   };
 }

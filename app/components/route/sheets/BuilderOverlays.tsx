@@ -8,7 +8,8 @@ import {getDraftAsItinerary} from '../../../redux/route/itineraryThunks';
 import {selectDraftItinerary} from '../../../redux/route/selectors';
 import {ConfirmDialog} from '../../../ui/overlay/ConfirmDialog';
 import type {SheetProps} from '../../../ui/overlay/Sheet';
-import type {BuilderOverlay, RouteBuilder} from '../builder/useRouteBuilder';
+import type {BuilderOverlay} from '../builder/useBuilderOverlay';
+import type {RouteBuilder} from '../builder/useRouteBuilder';
 import {useAddStop} from '../useAddStop';
 import {useItineraryActions} from '../useItineraryActions';
 import {HoursSheet} from './HoursSheet';
@@ -39,7 +40,10 @@ export function BuilderOverlays({
 
   return (
     <>
-      <StartPointSheet {...getOpenProps('start')} />
+      <StartPointSheet
+        {...getOpenProps('start')}
+        onPicked={builder.handleStartPicked}
+      />
       <StartTimeSheet overlay={overlay} setOverlay={setOverlay} />
       <HoursSheet {...getOpenProps('hours')} />
       <PlacePickerSheet

@@ -9,9 +9,15 @@ import type {SheetProps} from '../../../ui/overlay/Sheet';
 import {useEnableLocation} from '../useEnableLocation';
 import {PlacePickerSheet} from './PlacePickerSheet';
 
-export function StartPointSheet(
-  props: Pick<SheetProps, 'isOpen' | 'onClose'>,
-): ReactElement {
+interface StartPointSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
+  /** Called once a place is the draft's start. */
+  onPicked(): void;
+}
+
+export function StartPointSheet({
+  onPicked,
+  ...props
+}: StartPointSheetProps): ReactElement {
   const {t} = useTranslation('route');
   const dispatch = useAppDispatch();
   const enableLocation = useEnableLocation();
@@ -44,9 +50,10 @@ export function StartPointSheet(
           onPress={startAtCurrentLocation}
         />
       }
-      onPick={place =>
-        dispatch(editDraft({start: {kind: 'place', place: {...place}}}))
-      }
+      onPick={place => {
+        dispatch(editDraft({start: {kind: 'place', place: {...place}}}));
+        onPicked();
+      }}
     />
   );
 }

@@ -3,29 +3,26 @@ import {useMemo} from 'react';
 import {getLeg} from '../../../domain/itinerary/schedule';
 import type {PlaceEntry} from '../../../domain/place/types';
 import {useAppSelector} from '../../../redux/hooks';
-import {selectLastCamera} from '../../../redux/mapSlice';
 import {selectStartCoordinate} from '../../../redux/route/selectors';
 import {selectDraft} from '../../../redux/routeSlice';
 import {selectFavouritePlaces} from '../../../redux/savedSlice';
 import {excludePlaces} from '../../search/excludePlaces';
+import {useBrowsedCenter} from '../useBrowsedCenter';
 import {useNearbySights} from '../useNearbySights';
 
 const SIGHT_COUNT = 20;
 
-/** Returns the favourites and then the top sights around the route, or else around the main map's view. */
+/** Returns the favourites and then the top sights around the route, or else in the area that the user browses. */
 export function useSuggestedPlaces(includesStops: boolean): {
   places: readonly PlaceEntry[];
   isLoading: boolean;
 } {
   const {stops} = useAppSelector(selectDraft);
   const favourites = useAppSelector(selectFavouritePlaces);
-  const center = useAppSelector(
-    state =>
-      selectDraft(state).stops[0]?.place ??
-      selectStartCoordinate(state) ??
-      selectLastCamera(state)?.center ??
-      null,
-  );
+  const start = useAppSelector(selectStartCoordinate);
+  const routeCenter = stops.length > 0 ? stops[0].place : start;
+  const browsedCenter = useBrowsedCenter(routeCenter === null);
+  const center = routeCenter ?? browsedCenter;
   const {sights, isLoading} = useNearbySights(center, SIGHT_COUNT);
   const places = useMemo(() => {
     const stopPlaces = stops.map(stop => stop.place);
