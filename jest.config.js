@@ -20,6 +20,7 @@ function createPlatformProject(platform) {
     haste: {defaultPlatform: platform, platforms: [platform, 'native']},
     roots: ['<rootDir>/app', '<rootDir>/dev', '<rootDir>/test'],
     testMatch: ['**/*.test.ts?(x)'],
+    testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test\\.'] : [],
     resolver: '<rootDir>/test/setup/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: [

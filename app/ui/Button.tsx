@@ -8,6 +8,7 @@ import {radii, sizes, spacing} from '../styles/tokens';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {useIsLargeText} from './useIsLargeText';
 
 const VARIANT_COLORS = {
   filled: {background: 'accent', foreground: 'onAccent'},
@@ -43,6 +44,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const {colors} = useTheme();
   const {background, foreground} = VARIANT_COLORS[variant];
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -59,7 +61,7 @@ export function Button({
       {isLoading && (
         <ActivityIndicator aria-hidden size={18} color={colors[foreground]} />
       )}
-      {!isLoading && icon && (
+      {!isLoading && !isLargeText && icon && (
         <Icon name={icon} size={isCompact ? 17 : 20} color={foreground} />
       )}
       <Text

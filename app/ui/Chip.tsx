@@ -3,8 +3,8 @@ import {StyleSheet, View} from 'react-native';
 
 import {useTheme} from '../styles/theme';
 import {radii, sizes, spacing} from '../styles/tokens';
+import {ClampedText} from './ClampedText';
 import {Icon, type IconName} from './Icon';
-import {Text} from './Text';
 import {Touchable} from './Touchable';
 import {useSurfaceStyle} from './useSurfaceStyle';
 
@@ -51,13 +51,13 @@ export function Chip({
           },
         ]}>
         {icon && <Icon name={icon} size={16} color={foreground} />}
-        <Text
+        <ClampedText
           variant="secondaryStrong"
           color={foreground}
           numberOfLines={1}
           style={styles.label}>
           {label}
-        </Text>
+        </ClampedText>
         {trailingIcon && (
           <Icon name={trailingIcon} size={16} color={foreground} />
         )}
@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
   chip: {
     minHeight: 36,
     paddingHorizontal: 14,
+    paddingVertical: 2,
     borderRadius: radii.pill,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,11 @@
 import type {ReactElement} from 'react';
-import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import {useTheme} from '../styles/theme';
 import {radii, sizes, spacing} from '../styles/tokens';
@@ -8,6 +14,8 @@ import {Text} from './Text';
 import {type Tone, TONE_COLORS} from './tones';
 import {Touchable} from './Touchable';
 import type {Action} from './types';
+
+const MIN_MESSAGE_WIDTH = 130;
 
 interface NoticeProps {
   message: string;
@@ -27,11 +35,13 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const {colors} = useTheme();
   const {background, foreground} = TONE_COLORS[tone];
+  const {fontScale} = useWindowDimensions();
   return (
     <View
       aria-live="polite"
       style={[styles.notice, {backgroundColor: colors[background]}, style]}>
-      <View style={styles.content}>
+      <View
+        style={[styles.content, {flexBasis: MIN_MESSAGE_WIDTH * fontScale}]}>
         {icon && <Icon name={icon} size={18} color={foreground} />}
         <Text variant="secondary" color={foreground} style={styles.message}>
           {message}
@@ -63,7 +73,6 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 130,
     paddingVertical: 10,
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,7 +3,13 @@ import {StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
 import {useTheme} from '../styles/theme';
-import {radii, sizes, spacing, typography} from '../styles/tokens';
+import {
+  maxFontScales,
+  radii,
+  sizes,
+  spacing,
+  typography,
+} from '../styles/tokens';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {useSurfaceStyle} from './useSurfaceStyle';
@@ -54,6 +60,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={maxFontScales.text}
         maxLength={MAX_QUERY_LENGTH}
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.accent}

@@ -1,13 +1,20 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 
 import {useTheme} from '../styles/theme';
-import {radii, shadows, sizes} from '../styles/tokens';
+import {
+  durationsMs,
+  maxFontScales,
+  radii,
+  shadows,
+  sizes,
+} from '../styles/tokens';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 import type {Option} from './types';
 
-const SEGMENT_INSET = 3;
+const THUMB_INSET = 3;
 
 interface SegmentedControlProps<Value> {
   /** Read by screen readers. */
@@ -24,28 +31,39 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const {colors} = useTheme();
-  const selectedStyle = {
-    backgroundColor: colors.surfaceRaised,
-    boxShadow: shadows.card,
-  };
+  const selectedIndex = options.findIndex(option => option.value === value);
+  const segmentPercent = 100 / options.length;
+  const slideStyle = useAnimatedStyle(() => ({
+    left: withTiming(`${selectedIndex * segmentPercent}%` as const, {
+      duration: durationsMs.medium,
+    }),
+  }));
   return (
     <View
       role="radiogroup"
       aria-label={label}
       style={[styles.track, {backgroundColor: colors.divider}]}>
-      {options.map(option => (
+      {selectedIndex !== -1 && (
+        <Animated.View
+          style={[styles.slot, {width: `${segmentPercent}%`}, slideStyle]}>
+          <View
+            style={[styles.thumb, {backgroundColor: colors.surfaceRaised}]}
+          />
+        </Animated.View>
+      )}
+      {options.map((option, index) => (
         <Touchable
           key={option.label}
           role="radio"
-          aria-checked={option.value === value}
+          aria-checked={index === selectedIndex}
           onPress={() => onChange(option.value)}
-          style={styles.target}>
-          <View
-            style={[styles.segment, option.value === value && selectedStyle]}>
-            <Text variant="secondaryStrong" style={styles.label}>
-              {option.label}
-            </Text>
-          </View>
+          style={styles.segment}>
+          <Text
+            variant="secondaryStrong"
+            maxFontSizeMultiplier={maxFontScales.title}
+            style={styles.label}>
+            {option.label}
+          </Text>
         </Touchable>
       ))}
     </View>
@@ -54,11 +72,17 @@ export function SegmentedControl<Value>({
 
 const styles = StyleSheet.create({
   track: {flexDirection: 'row', borderRadius: radii.card},
-  target: {flex: 1, minHeight: sizes.touchTarget, padding: SEGMENT_INSET},
+  slot: {position: 'absolute', top: 0, bottom: 0, padding: THUMB_INSET},
+  thumb: {
+    flex: 1,
+    borderRadius: radii.card - THUMB_INSET,
+    boxShadow: shadows.card,
+  },
   segment: {
-    flexGrow: 1,
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    padding: THUMB_INSET,
     justifyContent: 'center',
-    borderRadius: radii.card - SEGMENT_INSET,
   },
   label: {textAlign: 'center'},
 });

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 
 import {useTheme} from '../styles/theme';
@@ -34,6 +34,10 @@ export function SwitchRow({
       },
     ],
   }));
+  const trackColor = isOn ? colors.accent : colors.track;
+  const trackStyle = useAnimatedStyle(() => ({
+    backgroundColor: withTiming(trackColor, {duration: durationsMs.short}),
+  }));
   return (
     <ListRow
       {...rowProps}
@@ -41,15 +45,11 @@ export function SwitchRow({
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
       trailing={
-        <View
-          style={[
-            styles.track,
-            {backgroundColor: isOn ? colors.accent : colors.track},
-          ]}>
+        <Animated.View style={[styles.track, trackStyle]}>
           <Animated.View
             style={[styles.thumb, {backgroundColor: colors.ring}, thumbStyle]}
           />
-        </View>
+        </Animated.View>
       }
     />
   );

@@ -12,6 +12,7 @@ import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {placeSelected} from '../../redux/selectionSlice';
 import {useTheme} from '../../styles/theme';
 import {radii, spacing} from '../../styles/tokens';
+import {ClampedText} from '../../ui/ClampedText';
 import {Icon} from '../../ui/Icon';
 import {Skeleton} from '../../ui/Skeleton';
 import {Text} from '../../ui/Text';
@@ -24,10 +25,10 @@ const PHOTO_SIZE = 72;
 function PlaceDescription({place}: {place: PlaceEntry}): ReactElement {
   const {description, languageName} = usePlaceCaption(place);
   return (
-    <Text variant="caption" color="textSecondary" numberOfLines={2}>
+    <ClampedText variant="caption" color="textSecondary" numberOfLines={2}>
       {languageName !== null && `${languageName} · `}
       {description}
-    </Text>
+    </ClampedText>
   );
 }
 
@@ -59,9 +60,9 @@ export function TodayPlaceRow(): ReactElement {
         <Text variant="captionStrong" color="accentText">
           {t('today.label')}
         </Text>
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <ClampedText variant="bodyStrong" numberOfLines={2}>
           {place?.title ?? t(isLoading ? 'today.loading' : 'today.invitation')}
-        </Text>
+        </ClampedText>
         {place ? (
           <PlaceDescription place={place} />
         ) : (

@@ -1,17 +1,15 @@
-import type {ReactElement} from 'react';
-import {
-  Image,
-  type StyleProp,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import {type ReactElement, useState} from 'react';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import Animated, {FadeIn} from 'react-native-reanimated';
 
 import type {PlaceEntry} from '../../domain/place/types';
 import {useTheme} from '../../styles/theme';
+import {durationsMs} from '../../styles/tokens';
 import {Icon} from '../../ui/Icon';
 import {CATEGORY_ICONS} from '../map/categoryIcons';
 import {usePlacePhoto} from './usePlacePhoto';
+
+const FADE_IN = FadeIn.duration(durationsMs.medium);
 
 interface PlacePhotoProps {
   place: PlaceEntry;
@@ -28,6 +26,8 @@ export function PlacePhoto({
 }: PlacePhotoProps): ReactElement {
   const {colors} = useTheme();
   const {uri, isLoading} = usePlacePhoto(place);
+  // A photo that is ready on the first render appears with its row.
+  const [wasLoading] = useState(isLoading);
   const showsIcon = uri === null && !isLoading;
   return (
     <View
@@ -38,7 +38,12 @@ export function PlacePhoto({
         style,
       ]}>
       {uri !== null && (
-        <Image source={{uri}} fadeDuration={0} style={styles.image} />
+        <Animated.Image
+          entering={wasLoading ? FADE_IN : undefined}
+          source={{uri}}
+          fadeDuration={0}
+          style={styles.image}
+        />
       )}
       {showsIcon && (
         <Icon

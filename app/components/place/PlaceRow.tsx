@@ -7,7 +7,7 @@ import {useAppDispatch} from '../../redux/hooks';
 import {placeSelected} from '../../redux/selectionSlice';
 import {radii, spacing} from '../../styles/tokens';
 import {Card} from '../../ui/Card';
-import {Text} from '../../ui/Text';
+import {ClampedText} from '../../ui/ClampedText';
 import {Touchable} from '../../ui/Touchable';
 import {PlaceDistance} from './PlaceDistance';
 import {PlaceMarkIcons} from './PlaceMarkIcons';
@@ -54,16 +54,16 @@ export const PlaceRow = memo(function PlaceRowContent({
         style={styles.target}>
         <PlacePhoto place={place} style={styles.photo} />
         <View style={styles.text}>
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <ClampedText variant="bodyStrong" numberOfLines={2}>
             {title}
-          </Text>
-          <Text
+          </ClampedText>
+          <ClampedText
             variant="caption"
             color="textSecondary"
             numberOfLines={subtitle ? 2 : 1}>
             {languageName !== null && `${languageName} · `}
             {subtitle ?? description}
-          </Text>
+          </ClampedText>
           <PlaceDistance place={place} origin={origin} />
         </View>
         <PlaceMarkIcons place={place} />

@@ -7,6 +7,7 @@ import {getPlaceKey} from '../../domain/place/identity';
 import {useFormatters} from '../../providers/useFormatters';
 import {sizes, spacing} from '../../styles/tokens';
 import {Card} from '../../ui/Card';
+import {ClampedText} from '../../ui/ClampedText';
 import {IconButton} from '../../ui/IconButton';
 import {Tag} from '../../ui/Tag';
 import {Text} from '../../ui/Text';
@@ -47,9 +48,9 @@ export function ItineraryCard({
           ))}
         </View>
         <View style={styles.text}>
-          <Text variant="cardTitle" numberOfLines={2}>
+          <ClampedText variant="cardTitle" numberOfLines={2}>
             {name}
-          </Text>
+          </ClampedText>
           <View style={styles.details}>
             <Text variant="secondary" color="textSecondary">
               {details}

@@ -10,6 +10,7 @@ import {useAppDispatch} from '../../redux/hooks';
 import {placeSelected} from '../../redux/selectionSlice';
 import {useTheme} from '../../styles/theme';
 import {PlaceMarker} from '../map/PlaceMarker';
+import {NumberMarker} from './NumberMarker';
 
 const LINE_WIDTH = 4;
 const START_RADIUS = 6;
@@ -40,7 +41,7 @@ export function RouteLine({plan}: {plan: RoutePlan<RouteStop>}): ReactElement {
 interface StopMarkerProps {
   place: PlaceEntry;
   number: number;
-  variant: Pin['variant'];
+  variant: Pin['variant'] | 'number';
   isVisited?: boolean;
 }
 
@@ -52,14 +53,19 @@ export function StopMarker({
 }: StopMarkerProps): ReactElement {
   const {t} = useTranslation('route');
   const dispatch = useAppDispatch();
-  return (
+  const markerProps = {
+    place,
+    accessibilityLabel: t('stop.marker', {number, title: place.title}),
+    onPress: () => dispatch(placeSelected(place)),
+  };
+  return variant === 'number' ? (
+    <NumberMarker {...markerProps} number={number} />
+  ) : (
     <PlaceMarker
-      place={place}
-      accessibilityLabel={t('stop.marker', {number, title: place.title})}
+      {...markerProps}
       variant={variant}
       badge={String(number)}
       isSeen={isVisited}
-      onPress={() => dispatch(placeSelected(place))}
     />
   );
 }

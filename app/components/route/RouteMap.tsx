@@ -15,6 +15,7 @@ import {useAppStore} from '../../redux/hooks';
 import {spacing} from '../../styles/tokens';
 import {BaseMap, type BaseMapHandle, CREDITS_HEIGHT} from '../map/BaseMap';
 import {selectInitialCamera} from '../map/camera/useUserCamera';
+import {StatusBarScrim} from '../map/controls/StatusBarScrim';
 import {UserLocationMarker} from '../map/UserLocationMarker';
 
 const MAX_FIT_ZOOM = 16;
@@ -86,6 +87,7 @@ export function RouteMap({
         {children}
         <UserLocationMarker />
       </BaseMap>
+      <StatusBarScrim />
     </View>
   );
 }

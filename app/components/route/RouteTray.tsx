@@ -9,10 +9,11 @@ import {useFormatters} from '../../providers/useFormatters';
 import {useAppSelector} from '../../redux/hooks';
 import {selectSchedule} from '../../redux/route/selectors';
 import {selectDraft, selectWalk} from '../../redux/routeSlice';
-import {radii, spacing} from '../../styles/tokens';
+import {maxFontScales, radii, spacing} from '../../styles/tokens';
 import {Icon} from '../../ui/Icon';
 import {Text} from '../../ui/Text';
 import {Touchable} from '../../ui/Touchable';
+import {useIsLargeText} from '../../ui/useIsLargeText';
 import {useSurfaceStyle} from '../../ui/useSurfaceStyle';
 import {PhotoStack} from './PhotoStack';
 
@@ -27,17 +28,25 @@ interface TrayProps {
 
 function Tray({title, details, stops, onPress}: TrayProps): ReactElement {
   const floatingStyle = useSurfaceStyle('floating');
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       aria-label={`${title}, ${details}`}
       onPress={onPress}
       style={[styles.tray, floatingStyle]}>
-      <PhotoStack stops={stops} />
+      {!isLargeText && <PhotoStack stops={stops} />}
       <View style={styles.text}>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text
+          variant="bodyStrong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScales.title}>
           {title}
         </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScales.title}>
           {details}
         </Text>
       </View>

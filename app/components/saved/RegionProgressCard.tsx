@@ -8,6 +8,7 @@ import {selectSeenIdentities} from '../../redux/savedSlice';
 import {useTheme} from '../../styles/theme';
 import {spacing} from '../../styles/tokens';
 import {Card} from '../../ui/Card';
+import {ClampedText} from '../../ui/ClampedText';
 import {ProgressBar} from '../../ui/ProgressBar';
 import {Text} from '../../ui/Text';
 import {Touchable} from '../../ui/Touchable';
@@ -37,9 +38,9 @@ export function RegionProgressCard({
   const card = (
     <Card style={[styles.card, {borderColor}]}>
       <View style={styles.titleLine}>
-        <Text variant="cardTitle" numberOfLines={2} style={styles.name}>
+        <ClampedText variant="cardTitle" numberOfLines={2} style={styles.name}>
           {region.name}
-        </Text>
+        </ClampedText>
         <Text variant="secondaryStrong" color="success">
           {t('unseen.seenCount', {...allPlaces})}
         </Text>

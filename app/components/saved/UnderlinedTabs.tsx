@@ -1,5 +1,5 @@
-import {type ReactElement, useRef} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {type ReactElement, useRef, useState} from 'react';
+import {type LayoutRectangle, ScrollView, StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 
 import {useTheme} from '../../styles/theme';
@@ -7,6 +7,7 @@ import {sizes, spacing} from '../../styles/tokens';
 import {Text} from '../../ui/Text';
 import {Touchable} from '../../ui/Touchable';
 import type {Option} from '../../ui/types';
+import {TabUnderline} from './TabUnderline';
 
 /** How much of the previous tab stays visible, so that it can be tapped. */
 const PREVIOUS_TAB_PEEK = 64;
@@ -26,11 +27,14 @@ export function UnderlinedTabs<Value>({
   const {colors} = useTheme();
   const isMotionReduced = useReducedMotion();
   const scrollView = useRef<ScrollView>(null);
-  const tabOffsets = useRef<number[]>([]);
+  const [tabLayouts, setTabLayouts] = useState<Record<number, LayoutRectangle>>(
+    {},
+  );
+  const selectedIndex = options.findIndex(option => option.value === value);
 
   function scrollToTab(index: number): void {
     scrollView.current?.scrollTo({
-      x: Math.max(0, (tabOffsets.current[index] ?? 0) - PREVIOUS_TAB_PEEK),
+      x: Math.max(0, (tabLayouts[index]?.x ?? 0) - PREVIOUS_TAB_PEEK),
       animated: !isMotionReduced,
     });
   }
@@ -41,9 +45,8 @@ export function UnderlinedTabs<Value>({
       <ScrollView
         ref={scrollView}
         horizontal
-        onLayout={() =>
-          scrollToTab(options.findIndex(option => option.value === value))
-        }
+        onLayout={() => scrollToTab(selectedIndex)}
+        onContentSizeChange={() => scrollToTab(selectedIndex)}
         alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}>
@@ -55,21 +58,14 @@ export function UnderlinedTabs<Value>({
                 key={option.label}
                 role="tab"
                 aria-selected={isSelected}
-                onLayout={event => {
-                  tabOffsets.current[index] = event.nativeEvent.layout.x;
-                }}
+                onLayout={({nativeEvent: {layout}}) =>
+                  setTabLayouts(layouts => ({...layouts, [index]: layout}))
+                }
                 onPress={() => {
                   onChange(option.value);
                   scrollToTab(index);
                 }}
-                style={[
-                  styles.tab,
-                  {
-                    borderColor: isSelected
-                      ? colors.accent
-                      : colors.transparent,
-                  },
-                ]}>
+                style={styles.tab}>
                 <Text
                   variant="secondaryStrong"
                   color={isSelected ? 'accentText' : 'textSecondary'}>
@@ -78,6 +74,9 @@ export function UnderlinedTabs<Value>({
               </Touchable>
             );
           })}
+          {tabLayouts[selectedIndex] && (
+            <TabUnderline layout={tabLayouts[selectedIndex]} />
+          )}
         </View>
       </ScrollView>
     </View>
@@ -96,15 +95,14 @@ const styles = StyleSheet.create({
   tabs: {
     flexGrow: 1,
     flexDirection: 'row',
-    justifyContent: 'space-between',
     gap: spacing.md,
   },
   tab: {
+    flexGrow: 1,
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
-    borderBottomWidth: 2,
   },
 });

@@ -9,6 +9,7 @@ import {useFormatters} from '../../providers/useFormatters';
 import {RegionRequestError} from '../../services/download/RegionRequestError';
 import {spacing} from '../../styles/tokens';
 import {Button} from '../../ui/Button';
+import {ClampedText} from '../../ui/ClampedText';
 import {Tag} from '../../ui/Tag';
 import {Text} from '../../ui/Text';
 import {showToast} from '../../ui/toast';
@@ -50,9 +51,9 @@ export function RegionOfferRow({region}: {region: BackupRegion}): ReactElement {
   return (
     <View style={styles.row}>
       <View style={styles.text}>
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <ClampedText variant="bodyStrong" numberOfLines={2}>
           {name}
-        </Text>
+        </ClampedText>
         <Text variant="caption" color="textSecondary">
           {formatSize(sizeBytes)} · {getLanguage(lang).nativeName}
         </Text>
@@ -88,5 +89,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  text: {flexGrow: 1, flexBasis: 110},
+  text: {flexGrow: 1, flexBasis: '45%'},
 });

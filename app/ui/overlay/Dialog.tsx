@@ -89,8 +89,8 @@ export function Dialog(props: DialogProps): ReactElement | null {
 const styles = StyleSheet.create({
   backdrop: {flex: 1, alignItems: 'center', justifyContent: 'center'},
   dialog: {
-    width: '88%',
-    maxWidth: 380,
+    width: '92%',
+    maxWidth: 344,
     flexShrink: 1,
     marginVertical: spacing.sm,
     borderRadius: radii.sheet,

@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {HelperText, TextInput} from 'react-native-paper';
 
+import {useTheme} from '../../styles/theme';
 import {radii} from '../../styles/tokens';
 import {Dialog} from './Dialog';
 
@@ -27,6 +28,7 @@ function OpenPromptDialog({
   onSubmit,
 }: PromptDialogProps): ReactElement {
   const {t} = useTranslation();
+  const {colors} = useTheme();
   const [text, setText] = useState(initialValue);
   const isEmpty = text.trim() === '';
   function submitText(): void {
@@ -59,6 +61,7 @@ function OpenPromptDialog({
         onChangeText={setText}
         onSubmitEditing={submitText}
         outlineStyle={styles.outline}
+        style={{backgroundColor: colors.surface}}
       />
       {isEmpty && <HelperText type="error">{t('nameRequired')}</HelperText>}
     </Dialog>

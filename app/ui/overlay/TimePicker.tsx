@@ -1,6 +1,15 @@
-import type {ReactElement} from 'react';
+import {addMinutes} from 'date-fns/addMinutes';
+import {lightFormat} from 'date-fns/lightFormat';
+import {type ReactElement, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {TimePickerModal} from 'react-native-paper-dates';
+import {TimePicker as ClockPicker} from 'react-native-paper-dates';
+
+import {Dialog} from './Dialog';
+
+const SCREEN_READER_STEP_MINUTES = 15;
+const DIGIT_FONT_SIZE = 44;
+const ADJUST_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 interface TimePickerProps {
   isOpen: boolean;
@@ -13,42 +22,76 @@ interface TimePickerProps {
   onChange(value: string): void;
 }
 
-export function TimePicker({
-  isOpen,
+/** The date is arbitrary but has no daylight saving change. Hour 24 becomes midnight. */
+function createTime(hours: number, minutes: number): Date {
+  return new Date(2001, 0, 15, hours, minutes);
+}
+
+function OpenTimePicker({
   onClose,
   title,
   value,
   uses24HourClock,
   onChange,
-}: TimePickerProps): ReactElement | null {
+}: TimePickerProps): ReactElement {
   const {t, i18n} = useTranslation();
-  if (!isOpen) {
-    return null;
-  }
   const [initialHours, initialMinutes] = value.split(':').map(Number);
+  const [time, setTime] = useState(createTime(initialHours, initialMinutes));
+  const [focusedUnit, setFocusedUnit] = useState<'hours' | 'minutes'>('hours');
+  const timeText = lightFormat(time, 'HH:mm');
+
+  function confirmTime(): void {
+    onClose();
+    onChange(timeText);
+  }
+
+  function adjustTime(actionName: string): void {
+    const direction = actionName === 'increment' ? 1 : -1;
+    setTime(addMinutes(time, direction * SCREEN_READER_STEP_MINUTES));
+  }
+
   return (
-    <TimePickerModal
-      visible
-      animationType="fade"
-      label={title}
-      locale={i18n.resolvedLanguage}
-      use24HourClock={uses24HourClock}
-      hours={initialHours}
-      minutes={initialMinutes}
-      cancelLabel={t('cancel')}
-      confirmLabel={t('done')}
-      keyboardIcon="keypad-outline"
-      clockIcon="time-outline"
-      onDismiss={onClose}
-      onConfirm={({hours, minutes}) => {
-        onClose();
-        // The picker reports midnight as hour 24.
-        onChange(
-          [hours % 24, minutes]
-            .map(part => String(part).padStart(2, '0'))
-            .join(':'),
-        );
-      }}
-    />
+    <Dialog
+      isOpen
+      onClose={onClose}
+      title={title}
+      buttons={[
+        {label: t('cancel'), variant: 'secondary', onPress: onClose},
+        {label: t('done'), onPress: confirmTime},
+      ]}>
+      {/* The clock face has no labels, so screen readers get one adjustable control instead. */}
+      <View
+        accessible
+        role="slider"
+        aria-label={title}
+        aria-valuetext={timeText}
+        accessibilityActions={ADJUST_ACTIONS}
+        onAccessibilityAction={event =>
+          adjustTime(event.nativeEvent.actionName)
+        }>
+        <View aria-hidden style={styles.clock}>
+          <ClockPicker
+            inputType="picker"
+            inputFontSize={DIGIT_FONT_SIZE}
+            locale={i18n.resolvedLanguage}
+            use24HourClock={uses24HourClock}
+            hours={time.getHours()}
+            minutes={time.getMinutes()}
+            focused={focusedUnit}
+            onFocusInput={setFocusedUnit}
+            onChange={({hours, minutes, focused}) => {
+              setTime(createTime(hours, minutes));
+              setFocusedUnit(unit => focused ?? unit);
+            }}
+          />
+        </View>
+      </View>
+    </Dialog>
   );
 }
+
+export function TimePicker(props: TimePickerProps): ReactElement | null {
+  return props.isOpen ? <OpenTimePicker {...props} /> : null;
+}
+
+const styles = StyleSheet.create({clock: {alignItems: 'center'}});

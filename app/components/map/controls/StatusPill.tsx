@@ -2,7 +2,13 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {useTheme} from '../../../styles/theme';
-import {radii, shadows, sizes, spacing} from '../../../styles/tokens';
+import {
+  maxFontScales,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+} from '../../../styles/tokens';
 import {Icon, type IconName} from '../../../ui/Icon';
 import {Text} from '../../../ui/Text';
 import {Touchable} from '../../../ui/Touchable';
@@ -26,12 +32,16 @@ export function StatusPill({
       <Text
         variant="captionStrong"
         color="onInverseSurface"
+        maxFontSizeMultiplier={maxFontScales.title}
         style={styles.message}>
         {message}
       </Text>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="captionStrong" color="inverseAccentText">
+          <Text
+            variant="captionStrong"
+            color="inverseAccentText"
+            maxFontSizeMultiplier={maxFontScales.title}>
             {action.label}
           </Text>
         </Touchable>

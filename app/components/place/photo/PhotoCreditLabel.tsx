@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import type {PhotoCredit} from '../../../domain/place/types';
 import {useExternalActions} from '../../../providers/useExternalActions';
 import {useTheme} from '../../../styles/theme';
-import {radii, sizes, spacing} from '../../../styles/tokens';
+import {maxFontScales, radii, sizes, spacing} from '../../../styles/tokens';
 import {Text} from '../../../ui/Text';
 import {Touchable} from '../../../ui/Touchable';
 
@@ -34,6 +34,9 @@ export function PhotoCreditLabel({
       <Text
         variant="small"
         color="onPhoto"
+        maxFontSizeMultiplier={
+          isExpanded ? maxFontScales.text : maxFontScales.toolbar
+        }
         numberOfLines={isExpanded ? 4 : 1}
         ellipsizeMode={isExpanded ? 'tail' : 'middle'}>
         {text}

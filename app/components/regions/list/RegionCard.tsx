@@ -6,8 +6,8 @@ import {isActiveRegion} from '../../../domain/region/transitions';
 import {sizes, spacing} from '../../../styles/tokens';
 import {Button} from '../../../ui/Button';
 import {Card} from '../../../ui/Card';
+import {ClampedText} from '../../../ui/ClampedText';
 import {IconButton} from '../../../ui/IconButton';
-import {Text} from '../../../ui/Text';
 import {Touchable} from '../../../ui/Touchable';
 import {TranslationStatus} from '../../translation/TranslationStatus';
 import {useRegion} from '../regionSelectors';
@@ -61,9 +61,9 @@ export const RegionCard = memo(function RegionCardContent({
             aria-label={t('card.show', {name})}
             onPress={() => showOnMap(region)}
             style={styles.title}>
-            <Text variant="cardTitle" numberOfLines={2}>
+            <ClampedText variant="cardTitle" numberOfLines={2}>
               {name}
-            </Text>
+            </ClampedText>
           </Touchable>
           {isActiveRegion(region) ? (
             <Button

@@ -9,7 +9,7 @@ import {useFormatters} from '../../../providers/useFormatters';
 import {useAppSelector} from '../../../redux/hooks';
 import {selectUnits} from '../../../redux/settingsSlice';
 import {useTheme} from '../../../styles/theme';
-import {radii, spacing} from '../../../styles/tokens';
+import {maxFontScales, radii, spacing} from '../../../styles/tokens';
 import {IconButton} from '../../../ui/IconButton';
 import {Text} from '../../../ui/Text';
 
@@ -50,7 +50,7 @@ export function AreaSizeControl({
         aria-live="polite"
         variant="secondaryStrong"
         color="onInverseSurface"
-        maxFontSizeMultiplier={1.4}>
+        maxFontSizeMultiplier={maxFontScales.toolbar}>
         {t(`picker.size.${units}`, {
           width: formatSide(widthM),
           height: formatSide(heightM),

@@ -1,4 +1,5 @@
-import {type RefObject, useRef, useState} from 'react';
+import {type RefObject, useEffect, useRef, useState} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'react-redux';
 
@@ -55,8 +56,13 @@ export function useAreaSelection(): AreaSelection {
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [draggedFrame, setFrame] = useState<Frame | null>(null);
   const [panelHeight, setPanelHeight] = useState(0);
-  // Never shrinks: a notice that moves the frame changes the area, and so the notice.
+  // Shrinks only with a new window or text size: a notice that moves the frame changes the area, and so the notice.
   const [reservedHeight, setReservedHeight] = useState(USUAL_PANEL_HEIGHT);
+  const {height: windowHeight, fontScale} = useWindowDimensions();
+  useEffect(
+    () => setReservedHeight(USUAL_PANEL_HEIGHT),
+    [windowHeight, fontScale],
+  );
   const padding = {
     left: spacing.xxl,
     right: spacing.xxl,

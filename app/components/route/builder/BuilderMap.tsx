@@ -14,7 +14,9 @@ import {placeSelected} from '../../../redux/selectionSlice';
 import {PlaceMarker} from '../../map/PlaceMarker';
 import {RouteLine, StopMarker} from '../RouteLayers';
 import {RouteMap} from '../RouteMap';
+import {useBrowsedCenter} from '../useBrowsedCenter';
 import {useNearbySights} from '../useNearbySights';
+import {getStopVariants} from './getStopVariants';
 
 const PREVIEW_SIGHT_COUNT = 7;
 
@@ -30,34 +32,23 @@ function getPlanPoints({start, stops}: RoutePlan): Coordinate[] {
   return getLeg(start, points[0]).isWalkable ? [...points, start] : points;
 }
 
-/** Stops are never clustered, as each must show its number; they get smaller pins instead. */
-function hasOverlappingPins(
-  places: readonly Coordinate[],
-  viewport: Viewport,
-): boolean {
-  const points = places.map(place => getViewportPoint(viewport, place));
-  return points.some((point, index) =>
-    points
-      .slice(0, index)
-      .some(
-        ({x, y}) => Math.hypot(point.x - x, point.y - y) < PIN_DIAMETERS.icon,
-      ),
-  );
-}
-
-/** Draws `plan`, or without one the top sights around the start. */
+/** Draws `plan`, or without one the top sights around the start or in the browsed area. */
 export function BuilderMap({plan, ...insets}: BuilderMapProps): ReactElement {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const start = useAppSelector(selectStartCoordinate);
   const startChoice = useAppSelector(state => selectDraft(state).start);
+  const showsSights = plan === null && isFocused;
+  const browsedCenter = useBrowsedCenter(showsSights && start === null);
   const {sights} = useNearbySights(
-    plan === null && isFocused ? start : null,
+    showsSights ? (start ?? browsedCenter) : null,
     PREVIEW_SIGHT_COUNT,
   );
   const places = plan?.stops.map(stop => stop.place) ?? sights;
   const [viewport, setViewport] = useState<Viewport | null>(null);
-  const isCrowded = viewport !== null && hasOverlappingPins(places, viewport);
+  const variants =
+    viewport &&
+    getStopVariants(places.map(place => getViewportPoint(viewport, place)));
   const focusKey = [
     start !== null,
     startChoice.kind === 'place'
@@ -80,7 +71,7 @@ export function BuilderMap({plan, ...insets}: BuilderMapProps): ReactElement {
           key={getPlaceKey(place)}
           place={place}
           number={index + 1}
-          variant={isCrowded ? 'icon' : 'photo'}
+          variant={variants?.[index] ?? 'photo'}
         />
       ))}
       {sights.map(place => (

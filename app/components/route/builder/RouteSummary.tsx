@@ -45,12 +45,12 @@ export function RouteSummary({
   ];
   return (
     <View style={styles.summary}>
-      <View style={styles.text}>
-        {name !== undefined && (
-          <Text variant="captionStrong" color="accentText" numberOfLines={1}>
-            {name}
-          </Text>
-        )}
+      {name !== undefined && (
+        <Text variant="captionStrong" color="accentText" numberOfLines={1}>
+          {name}
+        </Text>
+      )}
+      <View style={styles.titleRow}>
         <View style={styles.total}>
           <Text role="heading" variant="sheetTitle">
             {isWalkable
@@ -63,42 +63,45 @@ export function RouteSummary({
             </Text>
           )}
         </View>
-        <Text variant="caption" color="textSecondary">
-          {details.join(' · ')}
-        </Text>
-      </View>
-      {hasUnsavedChanges ? (
-        <Button
-          variant="text"
-          isCompact
-          label={tCommon('save')}
-          accessibilityLabel={t('summary.saveLabel')}
-          isDisabled={!builder.hasEnoughStops}
-          onPress={builder.saveRoute}
+        {hasUnsavedChanges ? (
+          <Button
+            variant="text"
+            isCompact
+            label={tCommon('save')}
+            accessibilityLabel={t('summary.saveLabel')}
+            isDisabled={!builder.hasEnoughStops}
+            onPress={builder.saveRoute}
+          />
+        ) : (
+          <Tag tone="success" icon="checkmark" label={t('summary.saved')} />
+        )}
+        <IconButton
+          icon="ellipsis-horizontal"
+          color="textSecondary"
+          label={t('summary.more')}
+          onPress={() => builder.setOverlay('menu')}
         />
-      ) : (
-        <Tag tone="success" icon="checkmark" label={t('summary.saved')} />
-      )}
-      <IconButton
-        icon="ellipsis-horizontal"
-        color="textSecondary"
-        label={t('summary.more')}
-        onPress={() => builder.setOverlay('menu')}
-      />
+      </View>
+      <Text variant="caption" color="textSecondary" style={styles.details}>
+        {details.join(' · ')}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: {
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
-    paddingBottom: spacing.xs,
+  summary: {paddingHorizontal: spacing.lg, paddingBottom: spacing.xs},
+  // The buttons' touch targets extend over the lines above and below.
+  titleRow: {
+    marginVertical: -spacing.sm,
+    marginRight: -spacing.md,
     flexDirection: 'row',
     alignItems: 'center',
   },
-  text: {flex: 1, marginRight: spacing.xs},
+  details: {pointerEvents: 'none'},
   total: {
+    flex: 1,
+    paddingVertical: spacing.sm,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

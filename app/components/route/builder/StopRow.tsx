@@ -8,6 +8,7 @@ import type {RouteStop} from '../../../domain/itinerary/types';
 import {useFormatters} from '../../../providers/useFormatters';
 import {useTheme} from '../../../styles/theme';
 import {sizes, spacing} from '../../../styles/tokens';
+import {ClampedText} from '../../../ui/ClampedText';
 import {Icon} from '../../../ui/Icon';
 import {Text} from '../../../ui/Text';
 import {Touchable} from '../../../ui/Touchable';
@@ -92,9 +93,9 @@ export function StopRow({row, onPress, onMove}: StopRowProps): ReactElement {
           size={isNarrow ? 40 : 46}
         />
         <View style={styles.text}>
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <ClampedText variant="bodyStrong" numberOfLines={2}>
             {place.title}
-          </Text>
+          </ClampedText>
           <Text variant="caption" color="textSecondary">
             {details}
           </Text>

@@ -9,7 +9,7 @@ import {useLayoutHeight} from '../../../ui/useLayoutHeight';
 export const RESTING_INDEX = 1;
 
 /** The resting sheet takes this share of its area, but shows at least a few stops. */
-const RESTING_SHARE = 0.55;
+const RESTING_SHARE = 0.6;
 const MIN_RESTING_LIST_HEIGHT = 190;
 
 interface SheetLayout {

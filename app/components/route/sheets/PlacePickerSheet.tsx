@@ -16,6 +16,7 @@ import {Text} from '../../../ui/Text';
 import {useKeyboardHeight} from '../../../ui/useKeyboardHeight';
 import {PlaceRow} from '../../place/PlaceRow';
 import {PlaceRowSkeletons} from '../../place/PlaceRowSkeletons';
+import {SlowConnectionNotice} from '../../place/SlowConnectionNotice';
 import {usePlaceSearch} from '../../search/usePlaceSearch';
 import {useSuggestedPlaces} from './useSuggestedPlaces';
 
@@ -55,6 +56,7 @@ function PlacePicker({
           value={query}
           onChangeText={setQuery}
         />
+        {search.isSlow && places.length === 0 && <SlowConnectionNotice />}
         {search.hasFailed && (
           <Notice
             tone="warning"
@@ -114,7 +116,7 @@ export function PlacePickerSheet({
 }: PlacePickerProps &
   Pick<SheetProps, 'isOpen' | 'onClose' | 'title'>): ReactElement {
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={title} height="92%">
+    <Sheet isOpen={isOpen} onClose={onClose} title={title} height="90%">
       <PlacePicker
         {...pickerProps}
         onPick={place => {

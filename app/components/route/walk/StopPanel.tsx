@@ -8,8 +8,10 @@ import {useAppDispatch} from '../../../redux/hooks';
 import {placeSelected} from '../../../redux/selectionSlice';
 import {radii, sizes, spacing} from '../../../styles/tokens';
 import {Button} from '../../../ui/Button';
+import {ClampedText} from '../../../ui/ClampedText';
 import {Text} from '../../../ui/Text';
 import {Touchable} from '../../../ui/Touchable';
+import {useIsLargeText} from '../../../ui/useIsLargeText';
 import {PlaceMarkIcons} from '../../place/PlaceMarkIcons';
 import {PlacePhoto} from '../../place/PlacePhoto';
 import {WriteFailureNotice} from '../WriteFailureNotice';
@@ -33,6 +35,7 @@ export function StopPanel({
   const {formatTime} = useFormatters();
   const dispatch = useAppDispatch();
   const photoSize = useIsNarrowScreen() ? 60 : 88;
+  const isLargeText = useIsLargeText();
   const stop = walk.stops[stopIndex];
   const followingStop = walk.stops[stopIndex + 1];
   const nowMs = useCurrentMinuteMs();
@@ -58,15 +61,17 @@ export function StopPanel({
         <Touchable
           onPress={() => dispatch(placeSelected(stop.place))}
           style={[styles.row, styles.fill]}>
-          <PlacePhoto
-            place={stop.place}
-            iconSize={34}
-            style={[styles.photo, {width: photoSize, height: photoSize}]}
-          />
+          {!isLargeText && (
+            <PlacePhoto
+              place={stop.place}
+              iconSize={34}
+              style={[styles.photo, {width: photoSize, height: photoSize}]}
+            />
+          )}
           <View style={styles.fill}>
-            <Text variant="cardTitle" numberOfLines={3}>
+            <ClampedText variant="cardTitle" numberOfLines={3}>
               {stop.place.title}
-            </Text>
+            </ClampedText>
             <Text variant="caption" color="textSecondary">
               {hasArrived
                 ? t('walk.leaveAt', {
@@ -86,7 +91,7 @@ export function StopPanel({
       <WriteFailureNotice />
       <WalkStatus progress={progress} />
       <View style={[styles.row, styles.following]}>
-        <Text
+        <ClampedText
           variant="caption"
           color="textSecondary"
           numberOfLines={2}
@@ -97,7 +102,7 @@ export function StopPanel({
                 time: formatTime(new Date(followingStop.arriveAtMs)),
               })
             : t('walk.lastStop')}
-        </Text>
+        </ClampedText>
         {!hasArrived && (
           <Button
             variant="text"
