@@ -9,7 +9,12 @@ const REGION_NAME = 'Centre';
 
 // German and French have the longest strings.
 for (const language of ['de', 'fr'] as const) {
-  const i18n = createInstance({resources, lng: language, initAsync: false});
+  const i18n = createInstance({
+    resources,
+    lng: language,
+    defaultNS: 'common',
+    initAsync: false,
+  });
   void i18n.init();
   const {t} = i18n;
 
@@ -73,7 +78,7 @@ for (const language of ['de', 'fr'] as const) {
     await openMainTab(page, t('tabs.Route'));
     await save('route-empty');
     await press(t('route:plan.label'));
-    await page.getByText(t('route:summary.estimated')).waitFor();
+    await page.getByText(t('route:summary.estimated'), {exact: true}).waitFor();
     await save('route-planned');
     await press(t('route:hours.title'));
     await page.getByRole('radio', {name: t('units.hours', {hours: 2})}).click();
