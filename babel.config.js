@@ -5,6 +5,8 @@ module.exports = api => ({
     ...(api.env('test') ? [] : [['module:react-native-dotenv', {quiet: true}]]),
     // Metro cannot parse zod's `export * as` without this plugin.
     '@babel/plugin-transform-export-namespace-from',
+    // Bundles only the Paper modules that are imported.
+    ...(api.env('production') ? ['react-native-paper/babel'] : []),
     'react-native-worklets/plugin',
   ],
 });

@@ -34,3 +34,14 @@ export const selectRegionIds = createListSelector(regions =>
 export const selectRegionsAwaitingConsent = createListSelector(regions =>
   regions.filter(({waitingFor}) => waitingFor === 'cellularConsent'),
 );
+
+/** Keeps its identity during download progress. */
+export const selectRegionAreas = lruMemoize(
+  (regions: readonly Region[]) =>
+    regions.map(({id, name, bbox}) => ({id, name, bbox})),
+  {
+    resultEqualityCheck: (previous, next) =>
+      previous.length === next.length &&
+      previous.every((area, index) => shallowEqual(area, next[index])),
+  },
+);

@@ -7,7 +7,8 @@ import {
 
 import type {PlaceEntry} from '../../domain/place/types';
 import type {Region} from '../../domain/region/types';
-import {useRegions, useRevision, useRuntime} from '../../providers/hooks';
+import {useRevision, useRuntime} from '../../providers/hooks';
+import {selectRegionAreas, useRegionSelector} from '../regions/regionSelectors';
 
 export interface RegionPlaces extends Pick<Region, 'id' | 'name' | 'bbox'> {
   /** Most notable first; never empty. */
@@ -18,7 +19,7 @@ export interface RegionPlaces extends Pick<Region, 'id' | 'name' | 'bbox'> {
 export function useRegionPlaces(): UseQueryResult<RegionPlaces[]> {
   const {storedPlaces} = useRuntime();
   const revision = useRevision(storedPlaces);
-  const regions = useRegions().map(({id, name, bbox}) => ({id, name, bbox}));
+  const regions = useRegionSelector(selectRegionAreas);
   return useQuery({
     queryKey: ['regionPlaces', regions, revision],
     async queryFn() {

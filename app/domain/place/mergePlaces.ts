@@ -7,8 +7,8 @@ export function mergeSorted<Entry extends PlaceEntry>(
   first: readonly Entry[],
   second: readonly Entry[],
 ): readonly Entry[] {
-  if (first.length === 0) {
-    return second;
+  if (first.length === 0 || second.length === 0) {
+    return second.length === 0 ? first : second;
   }
   // On Hermes, `push`, iterators and calls would dominate the cost of this loop.
   const merged = new Array<Entry>(first.length + second.length);
@@ -98,19 +98,23 @@ export function addPlaces<Entry extends PlaceEntry>(
   // A Map keeps the order of insertion, so its values stay sorted.
   const newEntries = new Map<string, Entry>();
   additions.forEach(entry => newEntries.set(getPlaceIdentity(entry), entry));
-  const keptPlaces = places.filter(place => {
+  const replacedPlaces = new Set<Entry>();
+  for (let index = 0; index < places.length; index++) {
+    const place = places[index];
     const identity = getPlaceIdentity(place);
     const addition = newEntries.get(identity);
     if (addition === undefined) {
-      return true;
+      continue;
     }
-    const isKept = !isPreferred(addition, place, lang);
-    if (isKept) {
+    if (isPreferred(addition, place, lang)) {
+      replacedPlaces.add(place);
+    } else {
       newEntries.delete(identity);
     }
-    return isKept;
-  });
-  return newEntries.size === 0
-    ? places
-    : mergeSorted(keptPlaces, Array.from(newEntries.values()));
+  }
+  const keptPlaces =
+    replacedPlaces.size === 0
+      ? places
+      : places.filter(place => !replacedPlaces.has(place));
+  return mergeSorted(keptPlaces, Array.from(newEntries.values()));
 }

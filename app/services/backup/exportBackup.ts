@@ -1,4 +1,4 @@
-import {format} from 'date-fns/format';
+import {lightFormat} from 'date-fns/lightFormat';
 
 import {MAX_BACKUP_BYTES} from '../../domain/backup/backupSchema';
 import {serializeBackup} from '../../domain/backup/backupText';
@@ -54,7 +54,7 @@ export async function exportBackup(
     return 'tooLarge';
   }
   await services.sharing.shareFile({
-    fileName: `wayside-backup-${format(createdAt, 'yyyy-MM-dd')}.json`,
+    fileName: `wayside-backup-${lightFormat(createdAt, 'yyyy-MM-dd')}.json`,
     mimeType: 'application/json',
     text,
   });

@@ -67,18 +67,19 @@ export function createIndexChunk(rows: readonly RankedPlace[]): IndexChunk {
 }
 
 export function getChunkEntry(chunk: IndexChunk, row: number): IndexEntry {
+  // Hermes stores the first fields inside the object, so those of the pin loops go first.
   return {
-    pageId: chunk.pageId[row],
-    lang: chunk.lang[row],
     lat: chunk.lat[row],
     lon: chunk.lon[row],
+    wikidataId: chunk.wikidataId[row],
+    notability: chunk.notability[row],
+    category: chunk.category[row],
+    pageId: chunk.pageId[row],
+    lang: chunk.lang[row],
     title: chunk.title[row],
     normalizedTitle: chunk.normalizedTitle[row],
     description: chunk.description[row],
-    wikidataId: chunk.wikidataId[row],
     englishTitle: chunk.englishTitle[row],
-    category: chunk.category[row],
-    notability: chunk.notability[row],
     photoKey: chunk.photoKey[row],
   };
 }
