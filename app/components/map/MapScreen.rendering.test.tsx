@@ -10,9 +10,7 @@ import {
   renderTown,
   TOWN_BBOX,
 } from '../../../test/support/mapScreen';
-import {createRuntime} from '../../services/createRuntime';
-
-const IDLE_INTERVAL_MS = 300;
+import {queueRegion, waitUntilIdle} from '../../../test/support/rendering';
 
 /** Resolves, once the map is idle, with a set that collects the map and the markers that render. */
 async function renderProfiledTown(options: RenderAppOptions) {
@@ -43,19 +41,8 @@ async function renderProfiledTown(options: RenderAppOptions) {
   });
   await findButton('Old Church');
   await screen.findByText(/OpenStreetMap/);
-
-  function waitUntilIdle() {
-    return waitFor(
-      () => {
-        const renderCount = renderedIds.size;
-        renderedIds.clear();
-        expect(renderCount).toBe(0);
-      },
-      {interval: IDLE_INTERVAL_MS},
-    );
-  }
-  await waitUntilIdle();
-  return {app, renderedIds, waitUntilIdle};
+  await waitUntilIdle(renderedIds);
+  return {app, renderedIds};
 }
 
 test('a position update renders only the location marker', async () => {
@@ -69,12 +56,12 @@ test('a position update renders only the location marker', async () => {
 });
 
 test('a pan renders only the marker that comes into view', async () => {
-  const {app, renderedIds, waitUntilIdle} = await renderProfiledTown({
+  const {app, renderedIds} = await renderProfiledTown({
     device: {isAirplaneMode: true},
   });
   app.map.setCamera({center: getCoordinateAt(195, 300)});
   await findButton('5 places, show as a list');
-  await waitUntilIdle();
+  await waitUntilIdle(renderedIds);
 
   app.map.setCamera({center: getCoordinateAt(195, 380)});
 
@@ -84,29 +71,15 @@ test('a pan renders only the marker that comes into view', async () => {
 
 test('download progress renders neither the map nor a marker', async () => {
   let releaseTiles = () => {};
-  const tilesReleased = new Promise<undefined>(resolve => {
-    releaseTiles = () => resolve(undefined);
-  });
-  const {app, renderedIds, waitUntilIdle} = await renderProfiledTown({
-    async prepare({fake, server}) {
-      server.setInterceptor(({kind}) =>
-        kind === 'tile' ? tilesReleased : undefined,
-      );
-      const {regions} = createRuntime(fake.services);
-      await regions.start();
-      await regions.download({
-        name: 'Coast',
-        bbox: [10, 54, 10.05, 54.05],
-        lang: 'en',
-        allowsCellular: false,
-      });
-      await regions.stop();
+  const {app, renderedIds} = await renderProfiledTown({
+    async prepare(context) {
+      releaseTiles = await queueRegion(context);
     },
   });
   // This view is too wide to search, so the next API request is the download's.
   app.map.setCamera({zoom: 8});
   await findButton('Old Church and 5 more places');
-  await waitUntilIdle();
+  await waitUntilIdle(renderedIds);
   app.server.clearRequests();
   app.server.setMode('unresponsive');
 
