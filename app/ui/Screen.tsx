@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useTheme} from '../styles/theme';
-import {sizes, spacing} from '../styles/tokens';
+import {maxFontScales, sizes, spacing} from '../styles/tokens';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
 
@@ -35,7 +35,11 @@ export function Screen({
       {onBack ? (
         <View style={styles.stackHeader}>
           <IconButton icon="chevron-back" label={t('back')} onPress={onBack} />
-          <Text role="heading" variant="cardTitle" style={styles.stackTitle}>
+          <Text
+            role="heading"
+            variant="cardTitle"
+            maxFontSizeMultiplier={maxFontScales.title}
+            style={styles.stackTitle}>
             {title}
           </Text>
           <View style={styles.stackAction}>{headerAction}</View>

@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 
 import {getBoundingBoxCenter} from '../../app/domain/geo/boundingBox';
 import {getClusters, getPlaceListButton} from '../support/mapLocators';
-import {expect, scene} from '../support/scenes';
+import {expect, getSceneBoundingBox, scene} from '../support/scenes';
 
 const OPEN_SEA = {lat: 30, lon: -40};
 
@@ -83,7 +83,7 @@ scene(
 
 scene('map offline', async ({app, server, capture}) => {
   await app.launch({
-    regions: [{name: 'City centre', bbox: server.dataset.boundingBox}],
+    regions: [{name: 'City centre', bbox: getSceneBoundingBox(server)}],
     device: {isAirplaneMode: true},
   });
   await capture('map-offline');
@@ -111,6 +111,7 @@ scene('map loading and failing', async ({app, page, server, capture}) => {
 
 scene('map with location denied', async ({app, page, capture}) => {
   await app.launch({device: {locationPermission: 'blocked'}});
-  await pressButton(page, 'Show my location');
-  await capture('map-location-denied');
+  await capture('map-location-denied', () =>
+    pressButton(page, 'Show my location'),
+  );
 });

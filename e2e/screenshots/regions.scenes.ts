@@ -1,20 +1,20 @@
 import type {AppDriver} from '../support/AppDriver';
 import {chooseRegionAction} from '../support/regions';
 import {openMainTab} from '../support/savedItems';
-import {expect, scene} from '../support/scenes';
+import {expect, getSceneBoundingBox, scene} from '../support/scenes';
 
 const LONG_NAME = 'The long weekend with Aunt Wilhelmina and the twins in May';
 
 async function launchWithRegion(app: AppDriver, name: string): Promise<void> {
   await app.launch({
-    regions: [{name, bbox: app.server.dataset.boundingBox}],
+    regions: [{name, bbox: getSceneBoundingBox(app.server)}],
     device: {localeTags: ['en-GB']},
   });
   await openMainTab(app.page, 'Regions');
   await expect(app.page.getByText('Ready offline')).toBeVisible();
 }
 
-/** Queues downloads of the dataset's box, which start at the next launch. */
+/** Queues downloads, which start at the next launch. */
 async function queueRegions(app: AppDriver, names: string[]): Promise<void> {
   await app.prepareData(
     async ({regions}, {names: regionNames, bbox}) => {
@@ -22,7 +22,7 @@ async function queueRegions(app: AppDriver, names: string[]): Promise<void> {
         await regions.download({name, bbox, lang: 'en', allowsCellular: false});
       }
     },
-    {names, bbox: app.server.dataset.boundingBox},
+    {names, bbox: getSceneBoundingBox(app.server)},
   );
   await openMainTab(app.page, 'Regions');
 }

@@ -1,4 +1,11 @@
-import {expect, scene} from '../support/scenes';
+import {expect, getSceneBoundingBox, scene} from '../support/scenes';
+
+const SAMPLE_QUERIES = {title: 'park', nearby: 'amoeba', summary: 'victorian'};
+const ROME_QUERIES = {title: 'piazza', nearby: 'pantheon', summary: 'baroque'};
+
+function getQueries({dataset}) {
+  return dataset.isSample ? SAMPLE_QUERIES : ROME_QUERIES;
+}
 
 async function showResults(page, query: string, expectedText: string) {
   await page.getByRole('searchbox').fill(query);
@@ -22,7 +29,11 @@ scene('search online', async ({app, page, server, capture}) => {
   server.setInterceptor(({params}) =>
     params.generator ? {type: 'apiError', code: 'badvalue'} : undefined,
   );
-  await showResults(page, 'amoeba', "Couldn't search Wikipedia");
+  await showResults(
+    page,
+    getQueries(server).nearby,
+    "Couldn't search Wikipedia",
+  );
   await capture('search-failed-partly');
   await showResults(page, 'fuji', 'Check your connection');
   await capture('search-failed');
@@ -38,13 +49,13 @@ scene('search online', async ({app, page, server, capture}) => {
 
 scene('search offline', async ({app, page, server, capture}) => {
   await app.launch({
-    regions: [{name: 'San Francisco', bbox: server.dataset.boundingBox}],
+    regions: [{name: 'City centre', bbox: getSceneBoundingBox(server)}],
     device: {isAirplaneMode: true},
   });
   await page.getByRole('button', {name: 'Search places'}).click();
-  await showResults(page, 'park', 'Mentioned in summaries');
+  await showResults(page, getQueries(server).title, 'Mentioned in summaries');
   await capture('search-offline');
-  await showResults(page, 'victorian', 'Mentioned in summaries');
+  await showResults(page, getQueries(server).summary, 'Mentioned in summaries');
   await capture('search-summaries');
   await showResults(page, 'eiffel', 'No places found');
   await capture('search-offline-no-results');

@@ -1,11 +1,11 @@
-import {expect, scene} from '../support/scenes';
+import {expect, getSceneBoundingBox, scene} from '../support/scenes';
 import {translateRegion} from '../support/translateRegion';
 
 const NAME = 'My trip';
 
 function launchWithRegion({app, server}, device) {
   return app.launch({
-    regions: [{name: NAME, bbox: server.dataset.boundingBox}],
+    regions: [{name: NAME, bbox: getSceneBoundingBox(server)}],
     device,
   });
 }

@@ -1,5 +1,8 @@
 import path from 'node:path';
 
+import {getCircleBoundingBox} from '../../app/domain/geo/boundingBox';
+import type {BoundingBox} from '../../app/domain/geo/types';
+import type {FakeServer} from '../../dev/server/startFakeServer';
 import type {AppDriver} from './AppDriver';
 import {test} from './fixtures';
 
@@ -13,6 +16,7 @@ const VARIANTS = [
   {name: 'light-small', colorScheme: 'light', size: SMALL_SIZE, fontScale: 1},
   {name: 'large-text', colorScheme: 'light', size: REGULAR_SIZE, fontScale: 2},
 ] as const;
+const CITY_REGION_RADIUS_M = 400;
 const QUIET_PERIOD_MS = 400;
 const MAX_SETTLE_MS = 8000;
 
@@ -51,16 +55,37 @@ async function showVariant(
   await waitUntilSettled(app);
 }
 
-/** A Playwright test whose `capture(name)` saves the current screen as `screenshots/VARIANT/name.png`. */
-export const scene = test.extend<{capture(name: string): Promise<void>}>({
+/** Returns a region that downloads quickly: the whole sample, or the centre of a city. */
+export function getSceneBoundingBox({dataset}: FakeServer): BoundingBox {
+  return dataset.isSample
+    ? dataset.boundingBox
+    : getCircleBoundingBox({
+        center: dataset.startPosition,
+        radiusM: CITY_REGION_RADIUS_M,
+      });
+}
+
+interface SceneFixtures {
+  /**
+   * Saves the current screen as `screenshots/VARIANT/name.png`. `trigger` runs
+   * in each variant, for a state that passes by itself, such as a toast.
+   */
+  capture(name: string, trigger?: () => Promise<void>): Promise<void>;
+}
+
+export const scene = test.extend<SceneFixtures>({
   serverOptions: {datasetDirectory: process.env.DATASET_DIRECTORY},
   async capture({app}, provide, {project}) {
     const variants = VARIANTS.filter(({name}) =>
       ['all', name].includes(project.name),
     );
-    await provide(async name => {
+    await provide(async (name, trigger) => {
       for (const variant of variants) {
         await showVariant(app, variant);
+        if (trigger) {
+          await trigger();
+          await waitUntilSettled(app);
+        }
         await app.page.screenshot({
           path: path.join(OUTPUT_DIRECTORY, variant.name, `${name}.png`),
         });
