@@ -3,6 +3,11 @@ import {getExpectedViews} from './support/inspect';
 import {EAST, WEST} from './support/places';
 import {startApp, type App} from './support/startApp';
 
+function damageBothCopies({fake}: App, path: string): void {
+  fake.disk.writeText(path, '{');
+  fake.disk.writeText(`${path}.previous`, '{');
+}
+
 describe("West's membership list is damaged, and the overlapping East is deleted", () => {
   async function startOverlap() {
     const {app, server} = await startApp();
@@ -31,7 +36,7 @@ describe("West's membership list is damaged, and the overlapping East is deleted
 
   test('an unreadable manifest removes no shared place', async () => {
     const {app, manifestPath} = await startOverlap();
-    app.fake.disk.writeText(manifestPath, '{');
+    damageBothCopies(app, manifestPath);
 
     await expectDeleteKeepsSharedData(app);
   });
@@ -55,7 +60,7 @@ describe("West's membership list is damaged, and the overlapping East is deleted
 
   test("East's own places are removed once West is repaired", async () => {
     const {app, manifestPath} = await startOverlap();
-    app.fake.disk.writeText(manifestPath, '{');
+    damageBothCopies(app, manifestPath);
     const restartedApp = await expectDeleteKeepsSharedData(app);
 
     await restartedApp.retryRegion('West');

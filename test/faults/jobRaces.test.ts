@@ -52,6 +52,7 @@ test.each(PHASE_REQUESTS)(
     expect(app.regions.getRegions()).toEqual([]);
     expect(app.fake.disk.listFilePaths()).toEqual([
       'downloads/map-source.json',
+      'downloads/map-source.json.previous',
     ]);
     expect(app.fake.disk.tables.mapResources.getKeys()).toEqual([]);
   },

@@ -114,6 +114,19 @@ test.each<[string, Fault]>([
   },
 );
 
+test('a photo that fails during a short outage is requested again after the others', async () => {
+  const {app, server} = await startApp();
+  const attemptCount = 4;
+  injectFault(
+    server,
+    isPhotoOf(TOWN_PLACES[0].pageId),
+    {type: 'connectionReset'},
+    attemptCount,
+  );
+
+  expect((await app.downloadRegion()).missingPhotoCount).toBe(0);
+});
+
 test('a region is ready even if every thumbnail returns 404', async () => {
   const {app, server} = await startApp();
   injectFault(server, isThumbnail, {type: 'status', status: 404});

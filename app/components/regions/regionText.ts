@@ -98,3 +98,13 @@ export function describeFailure(
       : [cause, describeKeptData(t, region)],
   );
 }
+
+export function getFailureHint(
+  t: Translate,
+  region: Region,
+  {cause}: RegionFailure,
+): string {
+  return cause === 'dataMissing' && region.isUsableOffline
+    ? t('failure.partlyMissingHint')
+    : t(`failure.hints.${cause}`);
+}

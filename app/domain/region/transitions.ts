@@ -94,7 +94,6 @@ export function markDataMissing(region: Region): Region {
     ...WITHOUT_JOB,
     state: 'failed',
     progress: 0,
-    isUsableOffline: false,
     failure: {cause: 'dataMissing'},
   };
 }

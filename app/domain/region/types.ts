@@ -92,7 +92,7 @@ export interface Region {
   state: RegionState;
   /** From 0 to 1; it only rises during one download or update. */
   progress: number;
-  /** 0 until all summaries are stored. */
+  /** The places whose summaries are stored; 0 until a download has stored all of them. */
   placeCount: number;
   /** Includes data that other regions share. */
   sizeBytes: number;
@@ -100,7 +100,7 @@ export interface Region {
   /** The tile URL template that the pack was built with. */
   tileTemplate: string | null;
   isMapComplete: boolean;
-  /** True once the map and all summaries are stored. */
+  /** True once the map and all summaries are stored, until the map, the index or every summary is lost. */
   isUsableOffline: boolean;
   /** One point has more articles than a geosearch returns, so some are absent. */
   isIncomplete: boolean;

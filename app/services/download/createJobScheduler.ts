@@ -1,11 +1,13 @@
 import {
   isActiveRegion,
+  requeueJob,
   type ActiveRegion,
 } from '../../domain/region/transitions';
 import type {Region} from '../../domain/region/types';
 import {createSerialQueue} from '../createSerialQueue';
 import type {NetworkState} from '../platform/device';
 import type {RegionContext} from './context';
+import {createRetryTimers} from './createRetryTimers';
 import {runJob} from './job/runJob';
 
 export interface JobConditions extends NetworkState {
@@ -46,6 +48,7 @@ function getWaitReason(
 export function createJobScheduler(context: RegionContext): JobScheduler {
   const {registry, services} = context;
   const enqueue = createSerialQueue();
+  const retryTimers = createRetryTimers(services.clock, retryJob);
   let conditions: JobConditions = {
     isEnabled: false,
     isForeground: true,
@@ -62,6 +65,14 @@ export function createJobScheduler(context: RegionContext): JobScheduler {
       .sort((a, b) => Date.parse(a.job.queuedAt) - Date.parse(b.job.queuedAt));
   }
 
+  function retryJob(regionId: string): void {
+    const region = registry.getRegion(regionId);
+    if (region?.job) {
+      registry.show(requeueJob(region));
+    }
+    updateSchedule();
+  }
+
   function startJob(region: ActiveRegion): void {
     // A suspended job that this one overtakes is queued again.
     getActiveRegions()
@@ -70,6 +81,7 @@ export function createJobScheduler(context: RegionContext): JobScheduler {
     const controller = new AbortController();
     const completion = runJob(context, region, controller.signal).then(() => {
       runningJob = null;
+      retryTimers.schedule(registry.getRegion(region.id) ?? region);
       updateSchedule();
     });
     runningJob = {regionId: region.id, controller, completion};
@@ -94,7 +106,12 @@ export function createJobScheduler(context: RegionContext): JobScheduler {
     } else if (!runnableRegions.some(({id}) => id === runningJob?.regionId)) {
       runningJob.controller.abort();
     }
-    services.device.setKeepAwake(runnableRegions.length > 0);
+    retryTimers.cancelObsolete(
+      conditions.isEnabled ? registry.getRegions() : [],
+    );
+    services.device.setKeepAwake(
+      runnableRegions.length > 0 || retryTimers.hasPendingRetry(),
+    );
   }
 
   return {

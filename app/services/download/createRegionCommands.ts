@@ -137,8 +137,9 @@ export function createRegionCommands(
       scheduler.runExclusively(() =>
         registry.forceChange(regionId, skipPhotos),
       ),
+    // Forced, so that a translation job can also stop on a full disk.
     setTranslation: (regionId, {translateLang, translateState}) =>
-      registry.change(regionId, region => ({
+      registry.forceChange(regionId, region => ({
         ...region,
         translateLang,
         translateState,

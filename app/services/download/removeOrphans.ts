@@ -43,6 +43,7 @@ export async function removeObsoleteFiles(
 ): Promise<void> {
   const currentNames = [
     MANIFEST_FILE_NAME,
+    `${MANIFEST_FILE_NAME}.previous`,
     getIndexDirectoryName(manifest.jobId),
     job && getJournalDirectoryName(job.id),
   ];

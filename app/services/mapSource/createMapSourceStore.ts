@@ -6,6 +6,7 @@ import {createRequestRunner} from '../api/request/createRequestRunner';
 import {fetchJson, parseReply} from '../api/request/transport';
 import type {Services} from '../Services';
 import {createJsonFile} from '../storage/jsonFile';
+import {writeBothCopies} from '../storage/writeBothCopies';
 import {
   getFontStacks,
   getVectorSource,
@@ -81,7 +82,7 @@ export function createMapSourceStore(
         ),
       };
       if (JSON.stringify(await loadStoredSource()) !== JSON.stringify(source)) {
-        await file.write(source);
+        await writeBothCopies(file, source);
       }
       return source;
     },

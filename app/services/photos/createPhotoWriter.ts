@@ -9,7 +9,7 @@ import type {RequestOptions} from '../api/types';
 import {createUuid} from '../createUuid';
 import type {StoragePath} from '../platform/storage';
 import type {Services} from '../Services';
-import {isWholeImage} from './isWholeImage';
+import {isCompleteImage} from './isCompleteImage';
 import {PARTIAL_PHOTO_DIRECTORY} from './photoPaths';
 
 export type PhotoServices = Pick<
@@ -17,7 +17,7 @@ export type PhotoServices = Pick<
   'clock' | 'config' | 'device' | 'files' | 'network'
 >;
 
-/** Each method creates `target` from a whole image or not at all, and resolves to its size in bytes. */
+/** Each method creates `target` from a complete image or not at all, and resolves to its size in bytes. */
 export interface PhotoWriter {
   downloadPhoto(
     url: string,
@@ -36,10 +36,10 @@ export function createPhotoWriter(services: PhotoServices): PhotoWriter {
     services,
     createRequestQueue(clock, config.rateLimits.media),
   );
-  const removeLeftovers = (path: StoragePath) =>
+  const removePartialFiles = (path: StoragePath) =>
     // What stays is removed at the next start.
     files.remove(path).catch(() => undefined);
-  const startupSweep = removeLeftovers(PARTIAL_PHOTO_DIRECTORY);
+  const startupCleanup = removePartialFiles(PARTIAL_PHOTO_DIRECTORY);
 
   // iOS reports no error when a full disk truncates a file.
   async function throwIfDiskFull(): Promise<void> {
@@ -53,21 +53,21 @@ export function createPhotoWriter(services: PhotoServices): PhotoWriter {
     target: StoragePath,
     writePartialFile: (path: StoragePath) => Promise<void>,
   ): Promise<number> {
-    await startupSweep;
+    await startupCleanup;
     const path: StoragePath = `${PARTIAL_PHOTO_DIRECTORY}/${createUuid()}.part`;
     try {
       await writePartialFile(path);
       const sizeBytes = (await files.getSizeBytes(path)) ?? 0;
-      if (!(await isWholeImage(files, path, sizeBytes))) {
+      if (!(await isCompleteImage(files, path, sizeBytes))) {
         throw new RequestError(
           'invalidReply',
-          `The ${sizeBytes} bytes for ${target} are not a whole image`,
+          `The ${sizeBytes} bytes for ${target} are not a complete image`,
         );
       }
       await files.move(path, target);
       return sizeBytes;
     } catch (error) {
-      await throwIfDiskFull().finally(() => removeLeftovers(path));
+      await throwIfDiskFull().finally(() => removePartialFiles(path));
       throw error;
     }
   }

@@ -18,7 +18,7 @@ export interface PhotoStore {
   loadImage(url: string, signal?: AbortSignal): Promise<string | null>;
   /**
    * Ensures that `root` holds the photo, copying from another root in
-   * preference to downloading. Never stores a body that is not a whole image.
+   * preference to downloading. Never stores a body that is not a complete image.
    */
   storePhoto(
     root: StorageRoot,

@@ -6,6 +6,7 @@ import {
   startWithRegion,
   translateTown,
 } from '../../../test/faults/support/translations';
+import {TRANSLATION_TIMEOUT_MS} from './runTranslationJob';
 
 function getSentTexts(app) {
   return app.fake.records.translatedBatches.flatMap(({texts}) => texts);
@@ -162,4 +163,36 @@ test('a write error stops the job, so that it can be continued', async () => {
     translateLang: 'es',
     translateState: 'none',
   });
+});
+
+test('a disk that fills during the job stops it', async () => {
+  const {app, regionId} = await startWithRegion();
+  void afterFirstBatch(app, regionId, () => {
+    app.fake.disk.injectFault = ({name}) =>
+      name === 'files.writeText' ? 'fail' : undefined;
+  });
+  await translateTown(app);
+  expect(app.getRegion().translateState).toBe('none');
+});
+
+test('a translator that never answers stops the job', async () => {
+  const {app, clock} = await startWithRegion();
+  jest
+    .spyOn(app.services.translator, 'translateBatch')
+    .mockImplementation(() => {
+      setImmediate(() => clock.advanceTime(TRANSLATION_TIMEOUT_MS));
+      return new Promise(() => {});
+    });
+  await translateTown(app);
+  expect(app.getRegion().translateState).toBe('none');
+});
+
+test("an overlapping region's update retranslates the shared summary", async () => {
+  const {app, server} = await startWithRegion();
+  await app.downloadRegion('Other');
+  await translateTown(app);
+  server.editArticle('en', TOWN_PLACES[2].pageId, {extract: 'New text.'});
+  await app.updateRegion('Other');
+  await app.translations.waitUntilIdle();
+  expect((await readTranslatedTexts(app))[2]).toBe('[es] New text.');
 });

@@ -1,3 +1,4 @@
+import {intersectsBoundingBox} from '../../domain/geo/boundingBox';
 import type {Region} from '../../domain/region/types';
 import {throwIfAborted} from '../timing';
 import {hasTranslationModel} from './checkLanguages';
@@ -12,10 +13,24 @@ export interface ReconcileContext extends TranslationDependencies {
   onCounts(regionId: string, counts: TranslationCounts): void;
 }
 
+/** Regions share places, so the job of any overlapping region can change a summary. */
+async function getSourceRevision(
+  {regions, storedPlaces}: ReconcileContext,
+  {bbox}: Region,
+): Promise<string> {
+  const manifests = await Promise.all(
+    regions
+      .getRegions()
+      .filter(region => intersectsBoundingBox(region.bbox, bbox))
+      .map(({id}) => storedPlaces.getManifest(id)),
+  );
+  return manifests.flatMap(manifest => manifest?.jobId ?? []).join();
+}
+
 async function finishJob(
   context: ReconcileContext,
   regionId: string,
-  sourceJobId: string | undefined,
+  sourceRevision: string,
   targetLang: string,
 ): Promise<void> {
   const translations = context.store.openRegion(regionId);
@@ -26,7 +41,7 @@ async function finishJob(
     translations,
     onProgress: progress => context.onCounts(regionId, progress),
   });
-  await translations.writeReport({...counts, sourceJobId});
+  await translations.writeReport({...counts, sourceRevision});
   context.onCounts(regionId, counts);
 }
 
@@ -37,13 +52,13 @@ async function advanceRegion(
   hasModel: boolean,
 ): Promise<Region['translateState']> {
   const {id, translateLang, translateState} = region;
-  const sourceJobId = (await context.storedPlaces.getManifest(id))?.jobId;
+  const sourceRevision = await getSourceRevision(context, region);
   if (translateState === 'done') {
     const report = await context.store.openRegion(id).readReport();
     if (report) {
       context.onCounts(id, report);
     }
-    if (report && report.sourceJobId === sourceJobId) {
+    if (report && report.sourceRevision === sourceRevision) {
       return 'done';
     }
     return hasModel ? 'running' : 'unavailable';
@@ -54,8 +69,8 @@ async function advanceRegion(
   if (translateState !== 'running' || translateLang === null) {
     return 'none';
   }
-  // A storage error stops the job, which the user can continue.
-  return finishJob(context, id, sourceJobId, translateLang).then(
+  // A storage error or a timeout stops the job, which the user can continue.
+  return finishJob(context, id, sourceRevision, translateLang).then(
     () => 'done',
     () => 'none',
   );

@@ -3,6 +3,7 @@ import {hashText} from '../../domain/hashText';
 import {getLanguage} from '../../domain/language';
 import {getPlaceKey} from '../../domain/place/identity';
 import type {Place, PlaceEntry, Translation} from '../../domain/place/types';
+import type {Clock} from '../platform/device';
 import type {Services} from '../Services';
 import {getIsoTimestamp, throwIfAborted} from '../timing';
 import {filterForeignEntries} from './checkLanguages';
@@ -10,6 +11,7 @@ import type {RegionTranslations} from './translationStore';
 import type {TranslationCounts, TranslationDependencies} from './types';
 
 const BATCH_SIZE = 10;
+export const TRANSLATION_TIMEOUT_MS = 120_000;
 
 interface TranslationJob extends TranslationDependencies {
   regionId: string;
@@ -61,6 +63,21 @@ async function findPendingEntries({
   };
 }
 
+/** The translator cannot be aborted, so a batch that never settles would block every later job. */
+function rejectAfterTimeout<Result>(
+  clock: Clock,
+  batch: Promise<Result>,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const cancelTimer = clock.startTimer(
+      () =>
+        reject(new Error(`No translation within ${TRANSLATION_TIMEOUT_MS} ms`)),
+      TRANSLATION_TIMEOUT_MS,
+    );
+    batch.then(resolve, reject).finally(cancelTimer);
+  });
+}
+
 /** Leaves out each summary that the translator fails on. */
 async function translatePlaces(
   {translator, clock}: Services,
@@ -107,10 +124,13 @@ export async function runTranslationJob(
     throwIfAborted(job.signal);
     job.onProgress(counts);
     const places = await Promise.all(batch.map(job.storedPlaces.getPlace));
-    const results = await translatePlaces(
-      job.services,
-      places.filter(place => place !== null),
-      job.targetLang,
+    const results = await rejectAfterTimeout(
+      job.services.clock,
+      translatePlaces(
+        job.services,
+        places.filter(place => place !== null),
+        job.targetLang,
+      ),
     );
     await job.translations.add(results);
     counts = {

@@ -24,8 +24,8 @@ const shardSchema = z.array(
 );
 
 const reportSchema = z.object({
-  /** The download job that stored the summaries which were translated. */
-  sourceJobId: z.string().optional(),
+  /** Identifies the download jobs that stored the summaries which were translated. */
+  sourceRevision: z.string(),
   totalCount: z.number(),
   translatedCount: z.number(),
   failedCount: z.number(),

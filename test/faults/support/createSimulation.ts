@@ -2,6 +2,9 @@ import {createManualClock} from '../../../dev/fakes/clock/createManualClock';
 import type {ManualClock} from '../../../dev/fakes/clock/createManualClock';
 import type {FetchFunction} from '../../../dev/fakes/createTransport';
 
+/** The longest `Retry-After`. A test advances the clock itself to reach a later timer. */
+const MAX_SKIPPED_DELAY_MS = 60_000;
+
 export interface Simulation {
   clock: ManualClock;
   fetch: FetchFunction;
@@ -29,7 +32,8 @@ export function createSimulation(
   async function advanceIfIdle(): Promise<void> {
     const [delayMs] = clock.getPendingDelaysMs();
     const isDue =
-      delayMs !== undefined && (delayMs <= 0 || inFlightCount === 0);
+      delayMs !== undefined &&
+      delayMs <= (inFlightCount === 0 ? MAX_SKIPPED_DELAY_MS : 0);
     if (isDue) {
       await clock.advanceTime(Math.max(0, delayMs));
     }

@@ -3,10 +3,10 @@ import {TOWN_PLACES} from './places';
 
 /** Downloads the town and starts the translation manager. */
 export async function startWithRegion(places = TOWN_PLACES, lang = 'en') {
-  const {app, server} = await startApp(places);
+  const {app, server, clock} = await startApp(places);
   const {id} = await app.downloadRegion('Town', undefined, lang);
   await startTranslations(app);
-  return {app, server, regionId: id};
+  return {app, server, clock, regionId: id};
 }
 
 export async function startTranslations(app: App): Promise<void> {

@@ -21,7 +21,9 @@ export function RegionContents({region}: {region: Region}): ReactElement {
         {describeContents(t, formatters, region)}
       </Text>
       <View style={styles.tags}>
-        <Tag tone="success" icon="checkmark-circle" label={t('card.ready')} />
+        {region.failure?.cause !== 'dataMissing' && (
+          <Tag tone="success" icon="checkmark-circle" label={t('card.ready')} />
+        )}
         {region.state === 'updating' && (
           <Tag tone="accent" icon="sync" label={t('job.updating')} />
         )}

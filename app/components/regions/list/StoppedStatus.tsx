@@ -1,20 +1,23 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {Region} from '../../../domain/region/types';
 import {spacing} from '../../../styles/tokens';
 import {Button} from '../../../ui/Button';
 import {Text} from '../../../ui/Text';
-import {describeFailure} from '../regionText';
+import {describeFailure, getFailureHint} from '../regionText';
 import {useRegionActions} from '../useRegionActions';
 import {SkipPhotosButton} from './SkipPhotosButton';
+
+const MIN_HINT_WIDTH = 110;
 
 /** A job that failed or was cancelled, with the button that runs it again. */
 export function StoppedStatus({region}: {region: Region}): ReactElement | null {
   const {t} = useTranslation('regions');
   const {t: tCommon} = useTranslation();
   const {runCommand} = useRegionActions();
+  const {fontScale} = useWindowDimensions();
   const {id, name, state, failure} = region;
   if (failure === null && state !== 'cancelled') {
     return null;
@@ -28,8 +31,13 @@ export function StoppedStatus({region}: {region: Region}): ReactElement | null {
         {failure ? describeFailure(t, region, failure) : t('card.cancelled')}
       </Text>
       <View style={styles.row}>
-        <Text variant="caption" color="textSecondary" style={styles.hint}>
-          {t(failure ? `failure.hints.${failure.cause}` : 'card.cancelledHint')}
+        <Text
+          variant="caption"
+          color="textSecondary"
+          style={[styles.hint, {flexBasis: MIN_HINT_WIDTH * fontScale}]}>
+          {failure
+            ? getFailureHint(t, region, failure)
+            : t('card.cancelledHint')}
         </Text>
         <Button
           variant="secondary"
@@ -56,5 +64,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  hint: {flexGrow: 1, flexShrink: 1, flexBasis: 110},
+  hint: {flexGrow: 1, flexShrink: 1},
 });

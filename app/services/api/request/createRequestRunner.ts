@@ -1,6 +1,6 @@
 import type {Services} from '../../Services';
 import {throwIfAborted, waitForDelay} from '../../timing';
-import {RequestError} from '../RequestError';
+import {isRequestError, RequestError} from '../RequestError';
 import type {RequestOptions} from '../types';
 import type {RequestQueue} from './createRequestQueue';
 import {getRetryDelayMs} from './retryPolicy';
@@ -34,7 +34,7 @@ export function createRequestRunner(
       return await runWithTimeout(clock, attempt, signal);
     } catch (error) {
       // Pausing inside the task keeps the queue from starting the next one.
-      if (error instanceof RequestError) {
+      if (isRequestError(error, 'rateLimited', 'server')) {
         queue.pause(error.retryAfterMs);
       }
       throw error;

@@ -15,6 +15,7 @@ export function getRetryDelayMs(
     'unreachable',
     'timeout',
     'rateLimited',
+    'replicationLag',
     'server',
     'refused',
     'invalidReply',

@@ -1,6 +1,7 @@
 import type {Fault} from '../../../../dev/server/startFakeServer';
 import {AREA, startApi} from '../../../../test/api/startApi';
 import {AbortError} from '../../timing';
+import {REQUEST_TIMEOUT_MS} from '../request/runWithTimeout';
 import type {RequestOptions} from '../types';
 
 async function startSearchApi() {
@@ -68,6 +69,21 @@ test('holds other requests until Retry-After has passed', async () => {
   expect(server.requests).toHaveLength(1);
   await clock.advanceTime(30_000);
   expect((await other).hits).toHaveLength(1);
+});
+
+test("a download's maxlag error does not delay the user's request", async () => {
+  const {clock, failRequests, searchArea} = await startSearchApi();
+  failRequests({type: 'maxlag'});
+  await new Promise<void>(onRetry => {
+    void searchArea({priority: 'download', onRetry}).catch(() => undefined);
+  });
+  void searchArea().catch(() => undefined);
+  await clock.advanceTime(0);
+  const downloadRetryDelayMs = 5000;
+  expect(clock.getPendingDelaysMs()).toEqual([
+    downloadRetryDelayMs,
+    REQUEST_TIMEOUT_MS,
+  ]);
 });
 
 test('does not retry a parameter error', async () => {

@@ -31,7 +31,10 @@ const SERVER_ERROR_CODE = /^(cirrussearch-|internal_api_error|readonly)/;
 const PARTIAL_RESULT_CODE = 'geodata-search-timeout';
 
 function getErrorKind(code: string): RequestErrorKind {
-  if (code === 'maxlag' || code === 'ratelimited') {
+  if (code === 'maxlag') {
+    return 'replicationLag';
+  }
+  if (code === 'ratelimited') {
     return 'rateLimited';
   }
   return SERVER_ERROR_CODE.test(code) ? 'server' : 'invalidRequest';

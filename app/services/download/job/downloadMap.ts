@@ -1,30 +1,14 @@
 import {isRequestError} from '../../api/RequestError';
 import type {MapSource} from '../../mapSource/types';
+import type {TilePackStatus} from '../../platform/tilePacks';
 import {throwIfAborted} from '../../timing';
 import {getUsablePackStatus} from '../measureStorage';
+import {fetchMapSource} from './fetchMapSource';
 import type {JobContext} from './JobContext';
-import {getFailureCause, JobError} from './jobFailure';
 import {waitForTilePack} from './waitForTilePack';
 
 /** The highest zoom of the OpenMapTiles schema; the map magnifies these tiles. */
 export const MAX_PACK_ZOOM = 14;
-
-async function fetchMapSource({
-  mapSource,
-  signal,
-}: JobContext): Promise<MapSource> {
-  try {
-    return await mapSource.fetchSource(signal);
-  } catch (error) {
-    if (isRequestError(error, 'refused', 'rateLimited')) {
-      throw new JobError('mapRefused', error.message);
-    }
-    const cause = getFailureCause(error);
-    throw cause === 'connection' || cause === 'notEnoughSpace'
-      ? error
-      : new JobError('mapUnavailable', String(error));
-  }
-}
 
 /**
  * The map engine reuses any stored TileJSON, so a new pack gets the template of
@@ -47,9 +31,11 @@ async function prepareTileTemplate(
   return storedTemplate ?? source.tileTemplate;
 }
 
-async function createTilePack(context: JobContext): Promise<string> {
+async function createTilePack(
+  context: JobContext,
+  source: MapSource,
+): Promise<string> {
   const {region, registry, services, signal} = context;
-  const source = await fetchMapSource(context);
   const tileTemplate = await prepareTileTemplate(context, source);
   throwIfAborted(signal);
   const {id: tilePackId} = await services.tilePacks.create({
@@ -68,6 +54,35 @@ async function createTilePack(context: JobContext): Promise<string> {
   return tilePackId;
 }
 
+/** Any other failure of the check says nothing about the stored tiles. */
+async function throwIfCaptivePortal(context: JobContext): Promise<void> {
+  await fetchMapSource(context).catch(error => {
+    throwIfAborted(context.signal);
+    if (isRequestError(error, 'invalidReply')) {
+      throw error;
+    }
+  });
+}
+
+/** The engine stores any HTTP 200 body as a tile, so a captive portal invalidates the pack. */
+async function waitForValidPack(
+  context: JobContext,
+  packId: string,
+): Promise<TilePackStatus> {
+  const {tilePacks} = context.services;
+  try {
+    const status = await waitForTilePack(context, packId);
+    await throwIfCaptivePortal(context);
+    return status;
+  } catch (error) {
+    if (isRequestError(error, 'invalidReply')) {
+      await tilePacks.remove(packId);
+      await tilePacks.clearAmbientCache();
+    }
+    throw error;
+  }
+}
+
 /** Completes the region's tile pack. A working pack is never replaced. */
 export async function downloadMap(context: JobContext): Promise<void> {
   const {region, registry, services} = context;
@@ -84,13 +99,14 @@ export async function downloadMap(context: JobContext): Promise<void> {
     completedCount: status?.completedResourceCount ?? 0,
     totalCount: null,
   });
+  const source = await fetchMapSource(context);
   let packId = status && region.tilePackId;
   if (packId === null) {
-    packId = await createTilePack(context);
+    packId = await createTilePack(context, source);
   } else {
     await services.tilePacks.resume(packId);
   }
-  const {completedBytes} = await waitForTilePack(context, packId);
+  const {completedBytes} = await waitForValidPack(context, packId);
   await registry.change(region.id, current => ({
     ...current,
     isMapComplete: true,

@@ -54,14 +54,19 @@ export async function downloadPhotos(
       if (!isPhotoError) {
         throw error;
       }
-      if (!failedKeys.has(photoKey)) {
+      if (!failedKeys.has(photoKey) && !isRequestError(error, 'notFound')) {
+        failedKeys.add(photoKey);
         await journal.append(photoKey);
-        consecutiveFailureCount += isRequestError(error, 'notFound') ? 0 : 1;
-      }
-      if (consecutiveFailureCount >= MAX_CONSECUTIVE_FAILURES) {
-        throw error;
+        consecutiveFailureCount += 1;
+        if (consecutiveFailureCount >= MAX_CONSECUTIVE_FAILURES) {
+          throw error;
+        }
+        // An outage that is too short to fail the job may have ended by then.
+        queue.push([photoKey, url]);
+        return;
       }
     }
+    completedCount += 1;
   }
 
   async function drainQueue(): Promise<void> {
@@ -73,7 +78,6 @@ export async function downloadPhotos(
         totalCount: urlsByKey.size,
       });
       await downloadPhoto(photoKey, url);
-      completedCount += 1;
     }
   }
 

@@ -17,6 +17,7 @@ const CAUSE_BY_ERROR_KIND: Record<RequestErrorKind, FailureCause> = {
   timeout: 'connection',
   invalidReply: 'connection',
   rateLimited: 'wikipedia',
+  replicationLag: 'wikipedia',
   server: 'wikipedia',
   refused: 'wikipedia',
   notFound: 'wikipedia',

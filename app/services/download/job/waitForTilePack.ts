@@ -1,6 +1,7 @@
 import type {FailureCause} from '../../../domain/region/types';
 import type {TilePackStatus} from '../../platform/tilePacks';
 import {waitForDelay} from '../../timing';
+import {fetchMapSource} from './fetchMapSource';
 import type {JobContext} from './JobContext';
 import {isDiskFullMessage, JobError} from './jobFailure';
 
@@ -8,6 +9,12 @@ const FIRST_POLL_DELAY_MS = 10;
 const MAX_POLL_DELAY_MS = 500;
 /** The engine has no failed state, so this much time without progress counts as a failure. */
 const STALL_TIMEOUT_MS = 30_000;
+/**
+ * The timeout for an active pack whose provider still answers. The engine counts
+ * responses in batches of 64, which take minutes on a slow connection, and a
+ * pause discards the unfinished batch.
+ */
+const BATCH_TIMEOUT_MS = 300_000;
 
 function getHttpStatus(errorMessage: string): number | null {
   const match = errorMessage.match(/status code (\d{3})/);
@@ -28,15 +35,28 @@ function getStallCause(errorMessage: string | null): FailureCause {
   return status === 404 || status >= 500 ? 'mapUnavailable' : 'mapRefused';
 }
 
+/** Unlike a connection error or a skipped file, these errors do not occur in a slow download. */
+function isBlockingError(errorMessage: string): boolean {
+  const status = getHttpStatus(errorMessage);
+  return isDiskFullMessage(errorMessage) || (status !== null && status !== 404);
+}
+
 /** Resolves to the status once the pack completes or stalls. */
 async function pollUntilSettled(
-  {services: {tilePacks, clock}, signal, reportProgress}: JobContext,
+  context: JobContext,
   packId: string,
+  hasBlockingError: () => boolean,
 ): Promise<TilePackStatus | null> {
+  const {
+    services: {tilePacks, clock},
+    signal,
+    reportProgress,
+  } = context;
   let delayMs = FIRST_POLL_DELAY_MS;
   let lastCount = -1;
   // A sum of delays, not clock time, so that a suspended app does not count as stalled.
   let stalledMs = 0;
+  let nextCheckMs = STALL_TIMEOUT_MS;
   for (;;) {
     await waitForDelay(clock, delayMs, signal);
     const status = await tilePacks.getStatus(packId);
@@ -47,6 +67,7 @@ async function pollUntilSettled(
       stalledMs += delayMs;
     } else {
       stalledMs = 0;
+      nextCheckMs = STALL_TIMEOUT_MS;
       lastCount = status.completedResourceCount;
       await reportProgress({
         phase: 'map',
@@ -54,8 +75,16 @@ async function pollUntilSettled(
         totalCount: status.requiredResourceCount,
       });
     }
-    if (stalledMs >= STALL_TIMEOUT_MS) {
-      return status;
+    if (stalledMs >= nextCheckMs) {
+      if (
+        status.state === 'inactive' ||
+        hasBlockingError() ||
+        stalledMs >= BATCH_TIMEOUT_MS
+      ) {
+        return status;
+      }
+      await fetchMapSource(context);
+      nextCheckMs += STALL_TIMEOUT_MS;
     }
     delayMs = Math.min(MAX_POLL_DELAY_MS, delayMs * 2);
   }
@@ -76,7 +105,11 @@ export async function waitForTilePack(
     }
   });
   try {
-    const status = await pollUntilSettled(context, packId);
+    const status = await pollUntilSettled(
+      context,
+      packId,
+      () => errorMessage !== null && isBlockingError(errorMessage),
+    );
     // After skipping a missing glyph range, the engine stops without reporting completion.
     const isFinished =
       status?.state === 'complete' ||

@@ -1,12 +1,12 @@
 import sharp from 'sharp';
 
 import {createFakeServices} from '../../../dev/fakes/createFakeServices';
-import {isWholeImage} from './isWholeImage';
+import {isCompleteImage} from './isCompleteImage';
 
 function checkBytes(bytes: Uint8Array) {
   const {disk, services} = createFakeServices();
   disk.putFile('cache/image', bytes, 0);
-  return isWholeImage(services.files, 'cache/image', bytes.length);
+  return isCompleteImage(services.files, 'cache/image', bytes.length);
 }
 
 describe.each(['jpeg', 'png', 'gif', 'webp'] as const)('%s', format => {

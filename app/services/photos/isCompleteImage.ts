@@ -24,7 +24,7 @@ function getRiffSizeBytes(header: string): number {
 }
 
 /** Checks that the file is a JPEG, PNG, GIF or WebP, and that it is not truncated. */
-export async function isWholeImage(
+export async function isCompleteImage(
   files: FileSystem,
   path: StoragePath,
   sizeBytes: number,
