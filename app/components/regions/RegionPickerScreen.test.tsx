@@ -94,6 +94,13 @@ test('offline, "Find a city" says that it needs a connection', async () => {
   expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
 });
 
+test('"Find a city" says so while Wikipedia is slow to answer', async () => {
+  const app = await openPicker();
+  app.server.setMode('unresponsive');
+  searchCity('Farp');
+  expect(await screen.findByText(/slow to answer/)).toBeOnTheScreen();
+});
+
 test('an area above 2,500 km² is explained and blocked', async () => {
   const app = await openPicker();
   app.map.setCamera({zoom: 6});

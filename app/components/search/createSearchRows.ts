@@ -25,7 +25,6 @@ export interface SearchResults {
   summaries: SummaryMatches;
   /** The user asked for all local matches. */
   isExpanded: boolean;
-  isOnlineSlow: boolean;
 }
 
 /** Few enough to leave the next section within reach. */
@@ -50,7 +49,7 @@ function getEmptyKind({local, online}: SearchResults): EmptyKind {
  * row moves under the user's finger.
  */
 export function createSearchRows(results: SearchResults): SearchRow[] {
-  const {local, online, summaries, isExpanded, isOnlineSlow} = results;
+  const {local, online, summaries, isExpanded} = results;
   if (local.isLoading) {
     return [{type: 'loading'}];
   }
@@ -90,7 +89,7 @@ export function createSearchRows(results: SearchResults): SearchRow[] {
   );
   if (online.status === 'retrying' || online.status === 'failed') {
     rows.push({type: 'notice', kind: online.status});
-  } else if (online.status === 'loading' && isOnlineSlow) {
+  } else if (online.status === 'loading' && online.isSlow) {
     rows.push({type: 'notice', kind: 'slow'});
   }
   if (listedPlaces.length > 0 && onlinePlaces.length > 0) {

@@ -5,6 +5,7 @@ import type {PlaceEntry} from '../../domain/place/types';
 import {isSearchable} from '../../domain/search/queryText';
 import {rankByTitleMatch} from '../../domain/search/searchPlaces';
 import {useRuntime} from '../../providers/hooks';
+import {useIsSlow} from '../../providers/useIsSlow';
 import {selectIsOnline} from '../../redux/deviceSlice';
 import {useAppSelector} from '../../redux/hooks';
 import {selectLastCamera} from '../../redux/mapSlice';
@@ -14,6 +15,8 @@ import {waitForDelay} from '../../services/timing';
 export interface OnlineMatches {
   status: 'offline' | 'loading' | 'retrying' | 'failed' | 'done';
   places: readonly PlaceEntry[];
+  /** This query has been slow. It stays true after a late reply. */
+  isSlow: boolean;
   retry(): void;
 }
 
@@ -41,6 +44,7 @@ export function useOnlineMatches(query: string): OnlineMatches {
       return rankByTitleMatch(entries, text);
     },
   });
+  const isSlow = useIsSlow(text, isFetching);
 
   function getStatus(): OnlineMatches['status'] {
     if (!isOnline) {
@@ -55,6 +59,7 @@ export function useOnlineMatches(query: string): OnlineMatches {
   return {
     status: getStatus(),
     places: isOnline && data ? data : [],
+    isSlow,
     retry: refetch,
   };
 }

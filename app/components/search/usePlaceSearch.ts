@@ -7,6 +7,8 @@ interface PlaceSearch {
   /** Local matches, then online ones. Empty while `query` is too short. */
   places: readonly PlaceEntry[];
   isLoading: boolean;
+  /** The online search is still running, and is taking long. */
+  isSlow: boolean;
   /** The online search failed, so `places` holds local matches only. */
   hasFailed: boolean;
   retry(): void;
@@ -16,12 +18,12 @@ interface PlaceSearch {
 export function usePlaceSearch(query: string): PlaceSearch {
   const local = useLocalMatches(query);
   const online = useOnlineMatches(query);
+  const isOnlineLoading =
+    online.status === 'loading' || online.status === 'retrying';
   return {
     places: [...local.places, ...excludePlaces(online.places, local.places)],
-    isLoading:
-      local.isLoading ||
-      online.status === 'loading' ||
-      online.status === 'retrying',
+    isLoading: local.isLoading || isOnlineLoading,
+    isSlow: isOnlineLoading && online.isSlow,
     hasFailed: online.status === 'failed',
     retry: online.retry,
   };

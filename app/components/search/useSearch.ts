@@ -3,7 +3,6 @@ import {Keyboard} from 'react-native';
 
 import type {PlaceEntry} from '../../domain/place/types';
 import {isSearchable} from '../../domain/search/queryText';
-import {useIsSlow} from '../../providers/useIsSlow';
 import {useShowOnMap} from '../place/useShowOnMap';
 import {createSearchRows, type SearchRow} from './createSearchRows';
 import {useLocalMatches} from './useLocalMatches';
@@ -38,15 +37,11 @@ export function useSearch(): Search {
   const recentSearches = useRecentSearches();
   const local = useLocalMatches(query);
   const online = useOnlineMatches(query);
-  const isOnlineSlow = useIsSlow(
-    query,
-    online.status === 'loading' || online.status === 'retrying',
-  );
   const summaries = useSummaryMatches(
     query,
     hasQuery &&
       local.hasStoredPlaces &&
-      (isOnlineSlow ||
+      (online.isSlow ||
         online.status === 'offline' ||
         online.status === 'failed'),
   );
@@ -56,7 +51,7 @@ export function useSearch(): Search {
     text,
     query,
     rows: hasQuery
-      ? createSearchRows({local, online, summaries, isExpanded, isOnlineSlow})
+      ? createSearchRows({local, online, summaries, isExpanded})
       : null,
     recentSearches,
     setText,

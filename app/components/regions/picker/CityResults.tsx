@@ -7,6 +7,7 @@ import {EmptyState} from '../../../ui/EmptyState';
 import {PlaceRow} from '../../place/PlaceRow';
 import {PlaceRowSkeletons} from '../../place/PlaceRowSkeletons';
 import {HighlightedText} from '../../search/HighlightedText';
+import {SlowConnectionNotice} from '../../place/SlowConnectionNotice';
 import {useOnlineMatches} from '../../search/useOnlineMatches';
 
 interface CityResultsProps {
@@ -18,9 +19,9 @@ interface CityResultsProps {
 export function CityResults({query, onSelect}: CityResultsProps): ReactElement {
   const {t} = useTranslation('regions');
   const {t: tCommon} = useTranslation();
-  const {status, places, retry} = useOnlineMatches(query);
+  const {status, places, isSlow, retry} = useOnlineMatches(query);
   if (status === 'loading' || status === 'retrying') {
-    return <PlaceRowSkeletons />;
+    return isSlow ? <SlowConnectionNotice /> : <PlaceRowSkeletons />;
   }
   if (status === 'offline') {
     return (
