@@ -7,6 +7,7 @@ import type {ListRowProps} from '../../ui/ListRow';
 import {ConfirmDialog} from '../../ui/overlay/ConfirmDialog';
 import {showToast} from '../../ui/toast';
 import {LanguageSheet} from '../settings/LanguageSheet';
+import {useTargetLanguages} from './useTargetLanguages';
 import {useTranslateRegion} from './useTranslateRegion';
 
 interface TranslationActions {
@@ -23,6 +24,7 @@ export function useTranslationActions(
   const {t} = useTranslation(['translation', 'common']);
   const {translations} = useRuntime();
   const {translateRegion, installDialog} = useTranslateRegion();
+  const languages = useTargetLanguages();
   const [pickerRegion, setPickerRegion] = useState<Region | null>(null);
   const [removalRegionId, setRemovalRegionId] = useState<string | null>(null);
   const isUnavailable = region?.translateState === 'unavailable';
@@ -53,6 +55,7 @@ export function useTranslationActions(
           isOpen={pickerRegion !== null}
           onClose={() => setPickerRegion(null)}
           title={t('chooseLanguage')}
+          languages={languages}
           value={pickerRegion?.translateLang ?? null}
           onChange={lang =>
             pickerRegion && translateRegion(pickerRegion.id, lang)
