@@ -14,6 +14,10 @@ export default defineConfig(createPlaywrightConfig(), {
   testDir: 'e2e/screenshots',
   testMatch: '**/*.scenes.ts',
   timeout: 600_000,
-  use: {deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1)},
+  // A city's map renders in software, which can block the page for a while.
+  use: {
+    actionTimeout: 120_000,
+    deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1),
+  },
   projects: process.env.SCREENSHOT_PROJECTS.split(',').map(name => ({name})),
 });

@@ -59,16 +59,19 @@ function OpenTimePicker({
         {label: t('cancel'), variant: 'secondary', onPress: onClose},
         {label: t('done'), onPress: confirmTime},
       ]}>
-      {/* The clock face has no labels, so screen readers get one adjustable control instead. */}
-      <View
-        accessible
-        role="slider"
-        aria-label={title}
-        aria-valuetext={timeText}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={event =>
-          adjustTime(event.nativeEvent.actionName)
-        }>
+      <View>
+        {/* The clock face has no labels, so screen readers get one adjustable control instead. */}
+        <View
+          accessible
+          role="slider"
+          aria-label={title}
+          aria-valuetext={timeText}
+          accessibilityActions={ADJUST_ACTIONS}
+          onAccessibilityAction={event =>
+            adjustTime(event.nativeEvent.actionName)
+          }
+          style={StyleSheet.absoluteFill}
+        />
         <View aria-hidden style={styles.clock}>
           <ClockPicker
             inputType="picker"
