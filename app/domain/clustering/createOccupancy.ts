@@ -7,11 +7,10 @@ export interface Occupancy {
 }
 
 function intersectsDisc(first: Disc, second: Disc): boolean {
-  const distance = Math.hypot(
-    first.center.x - second.center.x,
-    first.center.y - second.center.y,
-  );
-  return distance < first.radius + second.radius;
+  const xDistance = first.center.x - second.center.x;
+  const yDistance = first.center.y - second.center.y;
+  const reach = first.radius + second.radius;
+  return xDistance * xDistance + yDistance * yDistance < reach * reach;
 }
 
 function intersectsRectangle(first: Rectangle, second: Rectangle): boolean {

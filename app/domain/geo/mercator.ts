@@ -4,9 +4,6 @@ import type {BoundingBox, Camera, Coordinate, Point, Viewport} from './types';
 
 const WORLD_SIZE_AT_ZOOM_0 = 512;
 const MAX_LATITUDE = 85.051129;
-const MAX_SINE = Math.sin(MAX_LATITUDE * RADIANS_PER_DEGREE);
-// Clustering projects every place, and on Hermes a global lookup costs as much as the call.
-const {log, sign, sin, PI} = Math;
 
 export interface EdgeInsets {
   top: number;
@@ -27,15 +24,13 @@ export function projectLongitude(lon: number): number {
 
 /** Maps the northern edge of the Web Mercator world to 0 and the southern to 1. */
 export function projectLatitude(lat: number): number {
-  let sine = sin(lat * RADIANS_PER_DEGREE);
-  if (lat > MAX_LATITUDE || lat < -MAX_LATITUDE) {
-    sine = sign(lat) * MAX_SINE;
-  }
-  return 0.5 - log((1 + sine) / (1 - sine)) / (4 * PI);
+  const clampedLat = Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat));
+  const sine = Math.sin(clampedLat * RADIANS_PER_DEGREE);
+  return 0.5 - Math.log((1 + sine) / (1 - sine)) / (4 * Math.PI);
 }
 
 export function unprojectLatitude(y: number): number {
-  return Math.atan(Math.sinh(PI * (1 - 2 * y))) / RADIANS_PER_DEGREE;
+  return Math.atan(Math.sinh(Math.PI * (1 - 2 * y))) / RADIANS_PER_DEGREE;
 }
 
 /** Returns the position of `coordinate` from the viewport's top left corner. */

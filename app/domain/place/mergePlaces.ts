@@ -10,24 +10,24 @@ export function mergeSorted<Entry extends PlaceEntry>(
   if (first.length === 0 || second.length === 0) {
     return second.length === 0 ? first : second;
   }
-  // On Hermes, `push`, iterators and calls would dominate the cost of this loop.
-  const merged = new Array<Entry>(first.length + second.length);
+  // On Hermes, overwriting a full array is several times faster than growing one.
+  const merged = first.concat(second);
+  const firstCount = first.length;
   let secondIndex = 0;
-  for (let firstIndex = 0; firstIndex < first.length; firstIndex++) {
+  let nextNotability = second[0].notability;
+  for (let firstIndex = 0; firstIndex < firstCount; firstIndex++) {
     const entry = first[firstIndex];
     while (
-      secondIndex < second.length &&
-      second[secondIndex].notability >= entry.notability &&
+      nextNotability >= entry.notability &&
       compareNotability(second[secondIndex], entry) < 0
     ) {
       merged[firstIndex + secondIndex] = second[secondIndex];
       secondIndex += 1;
+      nextNotability = second[secondIndex]?.notability ?? -Infinity;
     }
     merged[firstIndex + secondIndex] = entry;
   }
-  for (; secondIndex < second.length; secondIndex++) {
-    merged[first.length + secondIndex] = second[secondIndex];
-  }
+  // The rest of `second` is already in place.
   return merged;
 }
 
