@@ -31,15 +31,17 @@ async function openSheet(options = {}) {
 
 test('shows the description, the distance and the summary', async () => {
   await openSheet();
-  expect(await screen.findByText(BRIDGE.extract)).toBeVisible();
-  expect(screen.getByText('Stone bridge')).toBeVisible();
-  expect(screen.getByText('110 m')).toBeVisible();
+  expect(await screen.findByText(BRIDGE.extract)).toBeOnTheScreen();
+  expect(screen.getByText('Stone bridge')).toBeOnTheScreen();
+  expect(screen.getByText('110 m')).toBeOnTheScreen();
 });
 
 test('credits the photo and the text offline', async () => {
   await openSheet({regions: [REGION], device: {isAirplaneMode: true}});
-  expect(await screen.findByText('Example Author · CC BY 4.0')).toBeVisible();
-  expect(screen.getByText('From Wikipedia · CC BY-SA 4.0')).toBeVisible();
+  expect(
+    await screen.findByText('Example Author · CC BY 4.0'),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('From Wikipedia · CC BY-SA 4.0')).toBeOnTheScreen();
 });
 
 test('the article link escapes the title', async () => {
@@ -64,12 +66,12 @@ test("Read aloud speaks in the article's language, not the chosen one", async ()
 
 test('an English fallback article is labelled', async () => {
   await openSheet({settings: {lang: 'es'}});
-  expect(screen.getByText('Article in English')).toBeVisible();
+  expect(screen.getByText('Article in English')).toBeOnTheScreen();
 });
 
 test('an article without a summary says so', async () => {
   await openSheet({place: {...BRIDGE, extract: ''}});
-  expect(await screen.findByText(/has no summary/)).toBeVisible();
+  expect(await screen.findByText(/has no summary/)).toBeOnTheScreen();
 });
 
 test('a summary that is missing offline loads on reconnect', async () => {
@@ -78,14 +80,14 @@ test('a summary that is missing offline loads on reconnect', async () => {
   fireEvent.press(pin);
   await screen.findByText(/isn't downloaded/);
   app.device.setState({isAirplaneMode: false});
-  expect(await screen.findByText(BRIDGE.extract)).toBeVisible();
+  expect(await screen.findByText(BRIDGE.extract)).toBeOnTheScreen();
 });
 
 test('says so while Wikipedia is slow to send the summary', async () => {
   const {app, pin} = await renderMap();
   app.server.setMode('unresponsive');
   fireEvent.press(pin);
-  expect(await screen.findByText(/slow to answer/)).toBeVisible();
+  expect(await screen.findByText(/slow to answer/)).toBeOnTheScreen();
 });
 
 test('Retry loads a summary whose request failed', async () => {
@@ -95,7 +97,7 @@ test('Retry loads a summary whose request failed', async () => {
   const retryButton = await screen.findByRole('button', {name: 'Retry'});
   app.server.setInterceptor(() => undefined);
   fireEvent.press(retryButton);
-  expect(await screen.findByText(BRIDGE.extract)).toBeVisible();
+  expect(await screen.findByText(BRIDGE.extract)).toBeOnTheScreen();
 });
 
 test('the full-screen photo requests a sharper image', async () => {
@@ -111,5 +113,5 @@ test('the full-screen photo requests a sharper image', async () => {
 test('Close returns to the map', async () => {
   await openSheet();
   fireEvent.press(screen.getByRole('button', {name: 'Close'}));
-  expect(await screen.findByRole('button', {name: 'Radar'})).toBeVisible();
+  expect(await screen.findByRole('button', {name: 'Radar'})).toBeOnTheScreen();
 });

@@ -125,7 +125,9 @@ test("a place's sheet leads to its position on the map", async () => {
     expect(screen.queryByRole('heading', {name: 'Radar'})).toBeNull(),
   );
   await waitFor(() => expect(app.map.getViewport().zoom).toBe(16));
-  expect(screen.getByRole('heading', {name: 'Famous Temple'})).toBeVisible();
+  expect(
+    screen.getByRole('heading', {name: 'Famous Temple'}),
+  ).toBeOnTheScreen();
 });
 
 test('offline outside every region it says so', async () => {

@@ -58,6 +58,16 @@ describe('Plan my day', () => {
   });
 });
 
+test('the stop picker says so while Wikipedia is slow to answer', async () => {
+  const app = await renderRoute({draft: {stops: []}});
+  await pressButton('Choose stops');
+  app.server.setMode('unresponsive');
+
+  fireEvent.changeText(await screen.findByRole('searchbox'), 'Louvre');
+
+  expect(await screen.findByText(/slow to answer/)).toBeOnTheScreen();
+});
+
 test('Route from favourites takes one press', async () => {
   await renderRoute({
     draft: {stops: []},
