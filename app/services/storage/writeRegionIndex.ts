@@ -21,6 +21,7 @@ async function rankPlaces(
   yieldIfDue: YieldIfDue,
 ): Promise<RankedPlace[]> {
   const groups = [...groupBy(places, place => place.notability).values()];
+  await yieldIfDue();
   groups.sort((first, second) => compareNotability(first[0], second[0]));
   const rows: RankedPlace[] = [];
   for (const group of groups) {
@@ -75,6 +76,7 @@ export async function writeRegionIndex(
   async function writeChunks(rows: readonly RankedPlace[]): Promise<void> {
     await yieldIfDue();
     const extent = getExtent(rows);
+    await yieldIfDue();
     const halves = rows.length > MAX_CHUNK_SIZE ? splitRows(rows, extent) : [];
     if (halves.length === 2) {
       await writeChunks(halves[0]);
