@@ -2,6 +2,8 @@ import {expect, getSceneBoundingBox, scene} from '../support/scenes';
 import {translateRegion} from '../support/translateRegion';
 
 const NAME = 'My trip';
+/** Under the timeout of a translation call. */
+const BATCH_DELAY_MS = 60_000;
 
 function launchWithRegion({app, server}, device) {
   return app.launch({
@@ -21,11 +23,11 @@ scene('translation job', async ({app, page, server, capture}) => {
 
   await app.setDevice({
     translationAvailability: 'installed',
-    translationDelayMs: 600_000,
+    translationDelayMs: BATCH_DELAY_MS,
   });
   await translateRegion(page, NAME);
   await expect(page.getByText(/0 of \d+/)).toBeVisible();
-  await app.skipTime(600_000);
+  await app.skipTime(BATCH_DELAY_MS);
   await capture('translation-running');
   await page.getByRole('button', {name: 'Cancel translation'}).click();
   await capture('translation-stopped');
@@ -34,7 +36,7 @@ scene('translation job', async ({app, page, server, capture}) => {
     translationDelayMs: 0,
     failingTranslationTexts: ['school'],
   });
-  await app.skipTime(600_000);
+  await app.skipTime(BATCH_DELAY_MS);
   await page.getByRole('button', {name: 'Continue'}).click();
   await expect(page.getByText('Translated to Spanish')).toBeVisible();
   await capture('translation-done');
