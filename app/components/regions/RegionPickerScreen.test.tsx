@@ -41,6 +41,11 @@ test('shows the estimated place count and size', async () => {
   expect(screen.getByText(/^≈ [\d.]+ MB$/)).toBeOnTheScreen();
 });
 
+test('without a position it invites a search instead of reporting the area cap', async () => {
+  await openPicker({device: {locationPermission: 'blocked'}});
+  expect(await screen.findByText(/^Find a city, or zoom in/)).toBeOnTheScreen();
+});
+
 test('downloads the area under the suggested name', async () => {
   await openPicker();
   fireEvent.press(await findDownloadButton());

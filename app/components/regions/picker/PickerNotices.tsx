@@ -41,6 +41,10 @@ export function PickerNotices({picker}: {picker: RegionPicker}): ReactElement {
       : describeMissingSpace(t, missingSpaceBytes);
   }
 
+  if (picker.isWorldView) {
+    return <Notice icon="search" message={t('picker.chooseArea')} />;
+  }
+
   const blockingMessage = getBlockingMessage();
   if (blockingMessage !== null) {
     return (

@@ -6,7 +6,11 @@ import {getShortTitle} from '../../../domain/estimate/regionName';
 import {containsCoordinate} from '../../../domain/geo/boundingBox';
 import type {BoundingBox} from '../../../domain/geo/types';
 import type {PlaceEntry} from '../../../domain/place/types';
-import {getAreaError, getNeededBytes} from '../../../domain/region/limits';
+import {
+  getAreaError,
+  getAreaKm2,
+  getNeededBytes,
+} from '../../../domain/region/limits';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useRuntime} from '../../../providers/hooks';
 import {selectIsCellular, selectIsOnline} from '../../../redux/deviceSlice';
@@ -20,6 +24,9 @@ import {type AreaEstimate, useAreaEstimate} from './useAreaEstimate';
 import type {AreaSelection} from './useAreaSelection';
 import {useCitySelection} from './useCitySelection';
 
+/** A frame this large shows several countries, so no area has been chosen yet. */
+const WORLD_VIEW_AREA_KM2 = 5_000_000;
+
 export interface RegionPicker {
   name: string;
   lang: string;
@@ -27,6 +34,7 @@ export interface RegionPicker {
   areaError: ReturnType<typeof getAreaError>;
   /** The free space that the download requires, if the phone has less. */
   missingSpaceBytes: number | null;
+  isWorldView: boolean;
   isOnline: boolean;
   isCellular: boolean;
   isBlocked: boolean;
@@ -111,6 +119,7 @@ export function useRegionPicker({bbox, showArea}: AreaSelection): RegionPicker {
     estimate,
     areaError,
     missingSpaceBytes: lacksSpace ? neededBytes : null,
+    isWorldView: bbox !== null && getAreaKm2(bbox) > WORLD_VIEW_AREA_KM2,
     isOnline,
     isCellular,
     isBlocked:
