@@ -3,7 +3,7 @@ import {useEffect, useState} from 'react';
 import {useServices} from './hooks';
 
 /** Well below the request timeout, which with its retries takes over a minute. */
-export const SLOW_REQUEST_MS = 4000;
+const SLOW_REQUEST_MS = 4000;
 
 /**
  * Returns true once the request `requestKey` has been pending for
