@@ -7,16 +7,17 @@ test('acceptance check 12: one notification arrives at the chosen time, and a ta
   app,
   page,
 }) => {
-  await app.launch({timeMs: Date.parse('2027-03-04T15:20:00Z')});
+  await app.launch({timeMs: Date.parse('2027-03-04T15:00:00Z')});
   await openSettingsRow(page, 'Time');
-  await page.getByRole('button', {name: 'toggle keyboard'}).click();
-  for (const [index, value] of ['15', '21'].entries()) {
-    const field = page.getByRole('textbox').nth(index);
-    // Focus rewrites the field's text, which would undo the selection that `fill` makes.
-    await field.click();
-    await field.fill(value);
-  }
+  // The hour ring precedes the minute ring. The face takes the tap, not its numbers.
+  const clockFace = page.getByRole('dialog');
+  await clockFace.getByText('15', {exact: true}).first().click({force: true});
+  await clockFace.getByText('30', {exact: true}).last().click({force: true});
   await page.getByRole('button', {name: 'Done'}).click();
+  await expect(page.getByRole('button', {name: 'Time 15:30'})).toBeVisible();
+  await app.skipTime(
+    Date.parse('2027-03-04T15:29:00Z') - (await app.getTimeMs()),
+  );
   await page.getByRole('switch', {name: 'Daily notification'}).click();
   await expect.poll(() => app.getPendingNotifications()).toHaveLength(15);
 
