@@ -3,7 +3,7 @@ import type {Recorder} from './createRecorder';
 import type {FakeProcess} from './FakeProcess';
 
 /** Returns what the fake translator makes of `text`, such as `[es] A museum.` */
-export function getFakeTranslation(text: string, targetLang: string): string {
+function getFakeTranslation(text: string, targetLang: string): string {
   return `[${targetLang}] ${text}`;
 }
 

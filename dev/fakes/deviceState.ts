@@ -32,7 +32,7 @@ export interface DeviceState {
   translationDelayMs: number;
 }
 
-export const DEFAULT_DEVICE_STATE: DeviceState = {
+const DEFAULT_DEVICE_STATE: DeviceState = {
   isAirplaneMode: false,
   isCellular: false,
   isForeground: true,

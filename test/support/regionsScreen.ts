@@ -5,7 +5,7 @@ import {createRuntime} from '../../app/services/createRuntime';
 import {renderApp, type RenderAppOptions, type RenderedApp} from '../renderApp';
 import {openMainTab, pressControl} from '../userData/pressControl';
 
-export const TOWN_CENTER = {lat: 45, lon: 9};
+const TOWN_CENTER = {lat: 45, lon: 9};
 export const TOWN_REGION = {
   name: 'Town',
   bbox: [8.98, 44.98, 9.02, 45.02],

@@ -1,7 +1,6 @@
 import {Platform} from 'react-native';
 
 export const FINE_LOCATION = 'android.permission.ACCESS_FINE_LOCATION';
-export const COARSE_LOCATION = 'android.permission.ACCESS_COARSE_LOCATION';
 const NOTIFICATIONS = 'android.permission.POST_NOTIFICATIONS';
 
 const statuses = new Map<string, string>();

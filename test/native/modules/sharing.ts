@@ -3,7 +3,7 @@ import {pathToFileURL} from 'node:url';
 
 import {DIRECTORIES} from './blobUtil';
 
-export const shareModule = {
+const shareModule = {
   getConstants: () => ({}),
   isBase64File: async () => false,
   // The result of a share sheet that the user dismisses.
