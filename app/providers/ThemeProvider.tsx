@@ -5,7 +5,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {PaperProvider} from 'react-native-paper';
 
 import {createPaperTheme} from '../styles/libraryThemes';
-import {useTheme} from '../styles/theme';
+import {ThemeContext, useSystemTheme} from '../styles/theme';
 import type {IconName} from '../ui/Icon';
 import {ToastHost} from '../ui/toast';
 
@@ -22,15 +22,17 @@ const PAPER_SETTINGS = {
 };
 
 export function ThemeProvider({children}: {children: ReactNode}): ReactElement {
-  const theme = useTheme();
+  const theme = useSystemTheme();
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
   return (
     <GestureHandlerRootView
       style={[styles.root, {backgroundColor: theme.colors.background}]}>
       <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
       <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-        {children}
-        <ToastHost />
+        <ThemeContext value={theme}>
+          {children}
+          <ToastHost />
+        </ThemeContext>
       </PaperProvider>
     </GestureHandlerRootView>
   );
