@@ -25,7 +25,7 @@ test('"Best first" moves a notable place above a nearer one', async ({
   await page.getByRole('button', {name: /Sort by/}).click();
   await page.getByRole('radio', {name: 'Best first'}).click();
   await expect(async () =>
-    expect(await getRowTop(/^Haight-Ashbury/)).toBeLessThan(
+    expect(await getRowTop(/^Kezar Stadium/)).toBeLessThan(
       await getRowTop(/^Buena Vista Park/),
     ),
   ).toPass();
