@@ -12,6 +12,9 @@ import {getIsoTimestamp} from '../timing';
 import {mapInBatches} from '../userData/mapInBatches';
 import type {UserData} from '../userData/types';
 
+// Hermes provides it, but React Native's types do not declare it.
+declare const TextEncoder: new () => {encode(text: string): Uint8Array};
+
 /** `tooLarge`: the file could not be restored, so none was shared. */
 export type ExportStatus = 'shared' | 'tooLarge';
 
