@@ -3,7 +3,7 @@ import {chooseRegionAction} from '../support/regions';
 import {openMainTab} from '../support/savedItems';
 import {expect, getSceneBoundingBox, scene} from '../support/scenes';
 
-const LONG_NAME = 'The long weekend with Aunt Wilhelmina and the twins in May';
+const LONG_NAME = 'The long weekend of museums, parks and markets in late May';
 
 async function launchWithRegion(app: AppDriver, name: string): Promise<void> {
   await app.launch({

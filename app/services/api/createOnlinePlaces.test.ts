@@ -118,11 +118,11 @@ test('the entry cache evicts its oldest entries', () => {
 describe('fetchPlace', () => {
   test('includes the summary and the photo credit', async () => {
     const {online, options} = await startOnlinePlaces([
-      {extract: 'Text.', photo: {author: 'Ada'}},
+      {extract: 'Text.', photo: {author: 'Example Author'}},
     ]);
     expect(await online.fetchPlace(createPlace(), options)).toMatchObject({
       summary: 'Text.',
-      photoCredit: {author: 'Ada'},
+      photoCredit: {author: 'Example Author'},
     });
   });
 

@@ -133,14 +133,14 @@ test('fetchRevisions reports edits and leaves out deletions', async () => {
 describe('fetchPhotoDetails', () => {
   test('returns the credit as plain text, and the zoom image', async () => {
     const {wikipedia, options} = await startApi([
-      {photo: {author: 'Ada & Bob', license: 'CC BY 4.0'}},
+      {photo: {author: 'Author A & Author B', license: 'CC BY 4.0'}},
     ]);
     const fileNames = ['Photo_en_1.jpg', 'Deleted.jpg'];
     const details = await wikipedia.fetchPhotoDetails(fileNames, 'en', options);
     expect(Object.fromEntries(details)).toMatchObject({
       'Photo_en_1.jpg': {
         imageUrl: expect.stringContaining('Photo_en_1.jpg'),
-        photoCredit: {author: 'Ada & Bob', licenseName: 'CC BY 4.0'},
+        photoCredit: {author: 'Author A & Author B', licenseName: 'CC BY 4.0'},
       },
     });
     expect(details.size).toBe(1);

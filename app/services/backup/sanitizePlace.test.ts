@@ -45,7 +45,7 @@ test('drops the local path', () => {
 
 test('keeps a credit but drops its link to another host', () => {
   const photoCredit = {
-    author: 'Ada',
+    author: 'Example Author',
     licenseName: 'CC BY 4.0',
     licenseUrl: 'https://creativecommons.org/licenses/by/4.0',
     filePageUrl: 'https://photos.example/File:Bridge.jpg',

@@ -4,7 +4,7 @@ import {cacheResults} from '../cacheResults';
 import type {ImageSize, Photo, PhotoCredit} from './types';
 
 const GENERATED_SIZE = {width: 1600, height: 1000};
-const GENERATED_CREDIT = {author: 'Ada Example', license: 'CC BY-SA 4.0'};
+const GENERATED_CREDIT = {author: 'Example Author', license: 'CC BY-SA 4.0'};
 
 function resizeToJpeg(input: string | Buffer, width: number): Promise<Buffer> {
   return sharp(input).resize({width}).jpeg({quality: 85}).toBuffer();
