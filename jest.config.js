@@ -38,4 +38,6 @@ module.exports = {
   projects: ['ios', 'android'].map(createPlatformProject),
   // The first screen test of a cold run also transforms React Native's lazy modules.
   testTimeout: 120_000,
+  // Screen tests retain their modules. The limit also makes Jest use a worker, which it can restart, on two cores.
+  workerIdleMemoryLimit: '1500MB',
 };
