@@ -1,11 +1,10 @@
 import {type RefObject, useEffect, useRef, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useStore} from 'react-redux';
 
 import type {BoundingBox, Camera, Viewport} from '../../../domain/geo/types';
+import {useAppStore} from '../../../redux/hooks';
 import {selectLastCamera} from '../../../redux/mapSlice';
-import type {RootState} from '../../../redux/store';
 import {MAX_MAP_ZOOM} from '../../../services/platform/map';
 import {sizes, spacing} from '../../../styles/tokens';
 import {type BaseMapHandle, CREDITS_HEIGHT} from '../../map/BaseMap';
@@ -69,7 +68,7 @@ export function useAreaSelection(): AreaSelection {
     top: insets.top + spacing.sm + sizes.searchField + spacing.xl,
     bottom: insets.bottom + reservedHeight + CREDITS_HEIGHT + spacing.md,
   };
-  const store = useStore<RootState>();
+  const store = useAppStore();
   const [initialCamera] = useState(() => {
     const state = store.getState();
     const {center, zoom} =
