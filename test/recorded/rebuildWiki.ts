@@ -1,13 +1,12 @@
+import {convertHtmlToText} from '../../app/services/api/convertHtmlToText';
 import {
   createDataset,
   type PlaceInput,
 } from '../../dev/server/dataset/createDataset';
 import {generatePhoto} from '../../dev/server/dataset/photos';
-import type {Dataset, Photo} from '../../dev/server/dataset/types';
+import type {Dataset, Photo, PhotoCredit} from '../../dev/server/dataset/types';
 import {getWikiLanguage, type RecordedPage, type Recording} from './recordings';
 
-/** The recorded wiki has author and licence data for this file only. */
-const CREDITED_FILE = 'Old_Bridge.jpg';
 const FIRST_TRANSLATION_ID = 100000;
 
 /** Merges every appearance of each article in `recordings`. */
@@ -52,11 +51,31 @@ function createTranslations(pages: RecordedPage[]): PlaceInput[] {
     .map((place, index) => ({...place, pageId: FIRST_TRANSLATION_ID + index}));
 }
 
-function createPhotos(pages: RecordedPage[]): Record<string, Photo> {
+/** Returns the author and licence that `recordings` report for `fileName`. */
+function findCredit(recordings: Recording[], fileName: string): PhotoCredit {
+  const title = `File:${fileName.replaceAll('_', ' ')}`;
+  const metadata = recordings
+    .flatMap(({body}) => body.query?.pages ?? [])
+    .filter(page => page.title === title)
+    .map(page => page.imageinfo?.[0].extmetadata)
+    .find(Boolean);
+  if (!metadata || Array.isArray(metadata)) {
+    return {};
+  }
+  return {
+    author: metadata.Artist && convertHtmlToText(metadata.Artist.value),
+    license: metadata.LicenseShortName?.value,
+  };
+}
+
+function createPhotos(
+  pages: RecordedPage[],
+  recordings: Recording[],
+): Record<string, Photo> {
   const photos: Record<string, Photo> = {};
   for (const {pageimage, original} of pages) {
     if (pageimage) {
-      const credit = pageimage === CREDITED_FILE ? undefined : {};
+      const credit = findCredit(recordings, pageimage);
       photos[pageimage] = generatePhoto(pageimage, credit, original);
     }
   }
@@ -88,6 +107,6 @@ export function rebuildWiki(recordings: Recording[]): Dataset {
       ...place,
       wikidataId: null,
     })),
-    photos: createPhotos(allPages),
+    photos: createPhotos(allPages, recordings),
   });
 }

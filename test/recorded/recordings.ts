@@ -11,6 +11,21 @@ const geotagSchema = z.looseObject({
   globe: z.string().optional(),
 });
 
+const metadataFieldSchema = z.looseObject({value: z.string()}).optional();
+
+/** MediaWiki encodes empty metadata as an empty array. */
+const imageInfoSchema = z.looseObject({
+  extmetadata: z
+    .union([
+      z.looseObject({
+        Artist: metadataFieldSchema,
+        LicenseShortName: metadataFieldSchema,
+      }),
+      z.tuple([]),
+    ])
+    .optional(),
+});
+
 const pageSchema = geotagSchema.extend({
   pageid: z.number().optional(),
   ns: z.number().optional(),
@@ -21,6 +36,7 @@ const pageSchema = geotagSchema.extend({
   pagelanguage: z.string().optional(),
   pageimage: z.string().optional(),
   original: z.looseObject({width: z.number(), height: z.number()}).optional(),
+  imageinfo: z.array(imageInfoSchema).optional(),
   coordinates: z.array(geotagSchema).optional(),
   langlinks: z
     .array(z.looseObject({lang: z.string(), title: z.string()}))
