@@ -29,6 +29,12 @@ test('reads the predicate of the first sentence', () => {
   expect(getCategory({...NO_SIGNALS, summary})).toBe('religion');
 });
 
+test('ignores the object of a participle', () => {
+  const summary = 'It is a stone bridge connecting the two river banks.';
+
+  expect(getCategory({...NO_SIGNALS, summary})).toBe('building');
+});
+
 test('prefers the GeoData type to the title', () => {
   const signals = {title: 'Forest Hill', geoType: 'railwaystation'};
 

@@ -33,7 +33,7 @@ const GEO_TYPE_CATEGORIES = new Map<string | null, PlaceCategory>([
 
 const WORD_SEPARATOR = /[\s"'’«»()（）/.-]+/;
 const PHRASE_END =
-  /[,;:(（、]| (?:and|at|by|for|from|in|near|of|on|opposite|over|that|which|with|al|d[aeiu]|del|dell[aeo]|dei|des|en|von|в|на|في) | (?:all|d|dell)['’]/;
+  /[,;:(（、]| (?:\S+ing the|and|around|at|by|for|from|in|near|of|on|opposite|over|that|which|with|al|d[aeiu]|del|dell[aeo]|dei|des|en|von|в|на|في) | (?:all|d|dell)['’]/;
 const POSSESSIVE = /\S+['’]s /g;
 const PREDICATE = / (?:is|are|was|were|es|fue|est|ist|è|é|—) ([^.]+)/;
 const MAX_LEAD_LENGTH = 300;

@@ -26,6 +26,12 @@ test.each(['organisation', 'event', 'area'] as const)(
   },
 );
 
+test('ranks a city in 200 languages below a sight in 10', () => {
+  expect(
+    getNotability({...SIGHT, category: 'area', languageCount: 200}),
+  ).toBeLessThan(getNotability(SIGHT));
+});
+
 test('ranks an unclassified title with a photo like a sight', () => {
   const sight = {...SIGHT, hasPhoto: true};
 

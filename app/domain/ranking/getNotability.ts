@@ -30,6 +30,9 @@ const CATEGORY_POINTS: Record<PlaceCategory, number> = {
   organisation: 0,
 };
 
+/** Limits the categories without points: a city has far more languages than any of its sights. */
+const MAX_NON_SIGHT_LANGUAGE_COUNT = 15;
+
 function getCategoryPoints({
   category,
   hasPhoto,
@@ -42,11 +45,16 @@ function getCategoryPoints({
 
 /** Returns a non-negative integer; higher is more notable. */
 export function getNotability(signals: NotabilitySignals): number {
-  const {languageCount, hasPhoto, lengthBytes} = signals;
+  const {hasPhoto, lengthBytes} = signals;
+  const categoryPoints = getCategoryPoints(signals);
+  const languageCount =
+    categoryPoints === 0
+      ? Math.min(signals.languageCount, MAX_NON_SIGHT_LANGUAGE_COUNT)
+      : signals.languageCount;
   return Math.round(
     POINTS_PER_LANGUAGE_DOUBLING * Math.log2(1 + languageCount) +
       POINTS_PER_LENGTH_DOUBLING * Math.log2(1 + lengthBytes / 1000) +
       (hasPhoto ? PHOTO_POINTS : 0) +
-      getCategoryPoints(signals),
+      categoryPoints,
   );
 }
