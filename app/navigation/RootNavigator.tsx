@@ -19,6 +19,7 @@ import {useAppDispatch, useAppSelector} from '../redux/hooks';
 import {screenViewed} from '../redux/usage/usageActions';
 import {createNavigationTheme} from '../styles/libraryThemes';
 import {useTheme} from '../styles/theme';
+import {durationsMs} from '../styles/tokens';
 import {OverlayHost} from '../ui/overlay/OverlayHost';
 import {TabNavigator} from './TabNavigator';
 import type {RootStackParamList, TabParamList} from './types';
@@ -59,7 +60,10 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen
                 name="Search"
                 component={SearchScreen}
-                options={{animation: 'fade', animationDuration: 150}}
+                options={{
+                  animation: 'fade',
+                  animationDuration: durationsMs.short,
+                }}
               />
               <Stack.Screen name="Radar" component={RadarScreen} />
               <Stack.Screen

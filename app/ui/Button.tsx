@@ -1,28 +1,33 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
 
 import type {ColorName} from '../styles/colors';
 import {useTheme} from '../styles/theme';
-import {radii, sizes, spacing} from '../styles/tokens';
+import {maxFontScales, radii, sizes, spacing} from '../styles/tokens';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 import {useIsLargeText} from './useIsLargeText';
+import {useSurfaceStyle} from './useSurfaceStyle';
 
 const VARIANT_COLORS = {
   filled: {background: 'accent', foreground: 'onAccent'},
   secondary: {background: 'surfaceVariant', foreground: 'textPrimary'},
   destructive: {background: 'errorSoft', foreground: 'error'},
   text: {background: 'transparent', foreground: 'accentText'},
+  floating: {background: 'floatingSurface', foreground: 'textPrimary'},
 } satisfies Record<string, {background: ColorName; foreground: ColorName}>;
 
 export interface ButtonProps {
   label: string;
   onPress(): void;
-  /** A view has one `filled` button at most. */
+  /** A view has one `filled` button at most. `floating` is for a button over the map. */
   variant?: keyof typeof VARIANT_COLORS;
+  /** Omitted at large text sizes. */
   icon?: IconName;
+  /** Drawn before the label, at every text size. */
+  leading?: ReactNode;
   isCompact?: boolean;
   isDisabled?: boolean;
   isLoading?: boolean;
@@ -36,6 +41,7 @@ export function Button({
   onPress,
   variant = 'filled',
   icon,
+  leading,
   isCompact = false,
   isDisabled = false,
   isLoading = false,
@@ -45,6 +51,8 @@ export function Button({
   const {colors} = useTheme();
   const {background, foreground} = VARIANT_COLORS[variant];
   const isLargeText = useIsLargeText();
+  const floatingStyle = useSurfaceStyle('floating');
+  const isFloating = variant === 'floating';
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -55,9 +63,11 @@ export function Button({
         styles.button,
         isCompact && styles.compact,
         variant === 'text' && styles.text,
+        isFloating && floatingStyle,
         {backgroundColor: colors[background]},
         style,
       ]}>
+      {leading}
       {isLoading && (
         <ActivityIndicator aria-hidden size={18} color={colors[foreground]} />
       )}
@@ -67,6 +77,9 @@ export function Button({
       <Text
         variant={isCompact ? 'secondaryStrong' : 'bodyStrong'}
         color={foreground}
+        maxFontSizeMultiplier={
+          isFloating ? maxFontScales.toolbar : maxFontScales.text
+        }
         style={styles.label}>
         {label}
       </Text>

@@ -8,11 +8,11 @@ import {
 } from 'react-native';
 
 import {useTheme} from '../styles/theme';
-import {radii, sizes, spacing} from '../styles/tokens';
+import {radii, spacing} from '../styles/tokens';
 import {Icon, type IconName} from './Icon';
+import {InlineAction} from './InlineAction';
 import {Text} from './Text';
 import {type Tone, TONE_COLORS} from './tones';
-import {Touchable} from './Touchable';
 import type {Action} from './types';
 
 const MIN_MESSAGE_WIDTH = 130;
@@ -48,13 +48,10 @@ export function Notice({
         </Text>
       </View>
       {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <Text
-            variant="secondaryStrong"
-            color={tone === 'neutral' ? 'accentText' : foreground}>
-            {action.label}
-          </Text>
-        </Touchable>
+        <InlineAction
+          {...action}
+          color={tone === 'neutral' ? 'accentText' : foreground}
+        />
       )}
     </View>
   );
@@ -79,9 +76,4 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   message: {flex: 1},
-  action: {
-    minHeight: sizes.touchTarget,
-    minWidth: sizes.touchTarget,
-    justifyContent: 'center',
-  },
 });

@@ -6,9 +6,9 @@ import Toast, {type ToastConfigParams} from 'react-native-toast-message';
 
 import {useTheme} from '../styles/theme';
 import {durationsMs, radii, shadows, sizes, spacing} from '../styles/tokens';
+import {InlineAction} from './InlineAction';
 import {Text} from './Text';
 import {useCurrentToastOffset} from './toastOffset';
-import {Touchable} from './Touchable';
 import type {Action} from './types';
 
 const TOAST_DURATION_MS = 4000;
@@ -32,16 +32,14 @@ function ToastView({
         {text1}
       </Text>
       {action && (
-        <Touchable
-          style={styles.action}
+        <InlineAction
+          label={action.label}
+          color="inverseAccentText"
           onPress={() => {
             hide();
             action.onPress();
-          }}>
-          <Text variant="secondaryStrong" color="inverseAccentText">
-            {action.label}
-          </Text>
-        </Touchable>
+          }}
+        />
       )}
     </View>
   );
@@ -88,10 +86,4 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   message: {flexShrink: 1, paddingVertical: spacing.md},
-  action: {
-    minHeight: sizes.touchTarget,
-    minWidth: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 });

@@ -5,8 +5,8 @@ import type {PlaceEntry} from '../../domain/place/types';
 import {useTheme} from '../../styles/theme';
 import {shadows} from '../../styles/tokens';
 import {Icon} from '../../ui/Icon';
+import {CATEGORY_ICONS} from '../place/categoryIcons';
 import {usePlacePhoto} from '../place/usePlacePhoto';
-import {CATEGORY_ICONS} from './categoryIcons';
 
 const RING_WIDTH = 2;
 const SELECTED_RING_WIDTH = 4;

@@ -6,7 +6,7 @@ import type {PlaceEntry} from '../../domain/place/types';
 import {useTheme} from '../../styles/theme';
 import {durationsMs} from '../../styles/tokens';
 import {Icon} from '../../ui/Icon';
-import {CATEGORY_ICONS} from '../map/categoryIcons';
+import {CATEGORY_ICONS} from './categoryIcons';
 import {usePlacePhoto} from './usePlacePhoto';
 
 const FADE_IN = FadeIn.duration(durationsMs.medium);

@@ -9,10 +9,9 @@ import {getPlaceKey} from '../../domain/place/identity';
 import type {RadarHit} from '../../domain/radar/findPlacesInRange';
 import {layOutDial} from '../../domain/radar/layOutDial';
 import {useTheme} from '../../styles/theme';
-import {shadows} from '../../styles/tokens';
 import {Text} from '../../ui/Text';
+import {PhotoPin} from '../map/PhotoPin';
 import {useHeading} from '../place/HeadingProvider';
-import {PlacePhoto} from '../place/PlacePhoto';
 import {DialFace} from './DialFace';
 
 const MAX_DIAL_SIZE = 240;
@@ -78,10 +77,10 @@ export const RadarDial = memo(function RadarDialContent({
             key={getPlaceKey(place)}
             style={[
               styles.pin,
-              {left: center + x, top: center + y, backgroundColor: colors.ring},
+              {left: center + x, top: center + y},
               uprightStyle,
             ]}>
-            <PlacePhoto place={place} iconSize={14} style={styles.photo} />
+            <PhotoPin place={place} diameter={PHOTO_SIZE} />
           </Animated.View>
         ))}
       </Animated.View>
@@ -94,13 +93,7 @@ const styles = StyleSheet.create({
   north: {position: 'absolute', top: 3, alignSelf: 'center'},
   pin: {
     position: 'absolute',
-    width: PHOTO_SIZE,
-    height: PHOTO_SIZE,
     marginLeft: -PHOTO_SIZE / 2,
     marginTop: -PHOTO_SIZE / 2,
-    padding: 2,
-    borderRadius: PHOTO_SIZE / 2,
-    boxShadow: shadows.floating,
   },
-  photo: {flex: 1, borderRadius: PHOTO_SIZE / 2},
 });

@@ -20,7 +20,7 @@ export interface OnlineMatches {
   retry(): void;
 }
 
-/** Slow searches wait this long for the next keystroke, which aborts them. */
+/** The online and the summary search wait this long for the next keystroke, which aborts them. */
 export const DEBOUNCE_MS = 300;
 
 /** Each query has its own cache entry, so a late reply cannot replace a newer one. */

@@ -5,13 +5,13 @@ import {useTranslation} from 'react-i18next';
 import type {Cluster} from '../../../domain/clustering/types';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {spacing} from '../../../styles/tokens';
+import {Button} from '../../../ui/Button';
 import {Icon} from '../../../ui/Icon';
 import {useLayoutHeight} from '../../../ui/useLayoutHeight';
 import {useToastClearance} from '../../../ui/useToastClearance';
 import {RouteTray} from '../../route/RouteTray';
 import {CREDITS_HEIGHT} from '../BaseMap';
 import type {PlacesInArea} from '../usePlacesInArea';
-import {FloatingButton} from './FloatingButton';
 import {LocateButton} from './LocateButton';
 import {PlaceListButton} from './PlaceListButton';
 import type {LayoutHandlers} from './useControlLayout';
@@ -49,8 +49,10 @@ export function MapFooter({
         </View>
         <View onLayout={layoutHandlers.actions} style={styles.actions}>
           <LocateButton onLocate={onLocate} />
-          <FloatingButton
-            icon={<Icon name="radio-outline" size={22} color="accentText" />}
+          <Button
+            variant="floating"
+            isCompact
+            leading={<Icon name="radio-outline" size={22} color="accentText" />}
             label={t('radar')}
             onPress={() => openScreen('Radar')}
           />

@@ -4,9 +4,9 @@ import {ActivityIndicator} from 'react-native-paper';
 
 import type {Cluster} from '../../../domain/clustering/types';
 import {useTheme} from '../../../styles/theme';
+import {Button} from '../../../ui/Button';
 import {Icon} from '../../../ui/Icon';
 import type {PlacesInArea} from '../usePlacesInArea';
-import {FloatingButton} from './FloatingButton';
 
 const ICON_SIZE = 20;
 /** Cached and stored places load sooner, so they cause no flicker. */
@@ -51,8 +51,10 @@ export function PlaceListButton({
       ? t('list.loading')
       : t(area.isTruncated ? 'list.partialCount' : 'list.count', {count});
   return (
-    <FloatingButton
-      icon={
+    <Button
+      variant="floating"
+      isCompact
+      leading={
         showsSpinner ? (
           <ActivityIndicator
             aria-hidden
@@ -67,7 +69,7 @@ export function PlaceListButton({
       accessibilityLabel={
         count === 0 ? label : t('list.open', {summary: label})
       }
-      onPress={count === 0 ? undefined : onPress}
+      onPress={() => count > 0 && onPress()}
     />
   );
 }

@@ -2,16 +2,10 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {useTheme} from '../../../styles/theme';
-import {
-  maxFontScales,
-  radii,
-  shadows,
-  sizes,
-  spacing,
-} from '../../../styles/tokens';
+import {maxFontScales, radii, shadows, spacing} from '../../../styles/tokens';
 import {Icon, type IconName} from '../../../ui/Icon';
+import {InlineAction} from '../../../ui/InlineAction';
 import {Text} from '../../../ui/Text';
-import {Touchable} from '../../../ui/Touchable';
 import type {Action} from '../../../ui/types';
 
 export interface StatusPillProps {
@@ -37,14 +31,12 @@ export function StatusPill({
         {message}
       </Text>
       {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <Text
-            variant="captionStrong"
-            color="inverseAccentText"
-            maxFontSizeMultiplier={maxFontScales.title}>
-            {action.label}
-          </Text>
-        </Touchable>
+        <InlineAction
+          {...action}
+          variant="captionStrong"
+          color="inverseAccentText"
+          maxFontSizeMultiplier={maxFontScales.title}
+        />
       )}
     </View>
   );
@@ -61,11 +53,4 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   message: {flexShrink: 1, paddingVertical: 7},
-  action: {
-    minHeight: sizes.touchTarget,
-    minWidth: sizes.touchTarget,
-    paddingLeft: spacing.xs,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 });

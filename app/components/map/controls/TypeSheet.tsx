@@ -13,7 +13,7 @@ import {spacing} from '../../../styles/tokens';
 import {Button} from '../../../ui/Button';
 import {Chip} from '../../../ui/Chip';
 import {Sheet, type SheetProps} from '../../../ui/overlay/Sheet';
-import {CATEGORY_ICONS} from '../categoryIcons';
+import {CATEGORY_ICONS} from '../../place/categoryIcons';
 
 /** Each choice applies to the map at once. */
 export function TypeSheet({
