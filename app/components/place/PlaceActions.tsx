@@ -6,8 +6,6 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {PlaceEntry} from '../../domain/place/types';
 import {useTheme} from '../../styles/theme';
 import {spacing} from '../../styles/tokens';
-import {useToastOffset} from '../../ui/toastOffset';
-import {useLayoutHeight} from '../../ui/useLayoutHeight';
 import {AddToRouteButton} from '../route/AddToRouteButton';
 import {usePlaceMarks} from '../saved/usePlaceMarks';
 import {MarkToggle} from './MarkToggle';
@@ -17,11 +15,8 @@ export function PlaceActions({place}: {place: PlaceEntry}): ReactElement {
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const marks = usePlaceMarks(place);
-  const [height, onLayout] = useLayoutHeight(0);
-  useToastOffset(height);
   return (
     <View
-      onLayout={onLayout}
       style={[
         styles.bar,
         {

@@ -10,9 +10,13 @@ import {
 } from '../../redux/selectionSlice';
 import {SHEET_HANDLE_HEIGHT} from '../../ui/overlay/SheetFrame';
 import {SheetOverlay} from '../../ui/overlay/SheetOverlay';
+import {useToastOffset} from '../../ui/toastOffset';
 import {PlaceActions} from './PlaceActions';
 import {PlaceContent} from './PlaceContent';
-import {useMaxPlaceSheetHeight} from './usePlaceSheetHeight';
+import {
+  useMaxPlaceSheetHeight,
+  usePlaceSheetHeight,
+} from './usePlaceSheetHeight';
 
 /** The sheet adds its collapsed height, which fits the content. */
 const SNAP_POINTS = ['100%'];
@@ -22,6 +26,8 @@ export function PlaceSheet({isOverMap}: {isOverMap: boolean}): ReactElement {
   const dispatch = useAppDispatch();
   const place = useAppSelector(selectSelectedPlace);
   const maxHeight = useMaxPlaceSheetHeight();
+  const height = usePlaceSheetHeight();
+  useToastOffset(place ? height : null);
 
   function closeSheet(): void {
     dispatch(placeDeselected());
@@ -41,8 +47,8 @@ export function PlaceSheet({isOverMap}: {isOverMap: boolean}): ReactElement {
         <BottomSheetScrollView
           key={getPlaceKey(place)}
           enableFooterMarginAdjustment
-          onContentSizeChange={(_width, height) =>
-            dispatch(sheetContentMeasured(height + SHEET_HANDLE_HEIGHT))
+          onContentSizeChange={(_width, contentHeight) =>
+            dispatch(sheetContentMeasured(contentHeight + SHEET_HANDLE_HEIGHT))
           }>
           <PlaceContent
             entry={place}
