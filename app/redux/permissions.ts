@@ -20,12 +20,14 @@ export function refreshPermission(
   };
 }
 
-/** Shows the system prompt if the OS still allows it. */
+/** Shows the system prompt if the OS still allows it. If the prompt fails, the status stays as it was. */
 export function requestPermission(
   name: PermissionName,
 ): AppThunk<Promise<PermissionStatus>> {
-  return async (dispatch, _getState, {services}) => {
-    const status = await services.permissions.request(name);
+  return async (dispatch, getState, {services}) => {
+    const status = await services.permissions
+      .request(name)
+      .catch(() => selectPermission(getState(), name));
     dispatch(permissionChanged({name, status}));
     return status;
   };

@@ -35,7 +35,7 @@ export function DailyPlaceSettings(): ReactElement {
 
   async function setEnabled(notifyEnabled: boolean): Promise<void> {
     if (notifyEnabled) {
-      await dispatch(requestPermission('notifications')).catch(() => null);
+      await dispatch(requestPermission('notifications'));
     }
     // Saved after a refusal too, so that granting the permission later is enough.
     updateSettings({notifyEnabled});

@@ -43,10 +43,10 @@ export function useOnboarding(): Onboarding {
     }
   }
 
-  /** Resolves to whether the user granted `name`. A failed prompt counts as a refusal. */
+  /** Resolves to whether the user granted `name`. */
   async function promptForPermission(name: PermissionName): Promise<boolean> {
     setIsPrompting(true);
-    const status = await dispatch(requestPermission(name)).catch(() => null);
+    const status = await dispatch(requestPermission(name));
     setIsPrompting(false);
     return status === 'granted';
   }
