@@ -20,7 +20,9 @@ function createPlatformProject(platform) {
     haste: {defaultPlatform: platform, platforms: [platform, 'native']},
     roots: ['<rootDir>/app', '<rootDir>/dev', '<rootDir>/test'],
     testMatch: ['**/*.test.ts?(x)'],
-    testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test\\.'] : [],
+    testPathIgnorePatterns: [
+      platform === 'ios' ? '\\.android\\.test\\.' : '\\.ios\\.test\\.',
+    ],
     resolver: '<rootDir>/test/setup/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: [

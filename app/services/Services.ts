@@ -20,6 +20,7 @@ import type {
 import type {MapComponents} from './platform/map';
 import type {FileSystem, KeyValueStore} from './platform/storage';
 import type {TilePacks} from './platform/tilePacks';
+import type {SystemTimePicker} from './platform/timePicker';
 
 /** Everything that the app takes from its host. The entry point supplies it. */
 export interface Services {
@@ -41,5 +42,6 @@ export interface Services {
   sharing: Sharing;
   speech: Speech;
   tilePacks: TilePacks;
+  timePicker: SystemTimePicker;
   translator: Translator;
 }

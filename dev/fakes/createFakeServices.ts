@@ -2,6 +2,7 @@ import type {AppConfig} from '../../app/config/types';
 import type {Clock, Unsubscribe} from '../../app/services/platform/device';
 import type {PickedFile} from '../../app/services/platform/integrations';
 import type {MapComponents} from '../../app/services/platform/map';
+import type {SystemTimePicker} from '../../app/services/platform/timePicker';
 import type {Services} from '../../app/services/Services';
 import {createAppClock} from './clock/createAppClock';
 import {createScaledClock} from './clock/createScaledClock';
@@ -45,6 +46,11 @@ const HEADLESS_MAP: MapComponents = {
   LineLayer: () => null,
 };
 
+const HEADLESS_TIME_PICKER: SystemTimePicker = {
+  presentation: 'inline',
+  Wheel: () => null,
+};
+
 export interface FakeServicesOptions {
   /** Without it, every request fails with a network error. */
   server?: ServerUrls;
@@ -54,6 +60,8 @@ export interface FakeServicesOptions {
   clock?: Clock;
   /** Defaults to components that render nothing. */
   map?: MapComponents;
+  /** Defaults to a wheel that renders nothing. */
+  timePicker?: SystemTimePicker;
   fetch?: FetchFunction;
   getFileUri?(path: string): string;
   /** Used when `setNextPickedFile` was not called. Defaults to cancelling. */
@@ -108,6 +116,7 @@ export function createFakeServices(
     sharing: createFakeSharing(recorder, pickFile),
     speech: createFakeSpeech(appProcess, recorder),
     tilePacks: createFakeTilePacks(appProcess, sendRequest, config.userAgent),
+    timePicker: options.timePicker ?? HEADLESS_TIME_PICKER,
     translator: createFakeTranslator(appProcess, recorder),
   };
 

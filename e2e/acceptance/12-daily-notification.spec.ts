@@ -9,10 +9,8 @@ test('acceptance check 12: one notification arrives at the chosen time, and a ta
 }) => {
   await app.launch({timeMs: Date.parse('2027-03-04T15:00:00Z')});
   await openSettingsRow(page, 'Time');
-  // The hour ring precedes the minute ring. The face takes the tap, not its numbers.
-  const clockFace = page.getByRole('dialog');
-  await clockFace.getByText('15', {exact: true}).first().click({force: true});
-  await clockFace.getByText('30', {exact: true}).last().click({force: true});
+  await page.getByLabel('Hour', {exact: true}).getByText('15').click();
+  await page.getByLabel('Minute', {exact: true}).getByText('30').click();
   await page.getByRole('button', {name: 'Done'}).click();
   await expect(page.getByRole('button', {name: 'Time 15:30'})).toBeVisible();
   await app.skipTime(

@@ -13,6 +13,7 @@ import {permissionsModule} from './modules/permissions';
 import {sensorModules} from './modules/sensors';
 import {sharingModules} from './modules/sharing';
 import {speechModule} from './modules/speech';
+import {timePickerModules} from './modules/timePicker';
 import {translatorModule} from './modules/translator';
 
 Object.assign(NativeModules, {
@@ -20,6 +21,7 @@ Object.assign(NativeModules, {
   ...mapModules,
   ...sensorModules,
   ...sharingModules,
+  ...timePickerModules,
   MLRNOfflineModule: offlineModule,
   NotifeeApiModule: notifeeModule,
   ReactNativeBlobUtil: blobUtilModule,

@@ -3,7 +3,6 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {useServices} from '../../providers/hooks';
 import {useFormatters} from '../../providers/useFormatters';
 import {useUpdateSettings} from '../../providers/useUpdateSettings';
 import {selectActiveNotifyTime} from '../../redux/dailySlice';
@@ -24,7 +23,6 @@ const REFERENCE_DATE = '2001-01-10';
 
 export function DailyPlaceSettings(): ReactElement {
   const {t} = useTranslation('daily');
-  const {device} = useServices();
   const {formatTime} = useFormatters();
   const dispatch = useAppDispatch();
   const updateSettings = useUpdateSettings();
@@ -65,7 +63,6 @@ export function DailyPlaceSettings(): ReactElement {
         onClose={() => setIsPickerOpen(false)}
         title={t('timeTitle')}
         value={notifyTime}
-        uses24HourClock={device.uses24HourClock()}
         onChange={value => updateSettings({notifyTime: value})}
       />
     </View>

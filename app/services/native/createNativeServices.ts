@@ -24,6 +24,7 @@ import {nativeLifecycle} from './nativeLifecycle';
 import {nativeLinks} from './nativeLinks';
 import {nativeLocation} from './nativeLocation';
 import {nativePermissions} from './nativePermissions';
+import {nativeTimePicker} from './nativeTimePicker';
 import {nativeTranslator} from './nativeTranslator';
 
 /** Call once per process. Throws if the configuration in `.env` is invalid. */
@@ -53,6 +54,7 @@ export function createNativeServices(): Services {
     sharing: createNativeSharing(files),
     speech: createNativeSpeech(),
     tilePacks: createNativeTilePacks(),
+    timePicker: nativeTimePicker,
     translator: nativeTranslator,
   };
 }

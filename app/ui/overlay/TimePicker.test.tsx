@@ -1,30 +1,73 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {View} from 'react-native';
 
-import {openSettingsRow, pressButton} from '../../../test/support/overlays';
+import {renderApp} from '../../../test/renderApp';
+import {openMainTab, pressControl} from '../../../test/userData/pressControl';
 
-async function adjustTime(actionName) {
-  fireEvent(await screen.findByRole('slider'), 'accessibilityAction', {
-    nativeEvent: {actionName},
+const AFTERNOON = new Date(2001, 0, 15, 15, 30);
+
+async function openTimePicker(timePicker) {
+  await renderApp({
+    prepare: ({fake}) => Object.assign(fake.services, {timePicker}),
   });
+  await openMainTab('Settings');
+  await pressControl('button', /^Time/);
 }
 
-test.each([
-  ['increment', /10:15/],
-  ['decrement', /9:45/],
-])('a screen reader can %s the time', async (actionName, expectedTime) => {
-  await openSettingsRow(/^Time/);
+describe('with an inline wheel', () => {
+  async function turnWheel() {
+    await openTimePicker({
+      presentation: 'inline',
+      Wheel: props => <View testID="wheel" {...props} />,
+    });
+    fireEvent(await screen.findByTestId('wheel'), 'change', AFTERNOON);
+    await waitFor(() =>
+      expect(screen.getByTestId('wheel')).toHaveProp('value', AFTERNOON),
+    );
+  }
 
-  await adjustTime(actionName);
-  await pressButton('Done');
+  test('Done saves the time', async () => {
+    await turnWheel();
 
-  expect(await screen.findByRole('button', {name: expectedTime})).toBeVisible();
+    await pressControl('button', 'Done');
+
+    expect(await screen.findByText('15:30')).toBeOnTheScreen();
+  });
+
+  test('Cancel keeps the previous time', async () => {
+    await turnWheel();
+
+    await pressControl('button', 'Cancel');
+
+    expect(await screen.findByText('10:00')).toBeOnTheScreen();
+  });
 });
 
-test('Cancel keeps the previous time', async () => {
-  await openSettingsRow(/^Time/);
+describe("with the system's dialog", () => {
+  function openDialog(requestTime) {
+    return openTimePicker({presentation: 'dialog', requestTime});
+  }
 
-  await adjustTime('increment');
-  await pressButton('Cancel');
+  test('a confirmed time is saved', async () => {
+    await openDialog(async () => AFTERNOON);
 
-  expect(await screen.findByRole('button', {name: /10:00/})).toBeVisible();
+    expect(await screen.findByText('15:30')).toBeOnTheScreen();
+  });
+
+  test('it opens again after a dismissal', async () => {
+    await openDialog(
+      jest.fn().mockResolvedValueOnce(null).mockResolvedValue(AFTERNOON),
+    );
+
+    await waitFor(async () => {
+      await pressControl('button', /^Time/);
+      expect(screen.getByText('15:30')).toBeOnTheScreen();
+    });
+  });
+
+  test('a failure to open it is reported', async () => {
+    await openDialog(() => Promise.reject(new Error('No activity')));
+
+    expect(await screen.findByText(/^Couldn't open/)).toBeOnTheScreen();
+  });
 });

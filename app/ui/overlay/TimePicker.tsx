@@ -1,15 +1,16 @@
-import {addMinutes} from 'date-fns/addMinutes';
 import {lightFormat} from 'date-fns/lightFormat';
-import {type ReactElement, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {type ReactElement, useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TimePicker as ClockPicker} from 'react-native-paper-dates';
+import {StyleSheet, View} from 'react-native';
 
-import {Dialog} from './Dialog';
-
-const SCREEN_READER_STEP_MINUTES = 15;
-const DIGIT_FONT_SIZE = 44;
-const ADJUST_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
+import {useServices} from '../../providers/hooks';
+import type {
+  DialogTimePicker,
+  InlineTimePicker,
+} from '../../services/platform/timePicker';
+import {spacing} from '../../styles/tokens';
+import {showToast} from '../toast';
+import {ConfirmDialog} from './ConfirmDialog';
 
 interface TimePickerProps {
   isOpen: boolean;
@@ -17,84 +18,77 @@ interface TimePickerProps {
   title: string;
   /** HH:mm. */
   value: string;
-  uses24HourClock: boolean;
   /** Called after `onClose` with HH:mm. */
   onChange(value: string): void;
 }
 
-/** The date is arbitrary but has no daylight saving change. Hour 24 becomes midnight. */
-function createTime(hours: number, minutes: number): Date {
+/** The date is arbitrary but has no daylight saving change. */
+function parseTime(text: string): Date {
+  const [hours, minutes] = text.split(':').map(Number);
   return new Date(2001, 0, 15, hours, minutes);
 }
 
-function OpenTimePicker({
-  onClose,
-  title,
+function serializeTime(time: Date): string {
+  return lightFormat(time, 'HH:mm');
+}
+
+function WheelDialog({
+  picker: {Wheel},
   value,
-  uses24HourClock,
   onChange,
-}: TimePickerProps): ReactElement {
-  const {t, i18n} = useTranslation();
-  const [initialHours, initialMinutes] = value.split(':').map(Number);
-  const [time, setTime] = useState(createTime(initialHours, initialMinutes));
-  const [focusedUnit, setFocusedUnit] = useState<'hours' | 'minutes'>('hours');
-  const timeText = lightFormat(time, 'HH:mm');
-
-  function confirmTime(): void {
-    onClose();
-    onChange(timeText);
-  }
-
-  function adjustTime(actionName: string): void {
-    const direction = actionName === 'increment' ? 1 : -1;
-    setTime(addMinutes(time, direction * SCREEN_READER_STEP_MINUTES));
-  }
-
+  ...dialogProps
+}: TimePickerProps & {picker: InlineTimePicker}): ReactElement {
+  const {t} = useTranslation();
+  const [time, setTime] = useState(() => parseTime(value));
   return (
-    <Dialog
-      isOpen
-      onClose={onClose}
-      title={title}
-      buttons={[
-        {label: t('cancel'), variant: 'secondary', onPress: onClose},
-        {label: t('done'), onPress: confirmTime},
-      ]}>
-      <View>
-        {/* The clock face has no labels, so screen readers get one adjustable control instead. */}
-        <View
-          accessible
-          role="slider"
-          aria-label={title}
-          aria-valuetext={timeText}
-          accessibilityActions={ADJUST_ACTIONS}
-          onAccessibilityAction={event =>
-            adjustTime(event.nativeEvent.actionName)
-          }
-          style={StyleSheet.absoluteFill}
-        />
-        <View aria-hidden style={styles.clock}>
-          <ClockPicker
-            inputType="picker"
-            inputFontSize={DIGIT_FONT_SIZE}
-            locale={i18n.resolvedLanguage}
-            use24HourClock={uses24HourClock}
-            hours={time.getHours()}
-            minutes={time.getMinutes()}
-            focused={focusedUnit}
-            onFocusInput={setFocusedUnit}
-            onChange={({hours, minutes, focused}) => {
-              setTime(createTime(hours, minutes));
-              setFocusedUnit(unit => focused ?? unit);
-            }}
-          />
-        </View>
+    <ConfirmDialog
+      {...dialogProps}
+      confirmLabel={t('done')}
+      onConfirm={() => onChange(serializeTime(time))}>
+      <View style={styles.wheel}>
+        <Wheel value={time} onChange={setTime} />
       </View>
-    </Dialog>
+    </ConfirmDialog>
   );
 }
 
-export function TimePicker(props: TimePickerProps): ReactElement | null {
-  return props.isOpen ? <OpenTimePicker {...props} /> : null;
+/** Opens the system's dialog when it mounts. */
+function SystemDialog({
+  picker,
+  value,
+  onClose,
+  onChange,
+}: TimePickerProps & {picker: DialogTimePicker}): null {
+  const {t} = useTranslation();
+  const requestTime = useEffectEvent(async () => {
+    const time = await picker.requestTime(parseTime(value)).catch(() => {
+      showToast(t('openFailed'));
+      return null;
+    });
+    onClose();
+    if (time !== null) {
+      onChange(serializeTime(time));
+    }
+  });
+  useEffect(() => {
+    void requestTime();
+  }, []);
+  return null;
 }
 
-const styles = StyleSheet.create({clock: {alignItems: 'center'}});
+export function TimePicker(props: TimePickerProps): ReactElement | null {
+  const {timePicker} = useServices();
+  if (!props.isOpen) {
+    return null;
+  }
+  return timePicker.presentation === 'inline' ? (
+    <WheelDialog {...props} picker={timePicker} />
+  ) : (
+    <SystemDialog {...props} picker={timePicker} />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The wheel of iOS has a fixed width, which a narrow dialog's padding would clip.
+  wheel: {marginHorizontal: -spacing.lg, alignItems: 'center'},
+});

@@ -18,6 +18,7 @@ import {
   createBrowserFetch,
   pickBrowserFile,
 } from './browserAdapters';
+import {BrowserTimeWheel} from './BrowserTimeWheel';
 import {persistDisk} from './diskPersistence';
 import {setFontScale} from './fontScale';
 
@@ -61,6 +62,7 @@ export async function startPhone({
     disk,
     clock,
     map: BROWSER_MAP,
+    timePicker: {presentation: 'inline', Wheel: BrowserTimeWheel},
     fetch: createBrowserFetch(serverUrl),
     getFileUri: createBlobUriSource(disk),
     pickFile: pickBrowserFile,

@@ -15,7 +15,7 @@ export function StartTimeSheet({
   setOverlay,
 }: Pick<RouteBuilder, 'overlay' | 'setOverlay'>): ReactElement {
   const {t} = useTranslation('route');
-  const {clock, device} = useServices();
+  const {clock} = useServices();
   const dispatch = useAppDispatch();
   const startTime = useAppSelector(state => selectDraft(state).startTime);
   return (
@@ -43,7 +43,6 @@ export function StartTimeSheet({
         onClose={() => setOverlay(null)}
         title={t('time.title')}
         value={startTime ?? lightFormat(clock.getTimeMs(), 'HH:mm')}
-        uses24HourClock={device.uses24HourClock()}
         onChange={value => dispatch(editDraft({startTime: value}))}
       />
     </>
