@@ -33,6 +33,7 @@ export interface ButtonProps {
   isLoading?: boolean;
   /** Replaces `label` for screen readers. */
   accessibilityLabel?: string;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -46,13 +47,13 @@ export function Button({
   isDisabled = false,
   isLoading = false,
   accessibilityLabel = label,
+  maxFontSizeMultiplier = maxFontScales.text,
   style,
 }: ButtonProps): ReactElement {
   const {colors} = useTheme();
   const {background, foreground} = VARIANT_COLORS[variant];
   const isLargeText = useIsLargeText();
   const floatingStyle = useSurfaceStyle('floating');
-  const isFloating = variant === 'floating';
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -63,7 +64,7 @@ export function Button({
         styles.button,
         isCompact && styles.compact,
         variant === 'text' && styles.text,
-        isFloating && floatingStyle,
+        variant === 'floating' && floatingStyle,
         {backgroundColor: colors[background]},
         style,
       ]}>
@@ -77,9 +78,7 @@ export function Button({
       <Text
         variant={isCompact ? 'secondaryStrong' : 'bodyStrong'}
         color={foreground}
-        maxFontSizeMultiplier={
-          isFloating ? maxFontScales.toolbar : maxFontScales.text
-        }
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}>
         {label}
       </Text>

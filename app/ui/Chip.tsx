@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {useTheme} from '../styles/theme';
-import {radii, sizes, spacing} from '../styles/tokens';
+import {maxFontScales, radii, sizes, spacing} from '../styles/tokens';
 import {ClampedText} from './ClampedText';
 import {Icon, type IconName} from './Icon';
 import {Touchable} from './Touchable';
@@ -55,6 +55,9 @@ export function Chip({
           variant="secondaryStrong"
           color={foreground}
           numberOfLines={1}
+          maxFontSizeMultiplier={
+            isFloating ? maxFontScales.title : maxFontScales.text
+          }
           style={styles.label}>
           {label}
         </ClampedText>
@@ -71,6 +74,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     maxWidth: '100%',
+    paddingVertical: spacing.xs,
     justifyContent: 'center',
   },
   chip: {

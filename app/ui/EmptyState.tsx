@@ -6,11 +6,13 @@ import {spacing} from '../styles/tokens';
 import {Button, type ButtonProps} from './Button';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
+import {useIsLargeText} from './useIsLargeText';
 
 const BADGE_SIZE = 96;
 
 interface EmptyStateProps {
-  icon: IconName;
+  /** Omitted at large text sizes. */
+  icon?: IconName;
   title: string;
   message?: string;
   action?: ButtonProps;
@@ -27,11 +29,14 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const {colors} = useTheme();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.container}>
-      <View style={[styles.badge, {backgroundColor: colors.accentSoft}]}>
-        <Icon name={icon} size={44} color="accent" />
-      </View>
+      {icon && !isLargeText && (
+        <View style={[styles.badge, {backgroundColor: colors.accentSoft}]}>
+          <Icon name={icon} size={44} color="accent" />
+        </View>
+      )}
       <Text role="heading" variant="sheetTitle" style={styles.text}>
         {title}
       </Text>

@@ -39,7 +39,14 @@ export function Notice({
   return (
     <View
       aria-live="polite"
-      style={[styles.notice, {backgroundColor: colors[background]}, style]}>
+      style={[
+        styles.notice,
+        {
+          backgroundColor: colors[background],
+          borderColor: tone === 'neutral' ? colors.divider : colors.transparent,
+        },
+        style,
+      ]}>
       <View
         style={[styles.content, {flexBasis: MIN_MESSAGE_WIDTH * fontScale}]}>
         {icon && <Icon name={icon} size={18} color={foreground} />}
@@ -60,6 +67,7 @@ export function Notice({
 const styles = StyleSheet.create({
   notice: {
     paddingHorizontal: spacing.md,
+    borderWidth: StyleSheet.hairlineWidth,
     borderRadius: radii.card,
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -60,7 +60,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={maxFontScales.text}
+        maxFontSizeMultiplier={maxFontScales.title}
         maxLength={MAX_QUERY_LENGTH}
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.accent}

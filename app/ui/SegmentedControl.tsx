@@ -60,7 +60,7 @@ export function SegmentedControl<Value>({
           style={styles.segment}>
           <Text
             variant="secondaryStrong"
-            maxFontSizeMultiplier={maxFontScales.title}
+            maxFontSizeMultiplier={maxFontScales.toolbar}
             style={styles.label}>
             {option.label}
           </Text>

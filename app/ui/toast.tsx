@@ -5,11 +5,19 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfigParams} from 'react-native-toast-message';
 
 import {useTheme} from '../styles/theme';
-import {durationsMs, radii, shadows, sizes, spacing} from '../styles/tokens';
+import {
+  durationsMs,
+  maxFontScales,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+} from '../styles/tokens';
 import {InlineAction} from './InlineAction';
 import {Text} from './Text';
 import {useCurrentToastOffset} from './toastOffset';
 import type {Action} from './types';
+import {useIsLargeText} from './useIsLargeText';
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 7000;
@@ -21,20 +29,30 @@ function ToastView({
   hide,
 }: ToastConfigParams<{action?: Action}>): ReactElement | null {
   const {colors} = useTheme();
+  const isLargeText = useIsLargeText();
   if (!isVisible) {
     return null;
   }
   return (
     <View
       role="alert"
-      style={[styles.toast, {backgroundColor: colors.inverseSurface}]}>
-      <Text variant="secondary" color="onInverseSurface" style={styles.message}>
+      style={[
+        styles.toast,
+        isLargeText ? styles.column : styles.row,
+        {backgroundColor: colors.inverseSurface},
+      ]}>
+      <Text
+        variant="secondary"
+        color="onInverseSurface"
+        maxFontSizeMultiplier={maxFontScales.title}
+        style={styles.message}>
         {text1}
       </Text>
       {action && (
         <InlineAction
           label={action.label}
           color="inverseAccentText"
+          maxFontSizeMultiplier={maxFontScales.title}
           onPress={() => {
             hide();
             action.onPress();
@@ -80,10 +98,9 @@ const styles = StyleSheet.create({
     maxWidth: '92%',
     paddingHorizontal: spacing.lg,
     borderRadius: radii.field,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.lg,
     boxShadow: shadows.floating,
   },
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.lg},
+  column: {alignItems: 'flex-end'},
   message: {flexShrink: 1, paddingVertical: spacing.md},
 });

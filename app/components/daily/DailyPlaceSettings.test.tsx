@@ -35,14 +35,20 @@ test('the switch requests the permission and schedules notifications', async () 
   );
 });
 
-test('a refusal leaves the switch off, with a hint and a link', async () => {
-  const app = await openSettings({device: {promptAnswer: 'deny'}});
+test('a refusal leaves the switch off, with a hint', async () => {
+  await openSettings({device: {promptAnswer: 'deny'}});
 
   await pressControl('switch', SWITCH_NAME);
+
   await screen.findByText(DENIED_HINT);
+  expect(await findSwitch(false)).toBeOnTheScreen();
+});
+
+test('a blocked permission links to the system settings', async () => {
+  const app = await openEnabledSettings({notificationsPermission: 'blocked'});
+
   await pressControl('button', 'Open Settings');
 
-  expect(await findSwitch(false)).toBeOnTheScreen();
   await waitFor(() => expect(app.records.openedSettings).toHaveLength(1));
 });
 

@@ -17,6 +17,7 @@ import {Icon} from '../../ui/Icon';
 import {Skeleton} from '../../ui/Skeleton';
 import {Text} from '../../ui/Text';
 import {Touchable} from '../../ui/Touchable';
+import {useIsLargeText} from '../../ui/useIsLargeText';
 import {PlacePhoto} from '../place/PlacePhoto';
 import {usePlaceCaption} from '../place/usePlaceCaption';
 
@@ -32,10 +33,30 @@ function PlaceDescription({place}: {place: PlaceEntry}): ReactElement {
   );
 }
 
+function TodayPicture({
+  place,
+  isLoading,
+}: {
+  place: PlaceEntry | undefined;
+  isLoading: boolean;
+}): ReactElement {
+  const {colors} = useTheme();
+  if (place) {
+    return <PlacePhoto place={place} style={styles.photo} />;
+  }
+  return isLoading ? (
+    <Skeleton width={PHOTO_SIZE} height={PHOTO_SIZE} />
+  ) : (
+    <View style={[styles.photo, {backgroundColor: colors.accentSoft}]}>
+      <Icon name="earth" size={36} color="accent" />
+    </View>
+  );
+}
+
 /** A row of a card that opens today's place, and first picks one if there is none. */
 export function TodayPlaceRow(): ReactElement {
   const {t} = useTranslation('daily');
-  const {colors} = useTheme();
+  const isLargeText = useIsLargeText();
   const dispatch = useAppDispatch();
   const place = useAppSelector(selectTodayPick)?.place;
   const requestStatus = useAppSelector(selectRequestStatus);
@@ -49,13 +70,7 @@ export function TodayPlaceRow(): ReactElement {
 
   return (
     <Touchable aria-busy={isLoading} onPress={openPlace} style={styles.row}>
-      {place && <PlacePhoto place={place} style={styles.photo} />}
-      {isLoading && <Skeleton width={PHOTO_SIZE} height={PHOTO_SIZE} />}
-      {!place && !isLoading && (
-        <View style={[styles.photo, {backgroundColor: colors.accentSoft}]}>
-          <Icon name="earth" size={36} color="accent" />
-        </View>
-      )}
+      {!isLargeText && <TodayPicture place={place} isLoading={isLoading} />}
       <View aria-live="polite" style={styles.text}>
         <Text variant="captionStrong" color="accentText">
           {t('today.label')}

@@ -5,6 +5,7 @@ import {findStopIndex} from '../../domain/itinerary/draft';
 import type {PlaceEntry} from '../../domain/place/types';
 import {useAppSelector} from '../../redux/hooks';
 import {selectDraft} from '../../redux/routeSlice';
+import {maxFontScales} from '../../styles/tokens';
 import {Button} from '../../ui/Button';
 import {useAddStop} from './useAddStop';
 import {useRemoveStops} from './useRemoveStops';
@@ -17,11 +18,17 @@ export function AddToRouteButton({place}: {place: PlaceEntry}): ReactElement {
     findStopIndex(selectDraft(state).stops, place),
   );
   return stopIndex === -1 ? (
-    <Button icon="add" label={t('add.label')} onPress={() => addStop(place)} />
+    <Button
+      icon="add"
+      maxFontSizeMultiplier={maxFontScales.toolbar}
+      label={t('add.label')}
+      onPress={() => addStop(place)}
+    />
   ) : (
     <Button
       variant="secondary"
       icon="checkmark"
+      maxFontSizeMultiplier={maxFontScales.toolbar}
       label={t('add.onRoute')}
       accessibilityLabel={t('add.remove')}
       onPress={() => removeStops(stopIndex)}

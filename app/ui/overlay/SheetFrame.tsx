@@ -40,7 +40,11 @@ function SheetBackground({style}: BottomSheetBackgroundProps): ReactElement {
   const {colors} = useTheme();
   return (
     <View
-      style={[style, styles.background, {backgroundColor: colors.surface}]}
+      style={[
+        style,
+        styles.background,
+        {backgroundColor: colors.surface, borderColor: colors.floatingBorder},
+      ]}
     />
   );
 }
@@ -77,7 +81,11 @@ export function SheetFrame({footer, ...props}: SheetFrameProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // The negative margin leaves only the top of the border on screen.
   background: {
+    marginHorizontal: -1,
+    borderWidth: 1,
+    borderBottomWidth: 0,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     boxShadow: shadows.sheet,

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {Cluster} from '../../../domain/clustering/types';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
-import {spacing} from '../../../styles/tokens';
+import {maxFontScales, spacing} from '../../../styles/tokens';
 import {Button} from '../../../ui/Button';
 import {Icon} from '../../../ui/Icon';
 import {useLayoutHeight} from '../../../ui/useLayoutHeight';
@@ -52,6 +52,7 @@ export function MapFooter({
           <Button
             variant="floating"
             isCompact
+            maxFontSizeMultiplier={maxFontScales.toolbar}
             leading={<Icon name="radio-outline" size={22} color="accentText" />}
             label={t('radar')}
             onPress={() => openScreen('Radar')}

@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
-import {radii, sizes, spacing} from '../../../styles/tokens';
+import {maxFontScales, radii, sizes, spacing} from '../../../styles/tokens';
 import {Icon} from '../../../ui/Icon';
 import {Text} from '../../../ui/Text';
 import {Touchable} from '../../../ui/Touchable';
@@ -20,7 +20,11 @@ export const SearchButton = memo(function SearchButtonContent(): ReactElement {
       onPress={() => openScreen('Search')}
       style={[styles.field, floatingStyle]}>
       <Icon name="search" color="textSecondary" />
-      <Text color="textSecondary" numberOfLines={1} style={styles.placeholder}>
+      <Text
+        color="textSecondary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScales.title}
+        style={styles.placeholder}>
         {t('search')}
       </Text>
     </Touchable>

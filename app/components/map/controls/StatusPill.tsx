@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     boxShadow: shadows.floating,
   },
-  message: {flexShrink: 1, paddingVertical: 7},
+  message: {flexShrink: 1, paddingVertical: 7, paddingRight: spacing.xs},
 });
