@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {type LayoutChangeEvent, StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -10,13 +10,22 @@ import {AddToRouteButton} from '../route/AddToRouteButton';
 import {usePlaceMarks} from '../saved/usePlaceMarks';
 import {MarkToggle} from './MarkToggle';
 
-export function PlaceActions({place}: {place: PlaceEntry}): ReactElement {
+interface PlaceActionsProps {
+  place: PlaceEntry;
+  onLayout(event: LayoutChangeEvent): void;
+}
+
+export function PlaceActions({
+  place,
+  onLayout,
+}: PlaceActionsProps): ReactElement {
   const {t} = useTranslation('place');
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const marks = usePlaceMarks(place);
   return (
     <View
+      onLayout={onLayout}
       style={[
         styles.bar,
         {

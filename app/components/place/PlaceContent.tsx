@@ -29,7 +29,7 @@ export function PlaceContent({
       <PlaceHero
         entry={entry}
         isOverMap={isOverMap}
-        place={place}
+        details={details}
         onClose={onClose}
       />
       <PlaceHeading entry={place ?? entry} summary={summary} />
@@ -45,7 +45,6 @@ export function PlaceContent({
 const styles = StyleSheet.create({
   content: {
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.lg,
     gap: spacing.sm,
   },
 });

@@ -15,6 +15,8 @@ import {BearingArrow} from './BearingArrow';
 import {useHeading} from './HeadingProvider';
 
 const MAX_WALKING_MINUTES = 90;
+/** A closer place is within the error of the position, so it has no direction or walking time. */
+const MIN_WALKING_DISTANCE_M = 10;
 
 interface PlaceDistanceProps {
   place: Coordinate;
@@ -39,18 +41,19 @@ export function PlaceDistance({
   const distanceM = getDistanceM(from, place);
   const bearing = getBearing(from, place);
   const walkingMinutes = Math.max(1, getWalkingMinutes(distanceM));
+  const isAway = distanceM >= MIN_WALKING_DISTANCE_M;
   return (
     <View style={styles.line}>
-      <BearingArrow bearing={bearing} />
+      {isAway && <BearingArrow bearing={bearing} />}
       <Text variant="secondaryStrong" color="accentText">
         {formatDistance(distanceM)}
       </Text>
-      {isCompassMissing && (
+      {isAway && isCompassMissing && (
         <Text variant="secondary" color="textSecondary">
           {t(`compassPoints.${getCompassPoint(bearing)}`)}
         </Text>
       )}
-      {showsWalkingTime && walkingMinutes <= MAX_WALKING_MINUTES && (
+      {isAway && showsWalkingTime && walkingMinutes <= MAX_WALKING_MINUTES && (
         <Text variant="secondary" color="textSecondary">
           · {t('walkingTime', {duration: formatDuration(walkingMinutes)})}
         </Text>

@@ -3,15 +3,16 @@ import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
 import {getArticleUrl} from '../../domain/language';
-import type {Place, PlaceEntry} from '../../domain/place/types';
+import type {PlaceEntry} from '../../domain/place/types';
 import {useExternalActions} from '../../providers/useExternalActions';
 import {radii, spacing} from '../../styles/tokens';
-import {IconButton} from '../../ui/IconButton';
+import {PhotoButton} from './photo/PhotoButton';
 import {PhotoCreditLabel} from './photo/PhotoCreditLabel';
 import {PhotoViewer} from './photo/PhotoViewer';
 import {useSharpPhoto} from './photo/useSharpPhoto';
 import {ZoomableImage} from './photo/ZoomableImage';
 import {PlacePhoto} from './PlacePhoto';
+import type {PlaceDetails} from './usePlaceDetails';
 import {usePlacePhoto} from './usePlacePhoto';
 import {useMaxPlaceSheetHeight} from './usePlaceSheetHeight';
 import {useShowOnMap} from './useShowOnMap';
@@ -21,8 +22,7 @@ const ICON_BANNER_HEIGHT = 96;
 
 interface PlaceHeroProps {
   entry: PlaceEntry;
-  /** Null until the details are loaded. */
-  place: Place | null;
+  details: PlaceDetails;
   isOverMap: boolean;
   onClose(): void;
 }
@@ -30,7 +30,7 @@ interface PlaceHeroProps {
 /** The sheet's photo, or a category banner, with the sheet's corner buttons. */
 export function PlaceHero({
   entry,
-  place,
+  details,
   isOverMap,
   onClose,
 }: PlaceHeroProps): ReactElement {
@@ -40,6 +40,8 @@ export function PlaceHero({
   const {uri, isLoading} = usePlacePhoto(entry);
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const [hasZoomed, setHasZoomed] = useState(false);
+  const place = details.status === 'loaded' ? details.place : null;
+  const credit = place?.photoCredit ?? null;
   const sharpUri = useSharpPhoto(hasZoomed || isViewerOpen ? place : null);
   const uris = [uri, sharpUri].filter(source => source !== null);
   const photoHeight = Math.round(
@@ -63,12 +65,11 @@ export function PlaceHero({
           onTap={() => setIsViewerOpen(true)}
         />
       )}
-      {uri !== null && place !== null && (
-        <PhotoCreditLabel credit={place.photoCredit} style={styles.credit} />
+      {uri !== null && details.status !== 'loading' && (
+        <PhotoCreditLabel credit={credit} style={styles.credit} />
       )}
       {uri !== null && (
-        <IconButton
-          variant="floating"
+        <PhotoButton
           icon="expand-outline"
           label={t('photo.open')}
           onPress={() => setIsViewerOpen(true)}
@@ -76,8 +77,7 @@ export function PlaceHero({
         />
       )}
       {!isOverMap && (
-        <IconButton
-          variant="floating"
+        <PhotoButton
           icon="map-outline"
           label={t('showOnMap')}
           onPress={() => showOnMap(entry)}
@@ -85,24 +85,18 @@ export function PlaceHero({
         />
       )}
       <View style={styles.buttons}>
-        <IconButton
-          variant="floating"
+        <PhotoButton
           icon="share-outline"
           label={t('share')}
           onPress={() => shareLink(entry.title, getArticleUrl(entry))}
         />
-        <IconButton
-          variant="floating"
-          icon="close"
-          label={t('common:close')}
-          onPress={onClose}
-        />
+        <PhotoButton icon="close" label={t('common:close')} onPress={onClose} />
       </View>
       {isViewerOpen && uri !== null && (
         <PhotoViewer
           title={entry.title}
           uris={uris}
-          credit={place?.photoCredit ?? null}
+          credit={credit}
           onClose={() => setIsViewerOpen(false)}
         />
       )}
@@ -116,14 +110,18 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     overflow: 'hidden',
   },
-  credit: {position: 'absolute', left: spacing.sm, bottom: 0, maxWidth: '75%'},
-  expand: {position: 'absolute', right: spacing.sm, bottom: spacing.sm},
-  map: {position: 'absolute', top: spacing.sm, left: spacing.sm},
+  credit: {
+    position: 'absolute',
+    left: spacing.sm,
+    bottom: spacing.xs,
+    maxWidth: '75%',
+  },
+  expand: {position: 'absolute', right: spacing.xs, bottom: spacing.xs},
+  map: {position: 'absolute', top: spacing.xs, left: spacing.xs},
   buttons: {
     position: 'absolute',
-    top: spacing.sm,
-    right: spacing.sm,
+    top: spacing.xs,
+    right: spacing.xs,
     flexDirection: 'row',
-    gap: spacing.sm,
   },
 });

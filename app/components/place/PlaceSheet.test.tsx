@@ -44,6 +44,15 @@ test('credits the photo and the text offline', async () => {
   expect(screen.getByText('From Wikipedia · CC BY-SA 4.0')).toBeOnTheScreen();
 });
 
+test('credits the photo while its author is unknown', async () => {
+  const {app, pin} = await renderMap();
+  app.server.setInterceptor(({kind}) =>
+    kind === 'api' ? {type: 'status', status: 403} : undefined,
+  );
+  fireEvent.press(pin);
+  expect(await screen.findByText('Wikimedia Commons')).toBeOnTheScreen();
+});
+
 test('the article link escapes the title', async () => {
   const app = await openSheet();
   fireEvent.press(screen.getByRole('link', {name: 'Read full article'}));

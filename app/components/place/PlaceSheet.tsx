@@ -1,5 +1,6 @@
 import {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
 
 import {getPlaceKey} from '../../domain/place/identity';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
@@ -11,6 +12,7 @@ import {
 import {SHEET_HANDLE_HEIGHT} from '../../ui/overlay/SheetFrame';
 import {SheetOverlay} from '../../ui/overlay/SheetOverlay';
 import {useToastOffset} from '../../ui/toastOffset';
+import {useLayoutHeight} from '../../ui/useLayoutHeight';
 import {PlaceActions} from './PlaceActions';
 import {PlaceContent} from './PlaceContent';
 import {
@@ -27,6 +29,7 @@ export function PlaceSheet({isOverMap}: {isOverMap: boolean}): ReactElement {
   const place = useAppSelector(selectSelectedPlace);
   const maxHeight = useMaxPlaceSheetHeight();
   const height = usePlaceSheetHeight();
+  const [footerHeight, onFooterLayout] = useLayoutHeight(0);
   useToastOffset(place ? height : null);
 
   function closeSheet(): void {
@@ -42,11 +45,12 @@ export function PlaceSheet({isOverMap}: {isOverMap: boolean}): ReactElement {
       hasBackdrop={!isOverMap}
       maxDynamicContentSize={maxHeight}
       snapPoints={SNAP_POINTS}
-      footer={place && <PlaceActions place={place} />}>
+      footer={
+        place && <PlaceActions place={place} onLayout={onFooterLayout} />
+      }>
       {place && (
         <BottomSheetScrollView
           key={getPlaceKey(place)}
-          enableFooterMarginAdjustment
           onContentSizeChange={(_width, contentHeight) =>
             dispatch(sheetContentMeasured(contentHeight + SHEET_HANDLE_HEIGHT))
           }>
@@ -55,6 +59,8 @@ export function PlaceSheet({isOverMap}: {isOverMap: boolean}): ReactElement {
             isOverMap={isOverMap}
             onClose={closeSheet}
           />
+          {/* The footer floats over the content. */}
+          <View style={{height: footerHeight}} />
         </BottomSheetScrollView>
       )}
     </SheetOverlay>

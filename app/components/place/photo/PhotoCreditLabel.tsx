@@ -38,7 +38,8 @@ export function PhotoCreditLabel({
           isExpanded ? maxFontScales.text : maxFontScales.toolbar
         }
         numberOfLines={isExpanded ? 4 : 1}
-        ellipsizeMode={isExpanded ? 'tail' : 'middle'}>
+        ellipsizeMode={isExpanded ? 'tail' : 'middle'}
+        style={styles.text}>
         {text}
       </Text>
     </View>
@@ -58,6 +59,7 @@ export function PhotoCreditLabel({
 
 const styles = StyleSheet.create({
   target: {minHeight: sizes.touchTarget, justifyContent: 'center'},
+  text: {textAlign: 'center'},
   label: {
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
