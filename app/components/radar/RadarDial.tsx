@@ -8,8 +8,12 @@ import type {Circle} from '../../domain/geo/types';
 import {getPlaceKey} from '../../domain/place/identity';
 import type {RadarHit} from '../../domain/radar/findPlacesInRange';
 import {layOutDial} from '../../domain/radar/layOutDial';
+import {useAppDispatch} from '../../redux/hooks';
+import {placeSelected} from '../../redux/selectionSlice';
 import {useTheme} from '../../styles/theme';
+import {sizes} from '../../styles/tokens';
 import {Text} from '../../ui/Text';
+import {Touchable} from '../../ui/Touchable';
 import {PhotoPin} from '../map/PhotoPin';
 import {useHeading} from '../place/HeadingProvider';
 import {DialFace} from './DialFace';
@@ -26,13 +30,14 @@ interface RadarDialProps {
   range: Circle | null;
 }
 
-/** Turns with the compass. It is a picture: the list below holds the controls. */
+/** Turns with the compass. To screen readers it is one picture, as the list below holds the same places. */
 export const RadarDial = memo(function RadarDialContent({
   hits,
   range,
 }: RadarDialProps): ReactElement {
   const {t} = useTranslation('radar');
   const {colors} = useTheme();
+  const dispatch = useAppDispatch();
   const heading = useHeading();
   const {height} = useWindowDimensions();
   const size = Math.min(
@@ -80,7 +85,14 @@ export const RadarDial = memo(function RadarDialContent({
               {left: center + x, top: center + y},
               uprightStyle,
             ]}>
-            <PhotoPin place={place} diameter={PHOTO_SIZE} />
+            <Touchable
+              aria-hidden
+              tabIndex={-1}
+              testID="dial-photo"
+              hitSlop={(sizes.touchTarget - PHOTO_SIZE) / 2}
+              onPress={() => dispatch(placeSelected(place))}>
+              <PhotoPin place={place} diameter={PHOTO_SIZE} />
+            </Touchable>
           </Animated.View>
         ))}
       </Animated.View>

@@ -53,7 +53,7 @@ export function RadarHeader({radar}: {radar: Radar}): ReactElement {
   const hasList = isWaiting || status === 'listing';
   return (
     <View>
-      {hasList && <RadarDial hits={hits} range={radar.range} />}
+      <RadarDial hits={hits} range={radar.range} />
       <View style={styles.radii}>
         <SegmentedControl
           label={t('radius')}

@@ -13,7 +13,7 @@ import {EmptyState} from '../../ui/EmptyState';
 import {PlaceRowSkeletons} from '../place/PlaceRowSkeletons';
 import type {Radar} from './useRadar';
 
-/** What Radar shows in each state that has no rows. */
+/** What Radar shows in each state that has no rows. Below the dial, a message needs no icon. */
 export function RadarPlaceholder({radar}: {radar: Radar}): ReactElement {
   const {t} = useTranslation(['radar', 'common']);
   const dispatch = useAppDispatch();
@@ -56,7 +56,6 @@ export function RadarPlaceholder({radar}: {radar: Radar}): ReactElement {
     case 'failed':
       return (
         <EmptyState
-          icon="alert-circle-outline"
           title={t('failed.title')}
           message={t('failed.message')}
           action={{label: t('common:retry'), onPress: radar.retry}}
@@ -65,7 +64,6 @@ export function RadarPlaceholder({radar}: {radar: Radar}): ReactElement {
     case 'outsideRegions':
       return (
         <EmptyState
-          icon="cloud-offline-outline"
           title={t('outsideRegions.title')}
           message={t('outsideRegions.message')}
           action={{
@@ -77,7 +75,6 @@ export function RadarPlaceholder({radar}: {radar: Radar}): ReactElement {
     case 'empty':
       return (
         <EmptyState
-          icon="radio-outline"
           title={t('empty.title', {radius: formatDistance(radar.radiusM)})}
           message={t('empty.message')}
           action={

@@ -44,21 +44,42 @@ test('starts with the radius from the settings', async () => {
   expect(await screen.findByText('3 places')).toBeVisible();
 });
 
-test('refreshes after a move of 50 m and not before', async () => {
+test('refreshes after a move of over 50 m', async () => {
+  const app = await openRadar();
+  await screen.findByText('200 m');
+  app.device.setState({position: getPointNorth(60)});
+  expect(await screen.findByText('140 m')).toBeVisible();
+});
+
+test('keeps its distances after a move of under 50 m', async () => {
   const app = await openRadar();
   await screen.findByText('200 m');
   app.device.setState({position: getPointNorth(40)});
   fireEvent.press(screen.getByRole('radio', {name: '2 km'}));
   await screen.findByText('3 places');
   expect(screen.getByText('200 m')).toBeVisible();
+});
 
-  app.device.setState({position: getPointNorth(60)});
-  expect(await screen.findByText('140 m')).toBeVisible();
+test('a photo on the dial opens its place', async () => {
+  await openRadar({places: [{...PLACES[1], photo: {}}]});
+  fireEvent.press(await screen.findByTestId('dial-photo', {hidden: true}));
+  expect(
+    await screen.findByRole('heading', {name: 'Famous Temple'}),
+  ).toBeOnTheScreen();
 });
 
 test('without a compass the direction is text', async () => {
   await openRadar({places: [PLACES[0]], device: {heading: null}});
   expect(await screen.findByText('north')).toBeVisible();
+});
+
+test("a place at the user's position has no direction", async () => {
+  await openRadar({
+    places: [PLACES[0]],
+    device: {heading: null, position: getPointNorth(200)},
+  });
+  await screen.findByText('0 m');
+  expect(screen.queryByText('north')).toBeNull();
 });
 
 test('an arrow turns by 2° when the heading goes from 359° to 1°', async () => {

@@ -23,11 +23,9 @@ function RadarContent(): ReactElement {
     paddingHorizontal: spacing.lg,
     paddingBottom: insets.bottom + spacing.sm,
   };
-  if (radar.status !== 'listing') {
-    const hasHeader = radar.status !== 'denied' && radar.status !== 'noFix';
+  if (radar.status === 'denied' || radar.status === 'noFix') {
     return (
       <ScrollView contentContainerStyle={[styles.placeholder, contentStyle]}>
-        {hasHeader && <RadarHeader radar={radar} />}
         <RadarPlaceholder radar={radar} />
       </ScrollView>
     );
@@ -42,6 +40,7 @@ function RadarContent(): ReactElement {
         </View>
       )}
       ListHeaderComponent={<RadarHeader radar={radar} />}
+      ListEmptyComponent={<RadarPlaceholder radar={radar} />}
       // By default the list would scroll after its first row when the order changes.
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       contentContainerStyle={contentStyle}
