@@ -6,7 +6,7 @@ import {getLanguage} from '../../domain/language';
 import {useUpdateSettings} from '../../providers/useUpdateSettings';
 import {useAppSelector} from '../../redux/hooks';
 import {selectLanguage} from '../../redux/settingsSlice';
-import {spacing} from '../../styles/tokens';
+import {sizes} from '../../styles/tokens';
 import {Chip} from '../../ui/Chip';
 import {LanguageSheet} from '../settings/LanguageSheet';
 
@@ -38,5 +38,10 @@ export function LanguageChoice(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  choice: {marginTop: spacing.md, alignItems: 'center'},
+  // As high as the button that replaces it on the later panels.
+  choice: {
+    minHeight: sizes.button,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
 });

@@ -5,10 +5,10 @@ import Animated, {FadeIn} from 'react-native-reanimated';
 
 import {durationsMs, spacing} from '../../styles/tokens';
 import {Text} from '../../ui/Text';
+import {useIsLargeText} from '../../ui/useIsLargeText';
 import {DailyIllustration} from './illustrations/DailyIllustration';
 import {LocationIllustration} from './illustrations/LocationIllustration';
 import {PurposeIllustration} from './illustrations/PurposeIllustration';
-import {LanguageChoice} from './LanguageChoice';
 import type {PanelName} from './useOnboarding';
 
 const ILLUSTRATIONS = {
@@ -20,6 +20,8 @@ const ILLUSTRATIONS = {
 /** The illustration takes the height that the text leaves. */
 export function OnboardingPanel({panel}: {panel: PanelName}): ReactElement {
   const {t} = useTranslation('onboarding');
+  const isLargeText = useIsLargeText();
+  const title = t(`${panel}.title`);
   const Illustration = ILLUSTRATIONS[panel];
   return (
     <Animated.View
@@ -30,13 +32,13 @@ export function OnboardingPanel({panel}: {panel: PanelName}): ReactElement {
       </View>
       <View aria-live="polite" style={styles.text}>
         <Text role="heading" variant="screenTitle" style={styles.centered}>
-          {t(`${panel}.title`)}
+          {/* Large text wraps before the title's own line break. */}
+          {isLargeText ? title.replace('\n', ' ') : title}
         </Text>
         <Text color="textSecondary" style={styles.centered}>
           {t(`${panel}.message`)}
         </Text>
       </View>
-      {panel === 'purpose' && <LanguageChoice />}
     </Animated.View>
   );
 }

@@ -8,6 +8,7 @@ import {useTheme} from '../../styles/theme';
 import {spacing} from '../../styles/tokens';
 import {Button} from '../../ui/Button';
 import {IconButton} from '../../ui/IconButton';
+import {LanguageChoice} from './LanguageChoice';
 import {OnboardingPanel} from './OnboardingPanel';
 import {PanelDots} from './PanelDots';
 import {useOnboarding} from './useOnboarding';
@@ -38,20 +39,16 @@ export function OnboardingScreen(): ReactElement {
         </GestureDetector>
       </ScrollView>
       <View
-        style={[
-          styles.footer,
-          {
-            paddingBottom:
-              insets.bottom + (isFirstPanel ? spacing.xl : spacing.sm),
-          },
-        ]}>
+        style={[styles.footer, {paddingBottom: insets.bottom + spacing.sm}]}>
         <PanelDots panel={panel} />
         <Button
           label={t(`${panel}.accept`)}
           isDisabled={isPrompting}
           onPress={acceptPanel}
         />
-        {!isFirstPanel && (
+        {isFirstPanel ? (
+          <LanguageChoice />
+        ) : (
           <Button
             variant="text"
             label={t('decline')}

@@ -1,14 +1,35 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 
 import {useTheme} from '../../styles/theme';
-import {spacing} from '../../styles/tokens';
+import {durationsMs, spacing} from '../../styles/tokens';
 import {PANELS, type PanelName} from './useOnboarding';
+
+const DOT_SIZE = 7;
+const CURRENT_DOT_WIDTH = 22;
+
+function Dot({isCurrent}: {isCurrent: boolean}): ReactElement {
+  const {colors} = useTheme();
+  const widthStyle = useAnimatedStyle(() => ({
+    width: withTiming(isCurrent ? CURRENT_DOT_WIDTH : DOT_SIZE, {
+      duration: durationsMs.medium,
+    }),
+  }));
+  return (
+    <Animated.View
+      style={[
+        styles.dot,
+        {backgroundColor: isCurrent ? colors.accent : colors.track},
+        widthStyle,
+      ]}
+    />
+  );
+}
 
 export function PanelDots({panel}: {panel: PanelName}): ReactElement {
   const {t} = useTranslation('onboarding');
-  const {colors} = useTheme();
   return (
     <View
       accessible
@@ -19,14 +40,7 @@ export function PanelDots({panel}: {panel: PanelName}): ReactElement {
       })}
       style={styles.dots}>
       {PANELS.map(name => (
-        <View
-          key={name}
-          style={[
-            styles.dot,
-            name === panel && styles.current,
-            {backgroundColor: name === panel ? colors.accent : colors.track},
-          ]}
-        />
+        <Dot key={name} isCurrent={name === panel} />
       ))}
     </View>
   );
@@ -39,6 +53,5 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: 6,
   },
-  dot: {width: 7, height: 7, borderRadius: 4},
-  current: {width: 22},
+  dot: {height: DOT_SIZE, borderRadius: DOT_SIZE / 2},
 });
