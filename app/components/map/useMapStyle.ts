@@ -6,10 +6,6 @@ import {selectIsOnline} from '../../redux/deviceSlice';
 import {useAppSelector} from '../../redux/hooks';
 import type {MapSource} from '../../services/mapSource/types';
 import {createMapStyle, type MapStyle} from '../../styles/map/createMapStyle';
-import {
-  DARK_MAP_PALETTE,
-  LIGHT_MAP_PALETTE,
-} from '../../styles/map/mapPalettes';
 import {useTheme} from '../../styles/theme';
 import {useRegionSelector} from '../regions/regionSelectors';
 
@@ -18,7 +14,7 @@ export function useMapStyle(
   source: MapSource | null,
   viewport: Viewport,
 ): MapStyle {
-  const {isDark} = useTheme();
+  const {mapPalette} = useTheme();
   const isOnline = useAppSelector(selectIsOnline);
   const packTemplate = useRegionSelector(regions =>
     getPackTemplate(regions, viewport, isOnline),
@@ -27,11 +23,7 @@ export function useMapStyle(
     source && {...source, tileTemplate: packTemplate ?? source.tileTemplate},
   );
   return useMemo(
-    () =>
-      createMapStyle(
-        isDark ? DARK_MAP_PALETTE : LIGHT_MAP_PALETTE,
-        JSON.parse(sourceJson),
-      ),
-    [isDark, sourceJson],
+    () => createMapStyle(mapPalette, JSON.parse(sourceJson)),
+    [mapPalette, sourceJson],
   );
 }

@@ -3,17 +3,13 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 
-import {
-  DARK_MAP_PALETTE,
-  LIGHT_MAP_PALETTE,
-} from '../../../styles/map/mapPalettes';
 import {useTheme} from '../../../styles/theme';
 import {spacing} from '../../../styles/tokens';
 
 /** Fades the map's labels and dots under the status bar, so that the clock stays legible. */
 export const StatusBarScrim = memo(
   function StatusBarScrimContent(): ReactElement {
-    const {land} = useTheme().isDark ? DARK_MAP_PALETTE : LIGHT_MAP_PALETTE;
+    const {land} = useTheme().mapPalette;
     const height = useSafeAreaInsets().top + spacing.lg;
     return (
       <View aria-hidden style={[styles.scrim, {height}]}>

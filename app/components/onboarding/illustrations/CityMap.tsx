@@ -2,10 +2,6 @@ import type {ReactElement} from 'react';
 import {Circle, G, Path, Rect} from 'react-native-svg';
 
 import {createSeededRandom} from '../../../domain/random';
-import {
-  DARK_MAP_PALETTE,
-  LIGHT_MAP_PALETTE,
-} from '../../../styles/map/mapPalettes';
 import {useTheme} from '../../../styles/theme';
 import {CANVAS_HEIGHT, CANVAS_WIDTH} from './Canvas';
 import {PAINT} from './palette';
@@ -57,7 +53,7 @@ function createTreesPath(): string {
 
 /** An imaginary town in the colours of the app's map. */
 export function CityMap(): ReactElement {
-  const palette = useTheme().isDark ? DARK_MAP_PALETTE : LIGHT_MAP_PALETTE;
+  const palette = useTheme().mapPalette;
   const streets = [
     ...STREET_XS.map(x => `M${x}-60V600`),
     ...STREET_YS.map(y => `M-90 ${y}H480`),
