@@ -5,6 +5,7 @@ import {
   getButton,
   getPlacePosition,
   getStopRows,
+  moveFirstStopLater,
   planDay,
   readStopTitles,
   saveRoute,
@@ -116,7 +117,7 @@ scene('walk', async ({app, page, server, capture}) => {
   await getButton(page, 'Keep walking').click();
   await getButton(page, 'Back').click();
   await capture('route-walking');
-  await getButton(page, /^Walk in progress/).click();
+  await getButton(page, 'Resume walk').click();
   for (const title of titles.slice(1)) {
     await app.setDevice({position: getPlacePosition(server, title)});
     await getButton(page, 'Continue').click();
@@ -134,4 +135,16 @@ scene('walk without location', async ({app, page, capture}) => {
   await app.setDevice({isForeground: false, locationPermission: 'blocked'});
   await app.setDevice({isForeground: true});
   await capture('walk-denied');
+});
+
+scene('route changed during a walk', async ({app, page, capture}) => {
+  await app.launch({timeMs: MORNING_MS});
+  await openMainTab(page, 'Route');
+  await planDay(page);
+  await getButton(page, 'Start walk').click();
+  await getButton(page, 'Back').click();
+  await moveFirstStopLater(page);
+  await capture('route-changed-while-walking');
+  await getButton(page, 'Start walk').click();
+  await capture('route-replace-walk');
 });

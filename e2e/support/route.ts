@@ -30,7 +30,7 @@ export async function readStopTitles(page: Page): Promise<string[]> {
 }
 
 /** Searches in the open picker and chooses the place with `title`. */
-export async function pickPlace(page: Page, title: string): Promise<void> {
+async function pickPlace(page: Page, title: string): Promise<void> {
   const picker = page.getByRole('dialog');
   await picker.getByRole('searchbox').fill(title);
   await picker.getByText(title, {exact: true}).click();
@@ -45,6 +45,12 @@ export async function addStops(
     await getButton(page, /^(Choose stops|Add a stop)$/).click();
     await pickPlace(page, title);
   }
+}
+
+export async function moveFirstStopLater(page: Page): Promise<void> {
+  await getStopRows(page).first().click();
+  await getButton(page, 'Move later').click();
+  await getButton(page, 'Close').click();
 }
 
 export async function setAvailableTime(

@@ -163,6 +163,15 @@ describe('limits', () => {
       screen.getByText('Place 9 is 259 km away, too far to walk.'),
     ).toBeOnTheScreen();
   });
+
+  test('a stop that is too far to walk has no arrival time', async () => {
+    const farStop = {place: createPlaceAt(9, 200_000), dwellMin: 20};
+    await renderRoute({draft: {stops: [...createStops(1), farStop]}});
+
+    expect(
+      screen.getByLabelText('Stop 2, Place 9, 259 km away · stay 20 min'),
+    ).toBeOnTheScreen();
+  });
 });
 
 describe('start', () => {

@@ -8,7 +8,7 @@ import {selectWalk} from '../../redux/routeSlice';
 import {spacing} from '../../styles/tokens';
 import {BuilderMap} from './builder/BuilderMap';
 import {BuilderSheet} from './builder/BuilderSheet';
-import {PlanInvitation} from './builder/PlanInvitation';
+import {EmptyRoutePanel} from './builder/EmptyRoutePanel';
 import {useRouteBuilder} from './builder/useRouteBuilder';
 import {TRAY_HEIGHT, WalkTray} from './RouteTray';
 import {BuilderOverlays} from './sheets/BuilderOverlays';
@@ -19,20 +19,24 @@ export function RouteScreen(): ReactElement {
   const plan = useAppSelector(selectPlan);
   const schedule = useAppSelector(selectSchedule);
   const isWalking = useAppSelector(state => selectWalk(state) !== null);
+  // The sheet has its own button for the walk of the draft.
+  const showsTray = isWalking && !builder.isWalkResumable;
   const [coveredHeight, setCoveredHeight] = useState(0);
   const trayTop = insets.top + spacing.sm;
   return (
     <View style={styles.screen}>
       <BuilderMap
         plan={plan}
-        topInset={isWalking ? trayTop + TRAY_HEIGHT : insets.top}
+        topInset={showsTray ? trayTop + TRAY_HEIGHT : insets.top}
         bottomInset={coveredHeight}
       />
-      <View style={[styles.tray, {top: trayTop}]}>
-        <WalkTray />
-      </View>
+      {showsTray && (
+        <View style={[styles.tray, {top: trayTop}]}>
+          <WalkTray />
+        </View>
+      )}
       {schedule === null ? (
-        <PlanInvitation builder={builder} onHeightChange={setCoveredHeight} />
+        <EmptyRoutePanel builder={builder} onHeightChange={setCoveredHeight} />
       ) : (
         <BuilderSheet
           builder={builder}

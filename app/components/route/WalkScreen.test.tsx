@@ -15,6 +15,14 @@ async function startWalk(options: Parameters<typeof renderRoute>[0] = {}) {
   return app;
 }
 
+async function startWalkAndReorder() {
+  await startWalk();
+  await pressButton('Back');
+  await pressButton(/^Stop 1, Place 1, arrive/);
+  await pressButton('Move later');
+  await pressButton('Close');
+}
+
 async function passStop() {
   await pressButton("I'm here");
   await pressButton('Continue');
@@ -134,13 +142,17 @@ test('the builder resumes the walk of an unchanged route', async () => {
 });
 
 test('asks before a new walk replaces the one in progress', async () => {
-  await startWalk();
-  await pressButton('Back');
-  await pressButton(/^Stop 1, Place 1, arrive/);
-  await pressButton('Move later');
-  await pressButton('Close');
+  await startWalkAndReorder();
 
   await pressButton('Start walk');
 
   expect(await screen.findByText('Start a new walk?')).toBeOnTheScreen();
+});
+
+test('the builder links to the walk of a route that has since changed', async () => {
+  await startWalkAndReorder();
+
+  await pressButton('Walk in progress, Next: Place 1');
+
+  expect(await screen.findByText('Planned for 10:10')).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import {StyleSheet} from 'react-native';
 import {spacing} from '../../styles/tokens';
 import {Screen} from '../../ui/Screen';
 import {HeadingProvider} from '../place/HeadingProvider';
-import {ItineraryList} from '../route/ItineraryList';
+import {ItineraryList} from '../route/itineraries/ItineraryList';
 import {DataProblemNotice} from './DataProblemNotice';
 import {FavouriteList} from './FavouriteList';
 import {SeenList} from './SeenList';

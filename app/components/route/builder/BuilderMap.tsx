@@ -1,10 +1,13 @@
 import {useIsFocused} from '@react-navigation/native';
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 
 import {PIN_DIAMETERS} from '../../../domain/clustering/pinGeometry';
-import {getViewportPoint} from '../../../domain/geo/mercator';
-import type {Coordinate, Viewport} from '../../../domain/geo/types';
-import {getLeg, type RoutePlan} from '../../../domain/itinerary/schedule';
+import type {Coordinate} from '../../../domain/geo/types';
+import {
+  getLeg,
+  getRouteLine,
+  type RoutePlan,
+} from '../../../domain/itinerary/schedule';
 import type {RouteStop} from '../../../domain/itinerary/types';
 import {getPlaceKey} from '../../../domain/place/identity';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
@@ -12,11 +15,10 @@ import {selectStartCoordinate} from '../../../redux/route/selectors';
 import {selectDraft} from '../../../redux/routeSlice';
 import {placeSelected} from '../../../redux/selectionSlice';
 import {PlaceMarker} from '../../map/PlaceMarker';
-import {RouteLine, StopMarker} from '../RouteLayers';
-import {RouteMap} from '../RouteMap';
+import {RouteLine} from '../map/RouteLine';
+import {RouteMap} from '../map/RouteMap';
 import {useBrowsedCenter} from '../useBrowsedCenter';
 import {useNearbySights} from '../useNearbySights';
-import {getStopVariants} from './getStopVariants';
 
 const PREVIEW_SIGHT_COUNT = 7;
 
@@ -45,10 +47,6 @@ export function BuilderMap({plan, ...insets}: BuilderMapProps): ReactElement {
     PREVIEW_SIGHT_COUNT,
   );
   const places = plan?.stops.map(stop => stop.place) ?? sights;
-  const [viewport, setViewport] = useState<Viewport | null>(null);
-  const variants =
-    viewport &&
-    getStopVariants(places.map(place => getViewportPoint(viewport, place)));
   const focusKey = [
     start !== null,
     startChoice.kind === 'place'
@@ -60,20 +58,14 @@ export function BuilderMap({plan, ...insets}: BuilderMapProps): ReactElement {
     <RouteMap
       {...insets}
       pinRadius={PIN_DIAMETERS.photo / 2}
-      onViewportChange={setViewport}
+      stops={
+        plan?.stops.map(({place}, index) => ({place, number: index + 1})) ?? []
+      }
       focusPoints={
         plan ? getPlanPoints(plan) : [...(start ? [start] : []), ...sights]
       }
       focusKey={focusKey}>
-      {plan && <RouteLine plan={plan} />}
-      {plan?.stops.map(({place}, index) => (
-        <StopMarker
-          key={getPlaceKey(place)}
-          place={place}
-          number={index + 1}
-          variant={variants?.[index] ?? 'photo'}
-        />
-      ))}
+      {plan && <RouteLine start={plan.start} points={getRouteLine(plan)} />}
       {sights.map(place => (
         <PlaceMarker
           key={getPlaceKey(place)}

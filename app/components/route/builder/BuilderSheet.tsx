@@ -1,4 +1,4 @@
-import {type ReactElement, useEffect} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import Animated, {useAnimatedRef} from 'react-native-reanimated';
@@ -9,19 +9,19 @@ import {spacing} from '../../../styles/tokens';
 import {ButtonBar} from '../../../ui/ButtonBar';
 import {SheetFrame} from '../../../ui/overlay/SheetFrame';
 import {useLayoutHeight} from '../../../ui/useLayoutHeight';
-import {RouteExtras} from './RouteExtras';
+import {StopListFooter} from './StopListFooter';
 import {RouteNotices} from './RouteNotices';
 import {RouteOptions} from './RouteOptions';
 import {RouteSummary} from './RouteSummary';
 import {StopList} from './StopList';
 import {SummaryContext, SummaryHandle} from './SummaryHandle';
 import type {RouteBuilder} from './useRouteBuilder';
-import {RESTING_INDEX, useSheetLayout} from './useSheetLayout';
+import {DEFAULT_SNAP_INDEX, useSheetLayout} from './useSheetLayout';
 
 interface BuilderSheetProps {
   builder: RouteBuilder;
   schedule: Schedule;
-  /** Reports the height of the map that the sheet and its buttons cover, up to the resting height. */
+  /** Reports the height of the map that the sheet and its buttons cover, up to the default height. */
   onHeightChange(height: number): void;
 }
 
@@ -36,13 +36,15 @@ export function BuilderSheet({
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const {hiddenHeight, ...layout} = useSheetLayout();
   const [buttonsHeight, onButtonsLayout] = useLayoutHeight(0);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const dividerColor = isScrolled ? colors.divider : colors.transparent;
   const coveredHeight = layout.coveredHeight + buttonsHeight;
   useEffect(
     () => onHeightChange(coveredHeight),
     [coveredHeight, onHeightChange],
   );
 
-  const {isOrderSettled, hasEnoughStops} = builder;
+  const {isOrderConfirmed, hasEnoughStops} = builder;
   return (
     <>
       <View onLayout={layout.onAreaLayout} style={styles.area}>
@@ -54,7 +56,7 @@ export function BuilderSheet({
           }>
           <SheetFrame
             key={layout.sheetKey}
-            index={RESTING_INDEX}
+            index={DEFAULT_SNAP_INDEX}
             snapPoints={layout.snapPoints}
             animateOnMount={false}
             enableDynamicSizing={false}
@@ -63,6 +65,10 @@ export function BuilderSheet({
             onChange={layout.onSnap}>
             <Animated.ScrollView
               ref={scrollRef}
+              onScroll={({nativeEvent}) =>
+                setIsScrolled(nativeEvent.contentOffset.y > 0)
+              }
+              style={[styles.list, {borderColor: dividerColor}]}
               contentContainerStyle={{paddingBottom: hiddenHeight}}>
               <View style={styles.options}>
                 <RouteOptions onOpen={builder.setOverlay} />
@@ -76,7 +82,7 @@ export function BuilderSheet({
                 scrollRef={scrollRef}
                 hiddenHeight={hiddenHeight}
               />
-              <RouteExtras builder={builder} schedule={schedule} />
+              <StopListFooter builder={builder} schedule={schedule} />
             </Animated.ScrollView>
           </SheetFrame>
         </SummaryContext>
@@ -92,14 +98,14 @@ export function BuilderSheet({
             {
               icon: 'sparkles',
               label: t('optimize.label'),
-              variant: isOrderSettled ? 'secondary' : 'filled',
+              variant: isOrderConfirmed ? 'secondary' : 'filled',
               isDisabled: !hasEnoughStops,
               onPress: builder.optimizeOrder,
             },
             {
               icon: 'walk',
               label: t(builder.isWalkResumable ? 'walk.resume' : 'walk.start'),
-              variant: isOrderSettled ? 'filled' : 'secondary',
+              variant: isOrderConfirmed ? 'filled' : 'secondary',
               isDisabled: !hasEnoughStops,
               onPress: builder.requestWalk,
             },
@@ -112,6 +118,7 @@ export function BuilderSheet({
 
 const styles = StyleSheet.create({
   area: {flex: 1, pointerEvents: 'box-none'},
+  list: {borderTopWidth: StyleSheet.hairlineWidth},
   options: {
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.xs,

@@ -1,9 +1,10 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {COUNT_BADGE_SIZE} from '../../../domain/clustering/pinGeometry';
 import type {PlaceEntry} from '../../../domain/place/types';
 import {radii} from '../../../styles/tokens';
-import {PinCountBadge} from '../../map/pins/PinBadges';
+import {NumberBadge} from '../../../ui/NumberBadge';
 import {PlacePhoto} from '../../place/PlacePhoto';
 
 interface NumberedPhotoProps {
@@ -25,14 +26,16 @@ export function NumberedPhoto({
         iconSize={size * 0.45}
         style={[styles.photo, {width: size, height: size}]}
       />
-      <View style={styles.badge}>
-        <PinCountBadge text={String(number)} />
-      </View>
+      <NumberBadge
+        text={String(number)}
+        diameter={COUNT_BADGE_SIZE}
+        style={styles.badge}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   photo: {borderRadius: radii.thumbnail},
-  badge: {position: 'absolute', top: -7, left: -17, width: 32},
+  badge: {position: 'absolute', top: -5, left: -5},
 });

@@ -79,18 +79,11 @@ function ScheduleNotice({
 }
 
 export function RouteNotices(props: RouteNoticesProps): ReactElement {
-  const {t} = useTranslation('route');
   return (
     <>
       <WriteFailureNotice />
       <StartNotice />
       <ScheduleNotice {...props} />
-      {props.schedule.stops.length < MIN_STOP_COUNT && (
-        <Notice
-          icon="information-circle-outline"
-          message={t('notices.tooFew', {count: MIN_STOP_COUNT})}
-        />
-      )}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
 import {useFormatters} from '../../../providers/useFormatters';
@@ -8,6 +8,7 @@ import {useAppSelector} from '../../../redux/hooks';
 import {selectDraft} from '../../../redux/routeSlice';
 import {spacing} from '../../../styles/tokens';
 import {Chip} from '../../../ui/Chip';
+import {useIsLargeText} from '../../../ui/useIsLargeText';
 import type {BuilderOverlay} from './useBuilderOverlay';
 import {useRouteClock} from './useRouteClock';
 
@@ -21,7 +22,7 @@ export function RouteOptions({
 }): ReactElement {
   const {t} = useTranslation('route');
   const {formatDuration} = useFormatters();
-  const {fontScale} = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const getClockTime = useRouteClock();
   const {start, startTime, availableMinutes} = useAppSelector(selectDraft);
   const isLocationDenied = useAppSelector(selectLocationStatus) === 'denied';
@@ -37,7 +38,7 @@ export function RouteOptions({
     }
   }
 
-  const chips = [
+  const options = [
     {
       overlay: 'start',
       icon:
@@ -55,28 +56,35 @@ export function RouteOptions({
       label: formatDuration(availableMinutes),
     },
   ] as const;
-  return (
+  const chips = options.map(({overlay, icon, label}) => (
+    <View key={overlay} style={isLargeText ? styles.wideChip : styles.chip}>
+      <Chip
+        icon={icon}
+        label={label}
+        accessibilityLabel={t(`${overlay}.chip`, {value: label})}
+        onPress={() => onOpen(overlay)}
+      />
+    </View>
+  ));
+  // With large text, a whole chip could be scrolled out of view with no sign of it.
+  return isLargeText ? (
+    <View style={styles.wrappingRow}>{chips}</View>
+  ) : (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.chips}>
-      {chips.map(({overlay, icon, label}) => (
-        <View key={overlay} style={{maxWidth: MAX_CHIP_WIDTH * fontScale}}>
-          <Chip
-            icon={icon}
-            label={label}
-            accessibilityLabel={t(`${overlay}.chip`, {value: label})}
-            onPress={() => onOpen(overlay)}
-          />
-        </View>
-      ))}
+      style={styles.scrollView}
+      contentContainerStyle={styles.scrollingRow}>
+      {chips}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   // Extends over the parent's side padding, so that chips scroll to the screen's edge.
-  scroller: {marginHorizontal: -spacing.lg},
-  chips: {paddingHorizontal: spacing.lg, gap: spacing.xs + 2},
+  scrollView: {marginHorizontal: -spacing.lg},
+  scrollingRow: {paddingHorizontal: spacing.lg, gap: spacing.xs + 2},
+  wrappingRow: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + 2},
+  chip: {maxWidth: MAX_CHIP_WIDTH},
+  wideChip: {maxWidth: '100%'},
 });

@@ -17,6 +17,7 @@ import {Button} from '../../../ui/Button';
 import {IconButton} from '../../../ui/IconButton';
 import {Tag} from '../../../ui/Tag';
 import {Text} from '../../../ui/Text';
+import {useIsLargeText} from '../../../ui/useIsLargeText';
 import type {RouteBuilder} from './useRouteBuilder';
 import {useRouteClock} from './useRouteClock';
 
@@ -32,12 +33,13 @@ export function RouteSummary({
   const {t} = useTranslation('route');
   const {t: tCommon} = useTranslation();
   const {formatDistance, formatDuration} = useFormatters();
+  const isLargeText = useIsLargeText();
   const getClockTime = useRouteClock();
   const name = useAppSelector(selectDraftItinerary)?.name;
   const hasUnsavedChanges = useAppSelector(selectHasUnsavedChanges);
   const isWalkable = isScheduleWalkable(schedule);
   const details = [
-    formatDistance(schedule.distanceM),
+    ...(schedule.distanceM > 0 ? [formatDistance(schedule.distanceM)] : []),
     t('stopCount', {count: schedule.stops.length}),
     ...(isWalkable
       ? [t('summary.until', {time: getClockTime(schedule.totalMinutes).time})]
@@ -57,7 +59,7 @@ export function RouteSummary({
               ? formatDuration(schedule.totalMinutes)
               : t('summary.tooFar')}
           </Text>
-          {isWalkable && (
+          {isWalkable && !isLargeText && (
             <Text variant="caption" color="textSecondary">
               {t('summary.estimated')}
             </Text>
@@ -90,7 +92,7 @@ export function RouteSummary({
 }
 
 const styles = StyleSheet.create({
-  summary: {paddingHorizontal: spacing.lg, paddingBottom: spacing.xs},
+  summary: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
   // The buttons' touch targets extend over the lines above and below.
   titleRow: {
     marginVertical: -spacing.sm,
@@ -101,6 +103,7 @@ const styles = StyleSheet.create({
   details: {pointerEvents: 'none'},
   total: {
     flex: 1,
+    paddingRight: spacing.xs,
     paddingVertical: spacing.sm,
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -45,14 +45,20 @@ export function StopList({
   const [openKey, setOpenKey] = useState<string | null>(null);
 
   const fittingCount = countFittingStops(schedule, availableMinutes);
-  const rows = stops.map((stop, index): StopRowData => ({
-    ...stop,
-    index,
-    isLast: index === stops.length - 1,
-    leg: schedule.stops[index].leg,
-    arrival: getClockTime(schedule.stops[index].arrivalMinutes),
-    isOverTime: index >= fittingCount,
-  }));
+  const rows = stops.map((stop, index): StopRowData => {
+    const {leg, arrivalMinutes} = schedule.stops[index];
+    const isReachable = schedule.stops
+      .slice(0, index + 1)
+      .every(scheduledStop => scheduledStop.leg.isWalkable);
+    return {
+      ...stop,
+      index,
+      isLast: index === stops.length - 1,
+      leg,
+      arrival: isReachable ? getClockTime(arrivalMinutes) : null,
+      isOverTime: isReachable && index >= fittingCount,
+    };
+  });
 
   function moveRow(fromIndex: number, toIndex: number): void {
     if (fromIndex !== toIndex) {

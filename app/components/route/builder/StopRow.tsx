@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import Sortable from 'react-native-sortables';
 
@@ -12,18 +12,18 @@ import {ClampedText} from '../../../ui/ClampedText';
 import {Icon} from '../../../ui/Icon';
 import {Text} from '../../../ui/Text';
 import {Touchable} from '../../../ui/Touchable';
-import {NumberedPhoto} from './NumberedPhoto';
+import {useIsLargeText} from '../../../ui/useIsLargeText';
 import {useIsNarrowScreen} from '../useIsNarrowScreen';
+import {ArrivalTime} from './ArrivalTime';
+import {NumberedPhoto} from './NumberedPhoto';
 import type {ClockTime} from './useRouteClock';
-
-const TIME_WIDTH = 42;
-const MAX_TIME_SCALE = 1.4;
 
 export interface StopRowData extends RouteStop {
   index: number;
   isLast: boolean;
   leg: Leg;
-  arrival: ClockTime;
+  /** Null from the first leg that is too far to walk. */
+  arrival: ClockTime | null;
   isOverTime: boolean;
 }
 
@@ -36,7 +36,7 @@ interface StopRowProps {
 export function StopRow({row, onPress, onMove}: StopRowProps): ReactElement {
   const {t} = useTranslation('route');
   const {colors} = useTheme();
-  const {fontScale} = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const isNarrow = useIsNarrowScreen();
   const {formatDistance, formatDuration} = useFormatters();
   const {place, dwellMin, index, isLast, leg, arrival, isOverTime} = row;
@@ -52,15 +52,22 @@ export function StopRow({row, onPress, onMove}: StopRowProps): ReactElement {
 
   const details = `${describeLeg()} · ${t('stop.stay', {duration: formatDuration(dwellMin)})}`;
   const timeColor = isOverTime ? 'error' : 'textPrimary';
+
+  function getLabel(): string {
+    const values = {number: index + 1, title: place.title, details};
+    if (arrival === null) {
+      return `${t('stop.marker', values)}, ${details}`;
+    }
+    return t(isOverTime ? 'stop.labelOverTime' : 'stop.label', {
+      ...values,
+      time: arrival.text,
+    });
+  }
+
   return (
     <View style={[styles.row, {backgroundColor: colors.surface}]}>
       <Touchable
-        aria-label={t(isOverTime ? 'stop.labelOverTime' : 'stop.label', {
-          number: index + 1,
-          title: place.title,
-          time: arrival.text,
-          details,
-        })}
+        aria-label={getLabel()}
         accessibilityActions={[
           ...(index === 0 ? [] : [{name: 'moveUp', label: t('stop.moveUp')}]),
           ...(isLast ? [] : [{name: 'moveDown', label: t('stop.moveDown')}]),
@@ -70,29 +77,18 @@ export function StopRow({row, onPress, onMove}: StopRowProps): ReactElement {
         }
         onPress={onPress}
         style={styles.target}>
-        <View style={{width: TIME_WIDTH * Math.min(fontScale, MAX_TIME_SCALE)}}>
-          <Text
-            variant="secondaryStrong"
-            color={timeColor}
-            maxFontSizeMultiplier={MAX_TIME_SCALE}>
-            {/* Lets "AM" wrap below the digits. */}
-            {arrival.time.replace(/\s/, ' ')}
-          </Text>
-          {arrival.laterDay !== null && (
-            <Text
-              variant="small"
-              color={timeColor}
-              maxFontSizeMultiplier={MAX_TIME_SCALE}>
-              {arrival.laterDay}
-            </Text>
-          )}
-        </View>
+        {!isLargeText && <ArrivalTime arrival={arrival} color={timeColor} />}
         <NumberedPhoto
           place={place}
           number={index + 1}
           size={isNarrow ? 40 : 46}
         />
         <View style={styles.text}>
+          {isLargeText && arrival && (
+            <Text variant="captionStrong" color={timeColor}>
+              {arrival.text}
+            </Text>
+          )}
           <ClampedText variant="bodyStrong" numberOfLines={2}>
             {place.title}
           </ClampedText>

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {getShortTitle} from '../../../domain/estimate/regionName';
 import {
   MAX_NAME_LENGTH,
   MIN_STOP_COUNT,
@@ -19,7 +20,7 @@ import {
 import {startWalk} from '../../../redux/route/walkThunks';
 import {selectDraft, selectWalk} from '../../../redux/routeSlice';
 import {showToast} from '../../../ui/toast';
-import {useItineraryActions} from '../useItineraryActions';
+import {useItineraryActions} from '../itineraries/useItineraryActions';
 import {type BuilderOverlay, useBuilderOverlay} from './useBuilderOverlay';
 
 export interface RouteBuilder {
@@ -30,7 +31,7 @@ export interface RouteBuilder {
   name: string;
   hasEnoughStops: boolean;
   /** The order was optimized, planned, saved or is being walked, and has not changed since. */
-  isOrderSettled: boolean;
+  isOrderConfirmed: boolean;
   isPlanning: boolean;
   /** The walk in progress has the draft's stops, in the same order. */
   isWalkResumable: boolean;
@@ -59,11 +60,13 @@ export function useRouteBuilder(): RouteBuilder {
   const isSaved = !useAppSelector(selectHasUnsavedChanges);
   const {overlay, setOverlay, requireStart, handleStartPicked} =
     useBuilderOverlay();
-  const [settledOrderKey, setSettledOrderKey] = useState<string | null>(null);
+  const [confirmedOrderKey, setConfirmedOrderKey] = useState<string | null>(
+    null,
+  );
   const [isPlanning, setIsPlanning] = useState(false);
 
-  function settleOrder(): void {
-    setSettledOrderKey(getOrderKey(selectDraft(getState()).stops));
+  function confirmOrder(): void {
+    setConfirmedOrderKey(getOrderKey(selectDraft(getState()).stops));
   }
 
   function showUndoToast(message: string): void {
@@ -91,13 +94,13 @@ export function useRouteBuilder(): RouteBuilder {
     } else if (stops.length > 0) {
       showUndoToast(t('plan.planned', {count: outcome.addedCount}));
     } else {
-      settleOrder();
+      confirmOrder();
     }
   }
 
   function optimizeOrder(): void {
     const savedDistanceM = dispatch(optimizeDraft());
-    settleOrder();
+    confirmOrder();
     if (savedDistanceM > 0) {
       showUndoToast(
         t('optimize.shorter', {
@@ -116,9 +119,10 @@ export function useRouteBuilder(): RouteBuilder {
 
   const isWalkResumable =
     walk !== null && getOrderKey(walk.stops) === getOrderKey(stops);
+  const titles = stops.map(stop => getShortTitle(stop.place.title));
   const defaultName = t('itinerary.defaultName', {
-    first: stops[0]?.place.title,
-    last: stops[stops.length - 1]?.place.title,
+    first: titles[0],
+    last: titles[titles.length - 1],
   });
   return {
     overlay,
@@ -126,8 +130,8 @@ export function useRouteBuilder(): RouteBuilder {
     handleStartPicked,
     name: itinerary?.name ?? defaultName.slice(0, MAX_NAME_LENGTH).trim(),
     hasEnoughStops: stops.length >= MIN_STOP_COUNT,
-    isOrderSettled:
-      isSaved || isWalkResumable || settledOrderKey === getOrderKey(stops),
+    isOrderConfirmed:
+      isSaved || isWalkResumable || confirmedOrderKey === getOrderKey(stops),
     isPlanning,
     isWalkResumable,
     planDay: requireStart(planDay),

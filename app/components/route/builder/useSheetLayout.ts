@@ -6,18 +6,18 @@ import {spacing} from '../../../styles/tokens';
 import {SHEET_HANDLE_HEIGHT} from '../../../ui/overlay/SheetFrame';
 import {useLayoutHeight} from '../../../ui/useLayoutHeight';
 
-export const RESTING_INDEX = 1;
+export const DEFAULT_SNAP_INDEX = 1;
 
-/** The resting sheet takes this share of its area, but shows at least a few stops. */
-const RESTING_SHARE = 0.6;
-const MIN_RESTING_LIST_HEIGHT = 190;
+/** The default sheet takes this share of its area, but shows at least a few stops. */
+const DEFAULT_HEIGHT_RATIO = 0.56;
+const MIN_LIST_HEIGHT = 190;
 
 interface SheetLayout {
-  /** Collapsed to the summary, resting, and full. */
+  /** Collapsed to the summary, default, and full. */
   snapPoints: number[];
   /** The height of the sheet's content that lies below its area. */
   hiddenHeight: number;
-  /** The sheet's height, up to the resting one. */
+  /** The sheet's height, up to the default one. */
   coveredHeight: number;
   /** A sheet loses its position while its area has no height, so this changes to remount it. */
   sheetKey: string;
@@ -33,18 +33,18 @@ export function useSheetLayout(): SheetLayout {
   );
   const [summaryHeight, onSummaryLayout] = useLayoutHeight(0);
   const [isAreaHidden, setIsAreaHidden] = useState(false);
-  const [snapIndex, setSnapIndex] = useState(RESTING_INDEX);
+  const [snapIndex, setSnapIndex] = useState(DEFAULT_SNAP_INDEX);
 
   const fullHeight = areaHeight - insets.top - spacing.sm;
   const collapsedHeight = SHEET_HANDLE_HEIGHT + summaryHeight;
-  const restingHeight = Math.max(
-    areaHeight * RESTING_SHARE,
-    collapsedHeight + MIN_RESTING_LIST_HEIGHT,
+  const defaultHeight = Math.max(
+    areaHeight * DEFAULT_HEIGHT_RATIO,
+    collapsedHeight + MIN_LIST_HEIGHT,
   );
   // Snap points must rise, also where large text makes the summary tall.
   const snapPoints = [
     Math.min(collapsedHeight, fullHeight - 2),
-    Math.min(restingHeight, fullHeight - 1),
+    Math.min(defaultHeight, fullHeight - 1),
     fullHeight,
   ];
 
@@ -53,14 +53,14 @@ export function useSheetLayout(): SheetLayout {
     const isHidden = event.nativeEvent.layout.height === 0;
     if (isHidden !== isAreaHidden) {
       setIsAreaHidden(isHidden);
-      setSnapIndex(RESTING_INDEX);
+      setSnapIndex(DEFAULT_SNAP_INDEX);
     }
   }
 
   return {
     snapPoints,
     hiddenHeight: fullHeight - snapPoints[snapIndex],
-    coveredHeight: snapPoints[Math.min(snapIndex, RESTING_INDEX)],
+    coveredHeight: snapPoints[Math.min(snapIndex, DEFAULT_SNAP_INDEX)],
     sheetKey: isAreaHidden ? 'hidden' : 'visible',
     onAreaLayout,
     onSummaryLayout,

@@ -10,7 +10,7 @@ import {
 import type {ButtonProps} from '../../../ui/Button';
 import {Dialog} from '../../../ui/overlay/Dialog';
 import type {RouteBuilder} from '../builder/useRouteBuilder';
-import {useItineraryActions} from '../useItineraryActions';
+import {useItineraryActions} from '../itineraries/useItineraryActions';
 
 /** Opens while another route waits to replace a draft that has unsaved changes. */
 export function ReplaceDraftDialog({

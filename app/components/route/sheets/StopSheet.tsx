@@ -39,15 +39,17 @@ export function StopSheet({
     };
   }
 
+  function describePosition({index, arrival}: StopRowData): string {
+    const position = t('stop.position', {number: index + 1, total: stopCount});
+    return arrival ? `${position} · ${arrival.text}` : position;
+  }
+
   return (
     <Sheet
       isOpen={row !== undefined}
       onClose={onClose}
       title={row?.place.title ?? ''}
-      subtitle={
-        row &&
-        `${t('stop.position', {number: row.index + 1, total: stopCount})} · ${row.arrival.text}`
-      }>
+      subtitle={row && describePosition(row)}>
       {row && (
         <>
           <View style={styles.dwell}>

@@ -6,7 +6,7 @@ import {getWalkedDistanceM} from '../../../domain/itinerary/walk';
 import {useFormatters} from '../../../providers/useFormatters';
 import {spacing} from '../../../styles/tokens';
 import {Text} from '../../../ui/Text';
-import {MapPanel} from '../MapPanel';
+import {MapPanel} from '../../../ui/MapPanel';
 import {PhotoStack} from '../PhotoStack';
 import type {WalkPanelProps} from './types';
 

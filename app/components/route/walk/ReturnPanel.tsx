@@ -7,7 +7,7 @@ import {useAppDispatch} from '../../../redux/hooks';
 import {setWalk} from '../../../redux/route/walkThunks';
 import {spacing} from '../../../styles/tokens';
 import {Text} from '../../../ui/Text';
-import {MapPanel} from '../MapPanel';
+import {MapPanel} from '../../../ui/MapPanel';
 import type {WalkPanelProps} from './types';
 import {useWalkProgress} from './useWalkProgress';
 import {WalkCompass} from './WalkCompass';

@@ -15,7 +15,7 @@ import {useIsLargeText} from '../../../ui/useIsLargeText';
 import {PlaceMarkIcons} from '../../place/PlaceMarkIcons';
 import {PlacePhoto} from '../../place/PlacePhoto';
 import {WriteFailureNotice} from '../WriteFailureNotice';
-import {MapPanel} from '../MapPanel';
+import {MapPanel} from '../../../ui/MapPanel';
 import {useCurrentMinuteMs} from '../useCurrentMinuteMs';
 import {useIsNarrowScreen} from '../useIsNarrowScreen';
 import type {WalkPanelProps} from './types';
@@ -109,6 +109,7 @@ export function StopPanel({
             isCompact
             label={t('walk.here')}
             onPress={confirmArrival}
+            style={styles.edgeButton}
           />
         )}
       </View>
@@ -120,6 +121,7 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   fill: {flex: 1},
   photo: {borderRadius: radii.card},
+  edgeButton: {marginRight: -spacing.sm},
   marks: {flexDirection: 'row'},
   following: {minHeight: sizes.touchTarget, marginVertical: -spacing.sm},
 });

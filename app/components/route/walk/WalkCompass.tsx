@@ -6,7 +6,7 @@ import {getCompassPoint} from '../../../domain/geo/compassPoint';
 import type {WalkProgress} from '../../../domain/itinerary/walk';
 import {useFormatters} from '../../../providers/useFormatters';
 import {useTheme} from '../../../styles/theme';
-import {spacing} from '../../../styles/tokens';
+import {maxFontScales, spacing} from '../../../styles/tokens';
 import {Icon} from '../../../ui/Icon';
 import {Text} from '../../../ui/Text';
 import {BearingArrow} from '../../place/BearingArrow';
@@ -27,13 +27,17 @@ export function WalkCompass({
   const {t: tPlace} = useTranslation('place');
   const {colors} = useTheme();
   const {formatDistance} = useFormatters();
+  const textProps = {
+    maxFontSizeMultiplier: maxFontScales.toolbar,
+    style: styles.text,
+  };
   if (hasArrived) {
     return (
       <View aria-live="polite" style={styles.compass}>
         <View style={[styles.dial, {backgroundColor: colors.successSoft}]}>
           <Icon name="flag" size={24} color="success" />
         </View>
-        <Text variant="captionStrong" color="success" style={styles.text}>
+        <Text variant="captionStrong" color="success" {...textProps}>
           {t('walk.arrived')}
         </Text>
       </View>
@@ -45,10 +49,10 @@ export function WalkCompass({
         <View style={[styles.dial, {backgroundColor: colors.accent}]}>
           <BearingArrow bearing={progress.bearing} size={26} color="onAccent" />
         </View>
-        <Text variant="bodyStrong" style={styles.text}>
+        <Text variant="bodyStrong" {...textProps}>
           {formatDistance(progress.distanceM)}
         </Text>
-        <Text variant="small" color="textSecondary" style={styles.text}>
+        <Text variant="small" color="textSecondary" {...textProps}>
           {tPlace(`compassPoints.${getCompassPoint(progress.bearing)}`)}
         </Text>
       </View>

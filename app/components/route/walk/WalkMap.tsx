@@ -1,22 +1,20 @@
 import type {ReactElement} from 'react';
 
 import {PIN_DIAMETERS} from '../../../domain/clustering/pinGeometry';
+import {getRouteLine} from '../../../domain/itinerary/schedule';
 import type {Walk} from '../../../domain/itinerary/types';
 import {
   findNextStopIndex,
   getDestination,
   getWalkOrigin,
 } from '../../../domain/itinerary/walk';
-import {getPlaceKey} from '../../../domain/place/identity';
 import {useServices} from '../../../providers/hooks';
 import {selectPosition} from '../../../redux/deviceSlice';
 import {useAppSelector} from '../../../redux/hooks';
 import {selectCoarsePosition} from '../../../redux/route/selectors';
 import {useTheme} from '../../../styles/theme';
-import {RouteLine, StopMarker} from '../RouteLayers';
-import {RouteMap} from '../RouteMap';
-
-const LEG_WIDTH = 3;
+import {ROUTE_LINE_WIDTH, RouteLine} from '../map/RouteLine';
+import {RouteMap} from '../map/RouteMap';
 
 interface WalkMapProps {
   walk: Walk;
@@ -35,43 +33,42 @@ function CurrentLeg({walk}: {walk: Walk}): ReactElement | null {
       <map.LineLayer
         id="current-leg"
         lines={[[origin, destination]]}
-        color={colors.accentText}
-        width={LEG_WIDTH}
+        color={colors.accent}
+        width={ROUTE_LINE_WIDTH}
         isDashed
       />
     )
   );
 }
 
-/** Shows the current leg, or the whole walk once it is complete. */
+/** Shows the current leg and those after it, or the whole walk once it is complete. */
 export function WalkMap({walk, ...insets}: WalkMapProps): ReactElement {
   const origin = getWalkOrigin(walk, useAppSelector(selectCoarsePosition));
   const destination = getDestination(walk);
   const nextIndex = findNextStopIndex(walk);
-  const stops = walk.stops.filter(stop => stop.status !== 'skipped');
-  const focusPoints = destination
-    ? [origin, destination]
-    : [walk.start, ...stops.map(stop => stop.place)];
+  const stops = walk.stops
+    .map((stop, index) => ({
+      ...stop,
+      number: index + 1,
+      isSelected: index === nextIndex,
+      isVisited: stop.status === 'visited',
+    }))
+    .filter(stop => stop.status !== 'skipped');
+  const line = getRouteLine({...walk, stops});
+  const visitedCount = stops.filter(stop => stop.isVisited).length;
+  const focusPoints = destination ? [origin, destination] : line;
   return (
     <RouteMap
       {...insets}
+      stops={stops}
       pinRadius={PIN_DIAMETERS.selected / 2}
       focusPoints={focusPoints}
       focusKey={focusPoints.flatMap(({lat, lon}) => [lat, lon]).join()}>
-      {stops.length > 0 && <RouteLine plan={{...walk, stops}} />}
+      <RouteLine
+        start={walk.start}
+        points={destination ? line.slice(visitedCount + 1) : line}
+      />
       <CurrentLeg walk={walk} />
-      {walk.stops.map(
-        ({place, status}, index) =>
-          status !== 'skipped' && (
-            <StopMarker
-              key={getPlaceKey(place)}
-              place={place}
-              number={index + 1}
-              variant={index === nextIndex ? 'selected' : 'photo'}
-              isVisited={status === 'visited'}
-            />
-          ),
-      )}
     </RouteMap>
   );
 }

@@ -1,11 +1,16 @@
-import {type ReactElement, type ReactNode, useEffect} from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
-import {useTheme} from '../../styles/theme';
-import {radii, shadows, spacing} from '../../styles/tokens';
-import type {ButtonProps} from '../../ui/Button';
-import {ButtonBar} from '../../ui/ButtonBar';
-import {useLayoutHeight} from '../../ui/useLayoutHeight';
+import {useTheme} from '../styles/theme';
+import {radii, shadows, spacing} from '../styles/tokens';
+import type {ButtonProps} from './Button';
+import {ButtonBar} from './ButtonBar';
+import {useLayoutHeight} from './useLayoutHeight';
 
 interface MapPanelProps {
   /** Reports the height of the map that the panel covers. */
@@ -13,27 +18,38 @@ interface MapPanelProps {
   /** They stay visible while `children` scroll. */
   buttons: readonly ButtonProps[];
   bottomInset?: number;
+  /** A share of the screen. */
+  maxHeight?: `${number}%`;
   children: ReactNode;
 }
 
-/** A panel over the bottom of a map. It is as tall as its content, up to most of the screen. */
+/** A panel over the bottom of a map. It is as tall as its content, up to `maxHeight`. */
 export function MapPanel({
   onHeightChange,
   buttons,
   bottomInset = 0,
+  maxHeight = '68%',
   children,
 }: MapPanelProps): ReactElement {
   const {colors} = useTheme();
   const [height, onLayout] = useLayoutHeight(0);
+  const reportHeight = useEffectEvent(onHeightChange);
   useEffect(() => {
     if (height > 0) {
-      onHeightChange(height);
+      reportHeight(height);
     }
-  }, [height, onHeightChange]);
+  }, [height]);
   return (
     <View
       onLayout={onLayout}
-      style={[styles.panel, {backgroundColor: colors.surface}]}>
+      style={[
+        styles.panel,
+        {
+          maxHeight,
+          backgroundColor: colors.surface,
+          borderColor: colors.floatingBorder,
+        },
+      ]}>
       <ScrollView
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}>
@@ -45,8 +61,11 @@ export function MapPanel({
 }
 
 const styles = StyleSheet.create({
+  // The negative margin leaves only the top of the border on screen.
   panel: {
-    maxHeight: '68%',
+    marginHorizontal: -1,
+    borderWidth: 1,
+    borderBottomWidth: 0,
     marginTop: 'auto',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

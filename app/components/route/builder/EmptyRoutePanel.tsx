@@ -5,22 +5,22 @@ import {useTranslation} from 'react-i18next';
 import {spacing} from '../../../styles/tokens';
 import {Button} from '../../../ui/Button';
 import {Text} from '../../../ui/Text';
-import {MapPanel} from '../MapPanel';
+import {MapPanel} from '../../../ui/MapPanel';
 import {useRouteFromFavourites} from '../useRouteFromFavourites';
 import {RouteOptions} from './RouteOptions';
 import {StartNotice} from './StartNotice';
 import type {RouteBuilder} from './useRouteBuilder';
 
-interface PlanInvitationProps {
+interface EmptyRoutePanelProps {
   builder: RouteBuilder;
   onHeightChange(height: number): void;
 }
 
 /** The builder's empty state. */
-export function PlanInvitation({
+export function EmptyRoutePanel({
   builder,
   onHeightChange,
-}: PlanInvitationProps): ReactElement {
+}: EmptyRoutePanelProps): ReactElement {
   const {t} = useTranslation('route');
   const favouritesAction = useRouteFromFavourites();
   return (

@@ -2,19 +2,20 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
-import type {Itinerary} from '../../domain/itinerary/types';
-import {getPlaceKey} from '../../domain/place/identity';
-import {useFormatters} from '../../providers/useFormatters';
-import {sizes, spacing} from '../../styles/tokens';
-import {Card} from '../../ui/Card';
-import {ClampedText} from '../../ui/ClampedText';
-import {IconButton} from '../../ui/IconButton';
-import {Tag} from '../../ui/Tag';
-import {Text} from '../../ui/Text';
-import {Touchable} from '../../ui/Touchable';
-import {PlacePhoto} from '../place/PlacePhoto';
+import type {Itinerary} from '../../../domain/itinerary/types';
+import {getPlaceKey} from '../../../domain/place/identity';
+import {useFormatters} from '../../../providers/useFormatters';
+import {sizes, spacing} from '../../../styles/tokens';
+import {Card} from '../../../ui/Card';
+import {ClampedText} from '../../../ui/ClampedText';
+import {IconButton} from '../../../ui/IconButton';
+import {Tag} from '../../../ui/Tag';
+import {Text} from '../../../ui/Text';
+import {Touchable} from '../../../ui/Touchable';
+import {PlacePhoto} from '../../place/PlacePhoto';
 
 const MAX_PHOTO_COUNT = 4;
+const PHOTO_HEIGHT = 104;
 
 interface ItineraryCardProps {
   itinerary: Itinerary;
@@ -70,14 +71,13 @@ export function ItineraryCard({
   );
 }
 
-const PHOTO_HEIGHT = 104;
-
 const styles = StyleSheet.create({
   photos: {height: PHOTO_HEIGHT, flexDirection: 'row', gap: 2},
   photo: {flex: 1},
   text: {
-    padding: spacing.md,
-    paddingRight: sizes.touchTarget + spacing.xs,
+    padding: spacing.lg,
+    paddingTop: spacing.md,
+    paddingRight: sizes.touchTarget + spacing.sm,
     gap: 2,
   },
   details: {
@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  menu: {position: 'absolute', top: PHOTO_HEIGHT + 2, right: spacing.xs},
+  menu: {position: 'absolute', top: PHOTO_HEIGHT + 2, right: spacing.sm},
 });

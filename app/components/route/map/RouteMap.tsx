@@ -9,18 +9,20 @@ import {
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
-import {getEnclosingBoundingBox} from '../../domain/geo/boundingBox';
-import type {Coordinate, Viewport} from '../../domain/geo/types';
-import {useAppStore} from '../../redux/hooks';
-import {spacing} from '../../styles/tokens';
-import {BaseMap, type BaseMapHandle, CREDITS_HEIGHT} from '../map/BaseMap';
-import {selectInitialCamera} from '../map/camera/useUserCamera';
-import {StatusBarScrim} from '../map/controls/StatusBarScrim';
-import {UserLocationMarker} from '../map/UserLocationMarker';
+import {getEnclosingBoundingBox} from '../../../domain/geo/boundingBox';
+import type {Coordinate, Viewport} from '../../../domain/geo/types';
+import {useAppStore} from '../../../redux/hooks';
+import {spacing} from '../../../styles/tokens';
+import {BaseMap, type BaseMapHandle, CREDITS_HEIGHT} from '../../map/BaseMap';
+import {selectInitialCamera} from '../../map/camera/useUserCamera';
+import {StatusBarScrim} from '../../map/controls/StatusBarScrim';
+import {UserLocationMarker} from '../../map/UserLocationMarker';
+import {type MapStop, StopMarkers} from './StopMarkers';
 
 const MAX_FIT_ZOOM = 16;
 
 interface RouteMapProps {
+  stops: readonly MapStop[];
   /** The points to keep in view. With none, the camera stays where it is. */
   focusPoints: readonly Coordinate[];
   /** The camera is fitted again when this or the visible area's size changes, and otherwise follows the user's gestures. */
@@ -29,24 +31,23 @@ interface RouteMapProps {
   pinRadius: number;
   topInset: number;
   bottomInset: number;
-  onViewportChange?(viewport: Viewport): void;
   children: ReactNode;
 }
 
 /** Fills its parent, behind its siblings. */
 export function RouteMap({
+  stops,
   focusPoints,
   focusKey,
   pinRadius,
   topInset,
   bottomInset,
-  onViewportChange,
   children,
 }: RouteMapProps): ReactElement {
   const {t} = useTranslation('route');
   const store = useAppStore();
   const map = useRef<BaseMapHandle>(null);
-  const [mapHeight, setMapHeight] = useState(0);
+  const [viewport, setViewport] = useState<Viewport | null>(null);
   const [initialCamera] = useState(() =>
     focusPoints.length > 0
       ? {center: focusPoints[0], zoom: MAX_FIT_ZOOM - 2}
@@ -70,7 +71,7 @@ export function RouteMap({
   });
   useEffect(
     () => fitFocusPoints(),
-    [focusKey, topInset, bottomInset, mapHeight],
+    [focusKey, topInset, bottomInset, viewport?.height],
   );
 
   return (
@@ -80,11 +81,9 @@ export function RouteMap({
         initialCamera={initialCamera}
         accessibilityLabel={t('mapLabel')}
         bottomInset={bottomInset}
-        onViewportChange={viewport => {
-          setMapHeight(viewport.height);
-          onViewportChange?.(viewport);
-        }}>
+        onViewportChange={setViewport}>
         {children}
+        {viewport && <StopMarkers stops={stops} viewport={viewport} />}
         <UserLocationMarker />
       </BaseMap>
       <StatusBarScrim />

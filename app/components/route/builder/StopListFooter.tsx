@@ -6,6 +6,7 @@ import {Divider} from 'react-native-paper';
 import {
   DEFAULT_DWELL_MINUTES,
   MAX_STOP_COUNT,
+  MIN_STOP_COUNT,
 } from '../../../domain/itinerary/limits';
 import type {Schedule} from '../../../domain/itinerary/schedule';
 import {useFormatters} from '../../../providers/useFormatters';
@@ -20,16 +21,16 @@ import {Text} from '../../../ui/Text';
 import type {RouteBuilder} from './useRouteBuilder';
 import {useRouteClock} from './useRouteClock';
 
-interface RouteExtrasProps {
+interface StopListFooterProps {
   builder: RouteBuilder;
   schedule: Schedule;
 }
 
 /** The rows below the stops. */
-export function RouteExtras({
+export function StopListFooter({
   builder,
   schedule,
-}: RouteExtrasProps): ReactElement {
+}: StopListFooterProps): ReactElement {
   const {t} = useTranslation('route');
   const {formatDuration} = useFormatters();
   const getClockTime = useRouteClock();
@@ -39,7 +40,7 @@ export function RouteExtras({
   const isFull = stops.length >= MAX_STOP_COUNT;
   const freeMinutes = availableMinutes - totalMinutes;
   return (
-    <View style={styles.extras}>
+    <View style={styles.footer}>
       <Divider horizontalInset />
       {isFull ? (
         <Notice
@@ -51,6 +52,11 @@ export function RouteExtras({
         <ListRow
           icon="add"
           label={t('stop.add')}
+          description={
+            stops.length < MIN_STOP_COUNT
+              ? t('notices.tooFew', {count: MIN_STOP_COUNT})
+              : undefined
+          }
           onPress={() => builder.setOverlay('addStop')}
         />
       )}
@@ -89,6 +95,6 @@ export function RouteExtras({
 }
 
 const styles = StyleSheet.create({
-  extras: {paddingTop: spacing.sm, paddingBottom: spacing.xl},
+  footer: {paddingTop: spacing.sm, paddingBottom: spacing.xl},
   notice: {marginHorizontal: spacing.lg, marginTop: spacing.sm},
 });

@@ -2,16 +2,16 @@ import {type ReactElement, useState} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
-import {createDraftFromItinerary} from '../../domain/itinerary/draft';
-import type {Itinerary} from '../../domain/itinerary/types';
-import {useAppNavigation} from '../../navigation/useAppNavigation';
-import {useAppDispatch, useAppSelector} from '../../redux/hooks';
-import {openDraft} from '../../redux/route/draftThunks';
-import {selectItineraries} from '../../redux/savedSlice';
-import {spacing} from '../../styles/tokens';
-import {EmptyState} from '../../ui/EmptyState';
+import {createDraftFromItinerary} from '../../../domain/itinerary/draft';
+import type {Itinerary} from '../../../domain/itinerary/types';
+import {useAppNavigation} from '../../../navigation/useAppNavigation';
+import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
+import {openDraft} from '../../../redux/route/draftThunks';
+import {selectItineraries} from '../../../redux/savedSlice';
+import {spacing} from '../../../styles/tokens';
+import {EmptyState} from '../../../ui/EmptyState';
 import {ItineraryCard} from './ItineraryCard';
-import {ItineraryMenu} from './sheets/ItineraryMenu';
+import {ItineraryMenu} from './ItineraryMenu';
 import {useItineraryActions} from './useItineraryActions';
 
 export function ItineraryList(): ReactElement {
@@ -73,5 +73,10 @@ export function ItineraryList(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: {flexGrow: 1, padding: spacing.lg, gap: spacing.md},
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    gap: spacing.md,
+  },
 });

@@ -1,15 +1,15 @@
 import {useTranslation} from 'react-i18next';
 
-import type {Itinerary} from '../../domain/itinerary/types';
-import {useAppDispatch} from '../../redux/hooks';
+import type {Itinerary} from '../../../domain/itinerary/types';
+import {useAppDispatch} from '../../../redux/hooks';
 import {
   deleteItinerary,
   renameItinerary,
   saveDraft,
   saveItinerary,
   shareGpx,
-} from '../../redux/route/itineraryThunks';
-import {showToast} from '../../ui/toast';
+} from '../../../redux/route/itineraryThunks';
+import {showToast} from '../../../ui/toast';
 
 interface ItineraryActions {
   /** Resolves to false if the draft could not be saved. */

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {Itinerary} from '../../../domain/itinerary/types';
 import type {ListRowProps} from '../../../ui/ListRow';
 import {ActionSheet} from '../../../ui/overlay/ActionSheet';
-import {useItineraryActions} from '../useItineraryActions';
+import {useItineraryActions} from './useItineraryActions';
 import {NameDialog} from './NameDialog';
 
 interface ItineraryMenuProps {
