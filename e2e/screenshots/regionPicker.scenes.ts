@@ -2,6 +2,8 @@ import {dragElement} from '../support/gestures';
 import {getDownloadButton, openRegionPicker} from '../support/regions';
 import {expect, scene} from '../support/scenes';
 
+const LARGE_TILE_BYTES = 4_000_000;
+
 scene('region picker', async ({app, page, capture}) => {
   await app.launch();
   await openRegionPicker(app);
@@ -44,6 +46,20 @@ scene(
     await capture('region-picker-offline');
   },
 );
+
+scene('region picker above 500 MB', async ({app, page, server, capture}) => {
+  await app.launch({device: {isCellular: true}});
+  await openRegionPicker(app);
+  // The estimate samples detailed tiles, which the map does not draw at this zoom.
+  server.setInterceptor(({kind, url}) =>
+    kind === 'tile' && /\/1[34]\/\d+\/\d+/.test(url)
+      ? {type: 'response', body: 'x'.repeat(LARGE_TILE_BYTES)}
+      : undefined,
+  );
+  await app.map.setCamera({zoom: 9});
+  await expect(page.getByText(/^Over 500 MB/)).toBeVisible();
+  await capture('region-picker-large');
+});
 
 scene('city search', async ({app, page, capture}) => {
   await app.launch();

@@ -1,3 +1,4 @@
+import {createCrowdedDataset} from '../../test/fixtures/createCrowdedDataset';
 import type {AppDriver} from '../support/AppDriver';
 import {chooseRegionAction} from '../support/regions';
 import {openMainTab} from '../support/savedItems';
@@ -104,4 +105,28 @@ scene('damaged storage', async ({app, page, capture}) => {
     page.getByText('Needs downloading again', {exact: true}),
   ).toBeVisible();
   await capture('regions-damaged');
+});
+
+scene('a partly damaged region', async ({app, page, capture}) => {
+  await launchWithRegion(app, 'Old town');
+  const [photoPath] = await app.listFilePaths('downloads/photos');
+  await app.prepareData(
+    ({services}, path) => services.files.remove(path),
+    photoPath,
+  );
+  await openMainTab(page, 'Regions');
+  await expect(page.getByText(/the rest still works offline/)).toBeVisible();
+  await capture('regions-partly-damaged');
+});
+
+scene.describe('with more articles at one spot than Wikipedia lists', () => {
+  scene.use({
+    serverOptions: {dataset: createCrowdedDataset({lat: 45.01, lon: 9.01})},
+  });
+
+  scene('an incomplete region', async ({app, page, capture}) => {
+    await launchWithRegion(app, 'Museum quarter');
+    await expect(page.getByText(/^Incomplete/)).toBeVisible();
+    await capture('regions-incomplete');
+  });
 });

@@ -17,8 +17,8 @@ import {useRegionActions} from './useRegionActions';
 function CellularDialog({regions}: {regions: Region[]}): ReactElement {
   const {t} = useTranslation('regions');
   const {runCommand} = useRegionActions();
-  const [answeredJobIds, setAnsweredJobIds] = useState<unknown[]>([]);
   const jobIds = regions.map(({job}) => job?.id);
+  const [answeredJobIds, setAnsweredJobIds] = useState<typeof jobIds>([]);
   return (
     <ConfirmDialog
       isOpen={jobIds.some(jobId => !answeredJobIds.includes(jobId))}

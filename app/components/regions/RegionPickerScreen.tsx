@@ -25,31 +25,33 @@ export function RegionPickerScreen(): ReactElement {
   return (
     <View style={styles.fill}>
       <View aria-hidden={isSearchable(query)} style={styles.fill}>
-        <BaseMap
-          ref={selection.mapRef}
-          initialCamera={selection.initialCamera}
-          accessibilityLabel={t('picker.map')}
-          bottomInset={selection.panelHeight}
-          onViewportChange={selection.setViewport}
-          onPress={Keyboard.dismiss}
-          overlay={
-            selection.layout && (
-              <SelectionFrame
-                layout={selection.layout}
-                onChange={selection.setFrame}
-                onScale={selection.scaleArea}
-              />
-            )
-          }>
-          <map.DotLayer
-            id="region-places"
-            coordinates={picker.estimate.placePositions}
-            color={colors.accent}
-            strokeColor={colors.transparent}
-            radius={DOT_RADIUS}
-          />
-          <UserLocationMarker />
-        </BaseMap>
+        <View style={StyleSheet.absoluteFill}>
+          <BaseMap
+            ref={selection.mapRef}
+            initialCamera={selection.initialCamera}
+            accessibilityLabel={t('picker.map')}
+            bottomInset={selection.panelHeight}
+            onViewportChange={selection.setViewport}
+            onPress={Keyboard.dismiss}
+            overlay={
+              selection.layout && (
+                <SelectionFrame
+                  layout={selection.layout}
+                  onChange={selection.setFrame}
+                  onScale={selection.scaleArea}
+                />
+              )
+            }>
+            <map.DotLayer
+              id="region-places"
+              coordinates={picker.estimate.placePositions}
+              color={colors.accent}
+              strokeColor={colors.transparent}
+              radius={DOT_RADIUS}
+            />
+            <UserLocationMarker />
+          </BaseMap>
+        </View>
         <PickerPanel
           picker={picker}
           onHeightChange={selection.setPanelHeight}

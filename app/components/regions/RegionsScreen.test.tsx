@@ -1,5 +1,6 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
+import {createCrowdedDataset} from '../../../test/fixtures/createCrowdedDataset';
 import {
   chooseTownAction,
   openRegionsTab,
@@ -107,6 +108,15 @@ test('a region whose files are gone asks to be downloaded again', async () => {
   expect(await screen.findByText('Needs downloading again')).toBeOnTheScreen();
 });
 
+test('Download restores a region whose files are gone', async () => {
+  await openRegionsTab({
+    regions,
+    prepare: ({fake}) => fake.disk.dropDownloads(),
+  });
+  await pressControl('button', 'Download Town again');
+  expect(await screen.findByText('Ready offline')).toBeOnTheScreen();
+});
+
 test('a region that lost one photo says that the rest still works', async () => {
   await openRegionsTab({
     regions,
@@ -117,6 +127,15 @@ test('a region that lost one photo says that the rest still works', async () => 
     await screen.findByText(/the rest still works offline/),
   ).toBeOnTheScreen();
   expect(screen.queryByText('Ready offline')).toBeNull();
+});
+
+test('a region with more articles at one spot than Wikipedia lists says so', async () => {
+  await openRegionsTab({
+    dataset: createCrowdedDataset({lat: 45.01, lon: 9.01}),
+    regions,
+    device: {position: {lat: 0, lon: 0}},
+  });
+  expect(await screen.findByText(/^Incomplete: one spot/)).toBeOnTheScreen();
 });
 
 test('a damaged region record is reported until it is dismissed', async () => {

@@ -54,6 +54,15 @@ test('Cancel asks before it deletes a region that already works', async () => {
   expect(await screen.findByText('Cancel Town?')).toBeOnTheScreen();
 });
 
+test('the question before a cancellation offers to keep the region without its photos', async () => {
+  await startDownloads('thumbnail', NO_RESPONSE);
+  await screen.findByText('Saving photos · 0 of 2');
+  await pressControl('button', 'Cancel Town');
+  await screen.findByText('Cancel Town?');
+  await pressControl('button', 'Finish without the remaining photos');
+  expect(await screen.findByText('Ready offline')).toBeOnTheScreen();
+});
+
 test('Retry finishes a failed download', async () => {
   const app = await startDownloads('api', NOT_FOUND);
   await screen.findByText(/^Wikipedia isn't answering/);

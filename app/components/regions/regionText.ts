@@ -7,6 +7,7 @@ import {
 } from '../../common/createFormatters';
 import {getLanguage} from '../../domain/language';
 import type {Region, RegionFailure, RegionJob} from '../../domain/region/types';
+import {RegionRequestError} from '../../services/download/RegionRequestError';
 
 type Translate = TFunction<'regions'>;
 
@@ -23,6 +24,14 @@ export function describeMissingSpace(
   return t('notEnoughSpace', {
     megabytes: Math.ceil(neededBytes / BYTES_PER_MEGABYTE),
   });
+}
+
+/** `error` is the rejection of a request for a download. */
+export function describeRequestError(t: Translate, error: unknown): string {
+  const refusal = error instanceof RegionRequestError ? error.refusal : null;
+  return refusal?.cause === 'notEnoughSpace'
+    ? describeMissingSpace(t, refusal.neededBytes)
+    : t('commandFailed');
 }
 
 export function describeContents(

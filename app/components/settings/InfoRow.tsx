@@ -6,6 +6,7 @@ import {spacing} from '../../styles/tokens';
 import {Icon, type IconName} from '../../ui/Icon';
 import {Text} from '../../ui/Text';
 import {type Tone, TONE_COLORS} from '../../ui/tones';
+import {useIsLargeText} from '../../ui/useIsLargeText';
 
 const BADGE_SIZE = 40;
 
@@ -27,13 +28,16 @@ export function InfoRow({
   children,
 }: InfoRowProps): ReactElement {
   const {colors} = useTheme();
+  const isLargeText = useIsLargeText();
   const {background, foreground} = TONE_COLORS[tone];
   return (
     <View style={styles.container}>
       <View style={styles.row}>
-        <View style={[styles.badge, {backgroundColor: colors[background]}]}>
-          <Icon name={icon} size={22} color={foreground} />
-        </View>
+        {!isLargeText && (
+          <View style={[styles.badge, {backgroundColor: colors[background]}]}>
+            <Icon name={icon} size={22} color={foreground} />
+          </View>
+        )}
         <View style={styles.text}>
           <Text role="heading" variant="bodyStrong">
             {title}

@@ -1,35 +1,32 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {BackupRegion} from '../../domain/backup/backupSchema';
 import {getLanguage} from '../../domain/language';
 import {useRuntime} from '../../providers/hooks';
 import {useFormatters} from '../../providers/useFormatters';
-import {RegionRequestError} from '../../services/download/RegionRequestError';
 import {spacing} from '../../styles/tokens';
 import {Button} from '../../ui/Button';
 import {ClampedText} from '../../ui/ClampedText';
 import {Tag} from '../../ui/Tag';
 import {Text} from '../../ui/Text';
 import {showToast} from '../../ui/toast';
+import {describeRequestError} from '../regions/regionText';
+
+const MIN_TEXT_WIDTH = 110;
 
 /** A region of a restored backup, with a button that queues its download. */
 export function RegionOfferRow({region}: {region: BackupRegion}): ReactElement {
   const {t} = useTranslation('settings');
+  const {t: tRegions} = useTranslation('regions');
   const {formatSize} = useFormatters();
+  const {fontScale} = useWindowDimensions();
   const {regions} = useRuntime();
   const [status, setStatus] = useState<'offered' | 'starting' | 'queued'>(
     'offered',
   );
   const {name, bbox, lang, sizeBytes} = region;
-
-  function describeError(error: unknown): string {
-    const refusal = error instanceof RegionRequestError ? error.refusal : null;
-    return refusal?.cause === 'notEnoughSpace'
-      ? t('backup.regions.noSpace', {size: formatSize(refusal.neededBytes)})
-      : t('backup.regions.failed');
-  }
 
   async function downloadRegion(): Promise<void> {
     setStatus('starting');
@@ -44,13 +41,13 @@ export function RegionOfferRow({region}: {region: BackupRegion}): ReactElement {
       setStatus('queued');
     } catch (error) {
       setStatus('offered');
-      showToast(describeError(error));
+      showToast(describeRequestError(tRegions, error));
     }
   }
 
   return (
     <View style={styles.row}>
-      <View style={styles.text}>
+      <View style={[styles.text, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
         <ClampedText variant="bodyStrong" numberOfLines={2}>
           {name}
         </ClampedText>
@@ -89,5 +86,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  text: {flexGrow: 1, flexBasis: '45%'},
+  text: {flexGrow: 1, flexShrink: 1},
 });

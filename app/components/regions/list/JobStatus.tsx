@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 
 import type {ActiveRegion} from '../../../domain/region/transitions';
 import {useFormatters} from '../../../providers/useFormatters';
+import {useIsSlow} from '../../../providers/useIsSlow';
 import {spacing} from '../../../styles/tokens';
 import {Button} from '../../../ui/Button';
 import {Icon} from '../../../ui/Icon';
@@ -12,6 +13,9 @@ import {Text} from '../../../ui/Text';
 import {describeProgress} from '../regionText';
 import {useRegionActions} from '../useRegionActions';
 import {SkipPhotosButton} from './SkipPhotosButton';
+
+/** Longer than a batch of requests takes on a slow connection. */
+const STALL_THRESHOLD_MS = 15_000;
 
 const PAUSE_STYLES = {
   queued: {icon: 'time-outline', color: 'textSecondary'},
@@ -46,6 +50,12 @@ export function JobStatus({region}: {region: ActiveRegion}): ReactElement {
   const {runCommand} = useRegionActions();
   const {id, name, job, state, waitingFor} = region;
   const pauseReason = waitingFor ?? (state === 'queued' ? 'queued' : null);
+  const isStalled = useIsSlow(
+    [pauseReason, job.phase, job.completedCount, region.progress].join(),
+    pauseReason === null,
+    STALL_THRESHOLD_MS,
+  );
+  const hintName = isStalled ? 'stalled' : pauseReason;
   return (
     <View style={styles.status}>
       {pauseReason === null ? (
@@ -60,9 +70,9 @@ export function JobStatus({region}: {region: ActiveRegion}): ReactElement {
         progress={region.progress}
         color={pauseReason === null ? 'accent' : 'textSecondary'}
       />
-      {pauseReason !== null && (
+      {hintName !== null && (
         <Text variant="caption" color="textSecondary">
-          {t(`job.hints.${pauseReason}`)}
+          {t(`job.hints.${hintName}`)}
         </Text>
       )}
       {region.isUsableOffline && job.kind === 'download' && (

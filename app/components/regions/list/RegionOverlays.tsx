@@ -8,6 +8,7 @@ import {PromptDialog} from '../../../ui/overlay/PromptDialog';
 import {useTranslationActions} from '../../translation/useTranslationActions';
 import {useRegion} from '../regionSelectors';
 import {useRegionActions} from '../useRegionActions';
+import {CancelDownloadDialog} from './CancelDownloadDialog';
 import {useRegionMenu} from './useRegionMenu';
 
 export interface RegionOverlay {
@@ -69,17 +70,7 @@ export function RegionOverlays({
         isDestructive
         onConfirm={() => runCommand(commands => commands.remove(id))}
       />
-      {region.job !== null && (
-        <ConfirmDialog
-          {...getOverlayProps('cancel')}
-          title={t('cancelDialog.title', {name})}
-          message={t('cancelDialog.message')}
-          cancelLabel={t('cancelDialog.keep')}
-          confirmLabel={t('cancelDialog.confirm')}
-          isDestructive
-          onConfirm={() => runCommand(commands => commands.cancel(id))}
-        />
-      )}
+      <CancelDownloadDialog {...getOverlayProps('cancel')} region={region} />
     </>
   );
 }

@@ -5,20 +5,26 @@ import type {Region} from '../../../domain/region/types';
 import {Button} from '../../../ui/Button';
 import {useRegionActions} from '../useRegionActions';
 
-/** Appears once only photos are left to fetch. */
+/** True once only photos are left to fetch. */
+export function canSkipPhotos({job}: Region): boolean {
+  return job?.phase === 'photos' && !job.skipsPhotos;
+}
+
 export function SkipPhotosButton({
-  region: {id, job},
+  region,
 }: {
   region: Region;
 }): ReactElement | null {
   const {t} = useTranslation('regions');
   const {runCommand} = useRegionActions();
-  return job?.phase === 'photos' && !job.skipsPhotos ? (
+  return canSkipPhotos(region) ? (
     <Button
       variant="secondary"
       isCompact
       label={t('job.skipPhotos')}
-      onPress={() => runCommand(commands => commands.skipRemainingPhotos(id))}
+      onPress={() =>
+        runCommand(commands => commands.skipRemainingPhotos(region.id))
+      }
     />
   ) : null;
 }

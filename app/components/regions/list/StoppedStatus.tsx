@@ -22,6 +22,9 @@ export function StoppedStatus({region}: {region: Region}): ReactElement | null {
   if (failure === null && state !== 'cancelled') {
     return null;
   }
+  const isNothingStored =
+    failure === null ||
+    (failure.cause === 'dataMissing' && !region.isUsableOffline);
   return (
     <View style={styles.status}>
       <Text
@@ -42,10 +45,10 @@ export function StoppedStatus({region}: {region: Region}): ReactElement | null {
         <Button
           variant="secondary"
           isCompact
-          icon={failure ? 'refresh' : 'cloud-download-outline'}
-          label={failure ? tCommon('retry') : t('card.restart')}
+          icon={isNothingStored ? 'cloud-download-outline' : 'refresh'}
+          label={isNothingStored ? t('card.restart') : tCommon('retry')}
           accessibilityLabel={t(
-            failure ? 'failure.retry' : 'card.restartLabel',
+            isNothingStored ? 'card.restartLabel' : 'failure.retry',
             {name},
           )}
           onPress={() => runCommand(commands => commands.retry(id))}

@@ -5,7 +5,8 @@ import {useRuntime} from '../../../providers/hooks';
 import {Notice} from '../../../ui/Notice';
 
 export function StorageProblems(): ReactElement | null {
-  const {t} = useTranslation(['regions', 'common']);
+  const {t} = useTranslation('regions');
+  const {t: tCommon} = useTranslation();
   const {regions} = useRuntime();
   const problems = useSyncExternalStore(regions.subscribe, regions.getProblems);
   return problems.length === 0 ? null : (
@@ -13,7 +14,7 @@ export function StorageProblems(): ReactElement | null {
       tone="warning"
       icon="warning-outline"
       message={problems.map(problem => t(`problems.${problem}`)).join('\n\n')}
-      action={{label: t('common:dismiss'), onPress: regions.dismissProblems}}
+      action={{label: tCommon('dismiss'), onPress: regions.dismissProblems}}
     />
   );
 }

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {getLanguage} from '../../../domain/language';
 import {useFormatters} from '../../../providers/useFormatters';
-import {spacing} from '../../../styles/tokens';
+import {maxFontScales, spacing} from '../../../styles/tokens';
 import {Skeleton} from '../../../ui/Skeleton';
 import {Text} from '../../../ui/Text';
 import type {AreaEstimate} from './useAreaEstimate';
@@ -21,9 +21,14 @@ function Figure({value, label}: FigureProps): ReactElement {
       {value === null ? (
         <Skeleton width={64} height={18} radius={6} style={styles.skeleton} />
       ) : (
-        <Text variant="cardTitle">{value}</Text>
+        <Text variant="cardTitle" maxFontSizeMultiplier={maxFontScales.toolbar}>
+          {value}
+        </Text>
       )}
-      <Text variant="caption" color="textSecondary">
+      <Text
+        variant="caption"
+        color="textSecondary"
+        maxFontSizeMultiplier={maxFontScales.toolbar}>
         {label}
       </Text>
     </View>

@@ -27,7 +27,7 @@ export function PickerNotices({picker}: {picker: RegionPicker}): ReactElement {
   const {t: tCommon} = useTranslation();
   const {formatSize} = useFormatters();
   const units = useAppSelector(selectUnits);
-  const {areaError, missingSpaceBytes, estimate} = picker;
+  const {areaError, requiredBytes, estimate} = picker;
 
   function getBlockingMessage(): string | null {
     if (areaError === 'areaTooLarge') {
@@ -36,9 +36,9 @@ export function PickerNotices({picker}: {picker: RegionPicker}): ReactElement {
     if (areaError === 'invalidArea') {
       return t('picker.invalidArea');
     }
-    return missingSpaceBytes === null
+    return requiredBytes === null
       ? null
-      : describeMissingSpace(t, missingSpaceBytes);
+      : describeMissingSpace(t, requiredBytes);
   }
 
   if (picker.isWorldView) {

@@ -1,16 +1,17 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {MAX_REGION_NAME_LENGTH} from '../../../domain/region/limits';
 import {useTheme} from '../../../styles/theme';
-import {radii, shadows, sizes, spacing} from '../../../styles/tokens';
-import {Button} from '../../../ui/Button';
+import {maxFontScales, sizes, spacing} from '../../../styles/tokens';
 import {Icon} from '../../../ui/Icon';
+import {MapPanel} from '../../../ui/MapPanel';
 import {PromptDialog} from '../../../ui/overlay/PromptDialog';
 import {Text} from '../../../ui/Text';
 import {Touchable} from '../../../ui/Touchable';
+import {useIsLargeText} from '../../../ui/useIsLargeText';
 import {EstimateFigures} from './EstimateFigures';
 import {PickerNotices} from './PickerNotices';
 import type {RegionPicker} from './useRegionPicker';
@@ -27,24 +28,40 @@ export function PickerPanel({
   const {t} = useTranslation('regions');
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const [isEditingName, setIsEditingName] = useState(false);
   const {name, estimate, isOnline} = picker;
   const downloadLabel = t(
     isOnline ? 'picker.download' : 'picker.downloadLater',
   );
+  const isEstimating = estimate.status === 'loading';
+  const notices = <PickerNotices picker={picker} />;
   return (
-    <View
-      onLayout={({nativeEvent}) => onHeightChange(nativeEvent.layout.height)}
-      style={[styles.panel, {backgroundColor: colors.surface}]}>
-      <ScrollView
-        alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}>
+    <>
+      <MapPanel
+        maxHeight="56%"
+        bottomInset={insets.bottom}
+        onHeightChange={onHeightChange}
+        buttons={[
+          {
+            icon: 'cloud-download-outline',
+            label: isEstimating ? t('picker.estimating') : downloadLabel,
+            isDisabled: picker.isBlocked,
+            isLoading: picker.isStarting || isEstimating,
+            onPress: picker.startDownload,
+          },
+        ]}>
+        {/* Large text makes the panel scroll, which must not hide a warning. */}
+        {isLargeText && notices}
         <Touchable
           aria-label={t('picker.editName', {name})}
           onPress={() => setIsEditingName(true)}
           style={[styles.name, {borderColor: colors.divider}]}>
           <View style={styles.nameText}>
-            <Text variant="caption" color="textSecondary">
+            <Text
+              variant="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={maxFontScales.toolbar}>
               {t('picker.name')}
             </Text>
             <Text variant="sheetTitle" numberOfLines={1}>
@@ -54,18 +71,8 @@ export function PickerPanel({
           <Icon name="pencil" color="textSecondary" />
         </Touchable>
         <EstimateFigures estimate={estimate} lang={picker.lang} />
-        <PickerNotices picker={picker} />
-      </ScrollView>
-      <Button
-        icon="cloud-download-outline"
-        label={
-          estimate.status === 'loading' ? t('picker.estimating') : downloadLabel
-        }
-        isDisabled={picker.isBlocked}
-        isLoading={picker.isStarting || estimate.status === 'loading'}
-        onPress={picker.startDownload}
-        style={{marginBottom: insets.bottom + spacing.md}}
-      />
+        {!isLargeText && notices}
+      </MapPanel>
       <PromptDialog
         isOpen={isEditingName}
         onClose={() => setIsEditingName(false)}
@@ -75,25 +82,11 @@ export function PickerPanel({
         maxLength={MAX_REGION_NAME_LENGTH}
         onSubmit={picker.setName}
       />
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    maxHeight: '56%',
-    paddingTop: spacing.md,
-    paddingHorizontal: spacing.lg,
-    gap: spacing.sm,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    boxShadow: shadows.sheet,
-  },
-  content: {gap: spacing.sm},
   name: {
     minHeight: sizes.touchTarget,
     paddingBottom: spacing.xs + 2,

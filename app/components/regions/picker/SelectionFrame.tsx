@@ -22,7 +22,7 @@ const CORNERS: readonly Corner[] = [
   {xEdge: 'right', yEdge: 'bottom'},
 ];
 /** The smallest frame that holds the size control between its handles. */
-const ROOMY_FRAME = {width: 230, height: 110};
+const MIN_ENCLOSING_FRAME = {width: 230, height: 110};
 
 interface SelectionFrameProps {
   layout: FrameLayout;
@@ -30,11 +30,11 @@ interface SelectionFrameProps {
   onScale(factor: number): void;
 }
 
-/** Puts the size control inside the frame, or else below or above it. */
+/** Puts the size control at the bottom of the frame, or else below it, above it or between its handles. */
 function getControlPosition({viewport, limits, frame}: FrameLayout): ViewStyle {
   if (
-    frame.right - frame.left >= ROOMY_FRAME.width &&
-    frame.bottom - frame.top >= ROOMY_FRAME.height
+    frame.right - frame.left >= MIN_ENCLOSING_FRAME.width &&
+    frame.bottom - frame.top >= MIN_ENCLOSING_FRAME.height
   ) {
     return {
       left: frame.left,
@@ -42,11 +42,18 @@ function getControlPosition({viewport, limits, frame}: FrameLayout): ViewStyle {
       top: frame.bottom - sizes.touchTarget - spacing.xs,
     };
   }
-  const hasRoomBelow = limits.bottom - frame.bottom >= sizes.touchTarget;
-  const top = hasRoomBelow
-    ? frame.bottom + spacing.lg
-    : Math.max(limits.top, frame.top - spacing.lg - sizes.touchTarget);
-  return {left: 0, right: 0, top};
+  const clearance = spacing.lg + sizes.touchTarget;
+  const fullWidth = {left: 0, right: 0};
+  if (limits.bottom - frame.bottom >= sizes.touchTarget) {
+    return {...fullWidth, top: frame.bottom + spacing.lg};
+  }
+  if (frame.top - limits.top >= sizes.touchTarget) {
+    return {...fullWidth, top: frame.top - clearance};
+  }
+  return {
+    ...fullWidth,
+    top: (frame.top + frame.bottom - sizes.touchTarget) / 2,
+  };
 }
 
 /** Dims the map around the frame. A drag re-renders only this component until it ends. */

@@ -1,5 +1,4 @@
-import {type RefObject, useEffect, useRef, useState} from 'react';
-import {useWindowDimensions} from 'react-native';
+import {type RefObject, useRef, useState} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {BoundingBox, Camera, Viewport} from '../../../domain/geo/types';
@@ -19,13 +18,10 @@ import {
   getPaddedCamera,
   getScaledCamera,
 } from './frameGeometry';
+import {useReservedHeight} from './useReservedHeight';
 
 /** The default frame is then about 5 km wide. */
 const CITY_ZOOM = 12;
-/** The panel's height with a one-line notice, without the bottom inset. */
-const USUAL_PANEL_HEIGHT = 236;
-/** The panel can grow by this much, one line of text, before the frame has to move. */
-const PANEL_HEIGHT_TOLERANCE = 20;
 
 export interface FrameLayout {
   viewport: Viewport;
@@ -55,18 +51,12 @@ export function useAreaSelection(): AreaSelection {
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [draggedFrame, setFrame] = useState<Frame | null>(null);
   const [panelHeight, setPanelHeight] = useState(0);
-  // Shrinks only with a new window or text size: a notice that moves the frame changes the area, and so the notice.
-  const [reservedHeight, setReservedHeight] = useState(USUAL_PANEL_HEIGHT);
-  const {height: windowHeight, fontScale} = useWindowDimensions();
-  useEffect(
-    () => setReservedHeight(USUAL_PANEL_HEIGHT),
-    [windowHeight, fontScale],
-  );
+  const [reservedHeight, reserveHeight] = useReservedHeight(keepAreaCentered);
   const padding = {
     left: spacing.xxl,
     right: spacing.xxl,
     top: insets.top + spacing.sm + sizes.searchField + spacing.xl,
-    bottom: insets.bottom + reservedHeight + CREDITS_HEIGHT + spacing.md,
+    bottom: insets.bottom + reservedHeight + CREDITS_HEIGHT + spacing.xl,
   };
   const store = useAppStore();
   const [initialCamera] = useState(() => {
@@ -75,6 +65,21 @@ export function useAreaSelection(): AreaSelection {
       selectLastCamera(state) ?? selectInitialCamera(state);
     return getPaddedCamera(center, Math.min(zoom, CITY_ZOOM), padding);
   });
+
+  /** The default frame is centred above the panel, so the map follows when the panel's height changes. */
+  function keepAreaCentered(heightDelta: number): void {
+    const {center, zoom} = mapRef.current?.getViewport() ?? initialCamera;
+    if (draggedFrame === null) {
+      mapRef.current?.moveCamera(
+        getPaddedCamera(center, zoom, {
+          top: 0,
+          right: 0,
+          bottom: heightDelta,
+          left: 0,
+        }),
+      );
+    }
+  }
 
   let layout: FrameLayout | null = null;
   if (viewport !== null) {
@@ -93,10 +98,7 @@ export function useAreaSelection(): AreaSelection {
     setFrame,
     setPanelHeight(height) {
       setPanelHeight(height);
-      const contentHeight = height - insets.bottom;
-      if (contentHeight > reservedHeight + PANEL_HEIGHT_TOLERANCE) {
-        setReservedHeight(contentHeight);
-      }
+      reserveHeight(height - insets.bottom);
     },
     scaleArea(factor) {
       // The destination of a move in progress, so that quick taps add up.

@@ -16,10 +16,9 @@ import {useRuntime} from '../../../providers/hooks';
 import {selectIsCellular, selectIsOnline} from '../../../redux/deviceSlice';
 import {useAppSelector} from '../../../redux/hooks';
 import {selectLanguage} from '../../../redux/settingsSlice';
-import {RegionRequestError} from '../../../services/download/RegionRequestError';
 import {createRegionEstimator} from '../../../services/estimate/createRegionEstimator';
 import {showToast} from '../../../ui/toast';
-import {describeMissingSpace} from '../regionText';
+import {describeRequestError} from '../regionText';
 import {type AreaEstimate, useAreaEstimate} from './useAreaEstimate';
 import type {AreaSelection} from './useAreaSelection';
 import {useCitySelection} from './useCitySelection';
@@ -33,7 +32,7 @@ export interface RegionPicker {
   estimate: AreaEstimate;
   areaError: ReturnType<typeof getAreaError>;
   /** The free space that the download requires, if the phone has less. */
-  missingSpaceBytes: number | null;
+  requiredBytes: number | null;
   isWorldView: boolean;
   isOnline: boolean;
   isCellular: boolean;
@@ -102,15 +101,7 @@ export function useRegionPicker({bbox, showArea}: AreaSelection): RegionPicker {
     networkMode: 'always',
     gcTime: 0,
     onSuccess: () => openTab('Regions'),
-    onError(error) {
-      const refusal =
-        error instanceof RegionRequestError ? error.refusal : null;
-      showToast(
-        refusal?.cause === 'notEnoughSpace'
-          ? describeMissingSpace(t, refusal.neededBytes)
-          : t('commandFailed'),
-      );
-    },
+    onError: error => showToast(describeRequestError(t, error)),
   });
 
   return {
@@ -118,7 +109,7 @@ export function useRegionPicker({bbox, showArea}: AreaSelection): RegionPicker {
     lang,
     estimate,
     areaError,
-    missingSpaceBytes: lacksSpace ? neededBytes : null,
+    requiredBytes: lacksSpace ? neededBytes : null,
     isWorldView: bbox !== null && getAreaKm2(bbox) > WORLD_VIEW_AREA_KM2,
     isOnline,
     isCellular,
