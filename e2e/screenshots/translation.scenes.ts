@@ -1,3 +1,6 @@
+import type {DeviceState} from '../../dev/fakes/deviceState';
+import type {AppDriver} from '../support/AppDriver';
+import {chooseRegionAction} from '../support/regions';
 import {expect, getSceneBoundingBox, scene} from '../support/scenes';
 import {translateRegion} from '../support/translateRegion';
 
@@ -5,18 +8,18 @@ const NAME = 'My trip';
 /** Under the timeout of a translation call. */
 const BATCH_DELAY_MS = 60_000;
 
-function launchWithRegion({app, server}, device) {
+function launchWithRegion(
+  app: AppDriver,
+  device: Partial<DeviceState>,
+): Promise<void> {
   return app.launch({
-    regions: [{name: NAME, bbox: getSceneBoundingBox(server)}],
+    regions: [{name: NAME, bbox: getSceneBoundingBox(app.server)}],
     device,
   });
 }
 
-scene('translation job', async ({app, page, server, capture}) => {
-  await launchWithRegion(
-    {app, server},
-    {translationAvailability: 'notInstalled'},
-  );
+scene('translation job', async ({app, page, capture}) => {
+  await launchWithRegion(app, {translationAvailability: 'notInstalled'});
   await translateRegion(page, NAME);
   await capture('translation-not-installed');
   await page.getByRole('button', {name: 'Cancel'}).click();
@@ -34,12 +37,16 @@ scene('translation job', async ({app, page, server, capture}) => {
 
   await app.setDevice({
     translationDelayMs: 0,
-    failingTranslationTexts: ['school'],
+    failingTranslationTexts: [' 18'],
   });
   await app.skipTime(BATCH_DELAY_MS);
   await page.getByRole('button', {name: 'Continue'}).click();
   await expect(page.getByText('Translated to Spanish')).toBeVisible();
   await capture('translation-done');
+
+  await chooseRegionAction(page, NAME, 'Delete translation');
+  await capture('translation-remove');
+  await page.getByRole('button', {name: 'Cancel'}).click();
 
   await page.getByRole('tab', {name: 'Map'}).click();
   await page.getByRole('button', {name: 'Radar'}).click();
@@ -52,11 +59,8 @@ scene('translation job', async ({app, page, server, capture}) => {
   await capture('translation-place');
 });
 
-scene('translation without a model', async ({app, page, server, capture}) => {
-  await launchWithRegion(
-    {app, server},
-    {translationAvailability: 'unavailable'},
-  );
+scene('translation without a model', async ({app, page, capture}) => {
+  await launchWithRegion(app, {translationAvailability: 'unavailable'});
   await page.getByRole('tab', {name: 'Regions'}).click();
   await page.getByRole('button', {name: `Actions for ${NAME}`}).click();
   await capture('translation-unavailable');

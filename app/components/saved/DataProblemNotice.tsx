@@ -13,7 +13,8 @@ export function DataProblemNotice({
 }: {
   style?: StyleProp<ViewStyle>;
 }): ReactElement | null {
-  const {t} = useTranslation(['saved', 'common']);
+  const {t} = useTranslation('saved');
+  const {t: tCommon} = useTranslation();
   const {userData} = useRuntime();
   const problem = useAppSelector(selectDataProblem);
 
@@ -28,7 +29,7 @@ export function DataProblemNotice({
         icon="warning-outline"
         tone="warning"
         message={t(`problem.${problem}`)}
-        action={{label: t('common:dismiss'), onPress: dismissProblem}}
+        action={{label: tCommon('dismiss'), onPress: dismissProblem}}
         style={style}
       />
     )

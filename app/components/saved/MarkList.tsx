@@ -29,7 +29,8 @@ export function MarkList({
   getSubtitle,
   headerAction,
 }: MarkListProps): ReactElement {
-  const {t} = useTranslation(['saved', 'common']);
+  const {t} = useTranslation('saved');
+  const {t: tCommon} = useTranslation();
   const {openTab} = useAppNavigation();
   if (marks.length === 0) {
     return (
@@ -37,7 +38,7 @@ export function MarkList({
         icon={EMPTY_ICONS[kind]}
         title={t(`${kind}.emptyTitle`)}
         message={t(`${kind}.emptyMessage`)}
-        action={{label: t('common:exploreMap'), onPress: () => openTab('Map')}}
+        action={{label: tCommon('exploreMap'), onPress: () => openTab('Map')}}
       />
     );
   }
@@ -50,7 +51,10 @@ export function MarkList({
       )}
       ListHeaderComponent={
         <View style={styles.header}>
-          <Text variant="secondaryStrong" color="textSecondary">
+          <Text
+            variant="secondaryStrong"
+            color="textSecondary"
+            style={styles.count}>
             {t(`${kind}.count`, {count: marks.length})}
           </Text>
           {headerAction}
@@ -63,7 +67,6 @@ export function MarkList({
 const styles = StyleSheet.create({
   header: {
     minHeight: sizes.touchTarget,
-    paddingLeft: spacing.xs,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'center',
@@ -71,4 +74,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  count: {paddingLeft: spacing.xs},
 });

@@ -1,16 +1,15 @@
-import {type ReactElement, useRef, useState} from 'react';
+import {type ReactElement, useEffect, useRef, useState} from 'react';
 import {type LayoutRectangle, ScrollView, StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 
 import {useTheme} from '../../styles/theme';
-import {sizes, spacing} from '../../styles/tokens';
+import {maxFontScales, sizes, spacing} from '../../styles/tokens';
 import {Text} from '../../ui/Text';
 import {Touchable} from '../../ui/Touchable';
 import type {Option} from '../../ui/types';
 import {TabUnderline} from './TabUnderline';
 
-/** How much of the previous tab stays visible, so that it can be tapped. */
-const PREVIOUS_TAB_PEEK = 64;
+const ROW_PADDING = spacing.md;
 
 interface UnderlinedTabsProps<Value> {
   options: ReadonlyArray<Option<Value>>;
@@ -30,14 +29,20 @@ export function UnderlinedTabs<Value>({
   const [tabLayouts, setTabLayouts] = useState<Record<number, LayoutRectangle>>(
     {},
   );
-  const selectedIndex = options.findIndex(option => option.value === value);
+  const [visibleWidth, setVisibleWidth] = useState(0);
+  const selectedLayout: LayoutRectangle | undefined =
+    tabLayouts[options.findIndex(option => option.value === value)];
 
-  function scrollToTab(index: number): void {
-    scrollView.current?.scrollTo({
-      x: Math.max(0, (tabLayouts[index]?.x ?? 0) - PREVIOUS_TAB_PEEK),
-      animated: !isMotionReduced,
-    });
-  }
+  // Centres the selected tab, so that both of its neighbours can be tapped.
+  useEffect(() => {
+    if (selectedLayout) {
+      const centerX = ROW_PADDING + selectedLayout.x + selectedLayout.width / 2;
+      scrollView.current?.scrollTo({
+        x: Math.max(0, centerX - visibleWidth / 2),
+        animated: !isMotionReduced,
+      });
+    }
+  }, [selectedLayout, visibleWidth, isMotionReduced]);
 
   return (
     <View>
@@ -45,8 +50,7 @@ export function UnderlinedTabs<Value>({
       <ScrollView
         ref={scrollView}
         horizontal
-        onLayout={() => scrollToTab(selectedIndex)}
-        onContentSizeChange={() => scrollToTab(selectedIndex)}
+        onLayout={({nativeEvent}) => setVisibleWidth(nativeEvent.layout.width)}
         alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}>
@@ -61,22 +65,18 @@ export function UnderlinedTabs<Value>({
                 onLayout={({nativeEvent: {layout}}) =>
                   setTabLayouts(layouts => ({...layouts, [index]: layout}))
                 }
-                onPress={() => {
-                  onChange(option.value);
-                  scrollToTab(index);
-                }}
+                onPress={() => onChange(option.value)}
                 style={styles.tab}>
                 <Text
                   variant="secondaryStrong"
+                  maxFontSizeMultiplier={maxFontScales.title}
                   color={isSelected ? 'accentText' : 'textSecondary'}>
                   {option.label}
                 </Text>
               </Touchable>
             );
           })}
-          {tabLayouts[selectedIndex] && (
-            <TabUnderline layout={tabLayouts[selectedIndex]} />
-          )}
+          {selectedLayout && <TabUnderline layout={selectedLayout} />}
         </View>
       </ScrollView>
     </View>
@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     bottom: 0,
     height: 1,
   },
-  content: {flexGrow: 1, paddingHorizontal: spacing.md},
+  content: {flexGrow: 1, paddingHorizontal: ROW_PADDING},
   tabs: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -10,7 +10,7 @@ import {UnseenPlaces} from './UnseenPlaces';
 import {useRegionPlaces} from './useRegionPlaces';
 
 export function UnseenList(): ReactElement {
-  const {t} = useTranslation(['saved', 'common']);
+  const {t} = useTranslation('saved');
   const {t: tCommon} = useTranslation();
   const {openTab} = useAppNavigation();
   const {data: regions, isError, refetch} = useRegionPlaces();
@@ -38,7 +38,7 @@ export function UnseenList(): ReactElement {
         title={t('unseen.emptyTitle')}
         message={t('unseen.emptyMessage')}
         action={{
-          label: t('common:openRegions'),
+          label: tCommon('openRegions'),
           onPress: () => openTab('Regions'),
         }}
       />

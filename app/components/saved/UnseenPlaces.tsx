@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {getPlaceKey} from '../../domain/place/identity';
+import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {spacing} from '../../styles/tokens';
 import {EmptyState} from '../../ui/EmptyState';
 import {Text} from '../../ui/Text';
@@ -27,6 +28,8 @@ export function UnseenPlaces({
   regions: readonly RegionPlaces[];
 }): ReactElement {
   const {t} = useTranslation('saved');
+  const {t: tCommon} = useTranslation();
+  const {openTab} = useAppNavigation();
   const {sortedRegions, selectedRegion, selectRegion, rows} =
     useUnseenRows(regions);
   const hasChoice = regions.length > 1;
@@ -68,6 +71,10 @@ export function UnseenPlaces({
           icon="trophy-outline"
           title={t('unseen.completeTitle')}
           message={t('unseen.completeMessage', {name: selectedRegion.name})}
+          action={{
+            label: tCommon('openRegions'),
+            onPress: () => openTab('Regions'),
+          }}
         />
       }
     />

@@ -1,16 +1,12 @@
 import {type ReactElement, useSyncExternalStore} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
 import type {Region} from '../../domain/region/types';
 import {useRuntime} from '../../providers/hooks';
 import {useFormatters} from '../../providers/useFormatters';
-import {spacing} from '../../styles/tokens';
-import {Button} from '../../ui/Button';
 import {Notice} from '../../ui/Notice';
-import {ProgressBar} from '../../ui/ProgressBar';
-import {Text} from '../../ui/Text';
 import {showToast} from '../../ui/toast';
+import {TranslationProgress} from './TranslationProgress';
 import {useTranslateRegion} from './useTranslateRegion';
 
 /** Shows a translation that is running, was stopped or has failures. */
@@ -30,38 +26,22 @@ export function TranslationStatus({
     return null;
   }
   const language = formatLanguage(translateLang);
+  const failedCount = counts?.failedCount ?? 0;
 
   if (translateState === 'running') {
-    const done = counts ? counts.translatedCount + counts.failedCount : 0;
-    const total = counts?.totalCount ?? 0;
     return (
-      <View style={styles.progress}>
-        <View style={styles.line}>
-          <Text variant="secondary" color="textSecondary" style={styles.text}>
-            {t(counts ? 'progress' : 'running', {language, done, total})}
-          </Text>
-          <Button
-            variant="text"
-            isCompact
-            label={t('common:cancel')}
-            accessibilityLabel={t('cancel')}
-            onPress={() =>
-              translations
-                .cancel(id)
-                .catch(() => showToast(t('common:saveFailed')))
-            }
-          />
-        </View>
-        <ProgressBar
-          label={t('running', {language})}
-          progress={done / Math.max(1, total)}
-        />
-      </View>
+      <TranslationProgress
+        language={language}
+        processedCount={(counts?.translatedCount ?? 0) + failedCount}
+        totalCount={counts?.totalCount ?? 0}
+        onCancel={() =>
+          translations.cancel(id).catch(() => showToast(t('common:saveFailed')))
+        }
+      />
     );
   }
 
   const isStopped = translateState === 'none';
-  const failedCount = counts?.failedCount ?? 0;
   return isStopped || failedCount > 0 ? (
     <>
       <Notice
@@ -81,9 +61,3 @@ export function TranslationStatus({
     </>
   ) : null;
 }
-
-const styles = StyleSheet.create({
-  progress: {marginTop: -spacing.sm},
-  line: {flexDirection: 'row', alignItems: 'center'},
-  text: {flex: 1},
-});
