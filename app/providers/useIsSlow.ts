@@ -7,18 +7,22 @@ const SLOW_REQUEST_MS = 4000;
 
 /**
  * Returns true once the request `requestKey` has been pending for
- * `SLOW_REQUEST_MS`, and from then on until `requestKey` changes.
+ * `thresholdMs`, and from then on until `requestKey` changes.
  */
-export function useIsSlow(requestKey: string, isPending: boolean): boolean {
+export function useIsSlow(
+  requestKey: string,
+  isPending: boolean,
+  thresholdMs: number = SLOW_REQUEST_MS,
+): boolean {
   const {clock} = useServices();
   const [slowKey, setSlowKey] = useState<string | null>(null);
 
   useEffect(
     () =>
       isPending
-        ? clock.startTimer(() => setSlowKey(requestKey), SLOW_REQUEST_MS)
+        ? clock.startTimer(() => setSlowKey(requestKey), thresholdMs)
         : undefined,
-    [clock, isPending, requestKey],
+    [clock, isPending, requestKey, thresholdMs],
   );
 
   return slowKey === requestKey;

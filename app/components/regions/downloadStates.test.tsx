@@ -35,6 +35,15 @@ test('finishing without the remaining photos counts them as missing', async () =
   expect(await screen.findByText('2 photos missing')).toBeOnTheScreen();
 });
 
+test('a download without progress says that it takes longer than usual', async () => {
+  const app = await startDownloads('api', NO_RESPONSE);
+  await screen.findByText('Finding places');
+  await waitFor(() => {
+    app.clock.skipTime(5000);
+    expect(screen.getByText(/taking longer than usual/)).toBeOnTheScreen();
+  });
+});
+
 test('a second region is queued', async () => {
   await startDownloads('api', NO_RESPONSE, ['Town', 'Suburb']);
   await screen.findByText('Finding places');
