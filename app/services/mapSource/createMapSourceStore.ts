@@ -5,7 +5,7 @@ import {createRequestQueue} from '../api/request/createRequestQueue';
 import {createRequestRunner} from '../api/request/createRequestRunner';
 import {fetchJson, parseReply} from '../api/request/transport';
 import type {Services} from '../Services';
-import {createJsonFile} from '../storage/jsonFile';
+import {createJsonFile, readJsonValue} from '../storage/jsonFile';
 import {writeBothCopies} from '../storage/writeBothCopies';
 import {
   getFontStacks,
@@ -57,13 +57,8 @@ export function createMapSourceStore(
     );
   }
 
-  async function loadStoredSource(): Promise<MapSource | null> {
-    const result = await file.read();
-    return 'value' in result ? result.value : null;
-  }
-
   return {
-    loadStoredSource,
+    loadStoredSource: () => readJsonValue(file),
     async fetchSource(signal) {
       const {mapStyleUrl} = services.config;
       const style = await fetchDocument(mapStyleUrl, styleSchema, signal);
@@ -81,7 +76,9 @@ export function createMapSourceStore(
           vectorSource.attribution ?? tileJson.attribution ?? '',
         ),
       };
-      if (JSON.stringify(await loadStoredSource()) !== JSON.stringify(source)) {
+      if (
+        JSON.stringify(await readJsonValue(file)) !== JSON.stringify(source)
+      ) {
         await writeBothCopies(file, source);
       }
       return source;

@@ -36,6 +36,14 @@ export interface JsonFileOptions<Value> extends JsonFormat<Value> {
   keepsPreviousCopy?: boolean;
 }
 
+/** Resolves to null if `file` has no copy that this version can read. */
+export async function readJsonValue<Value>(
+  file: JsonFile<Value>,
+): Promise<Value | null> {
+  const result = await file.read();
+  return 'value' in result ? result.value : null;
+}
+
 export function isQuarantinedCopy(fileName: string): boolean {
   return /\.corrupt-\d+$/.test(fileName);
 }

@@ -13,7 +13,7 @@ function getSentTexts(app) {
 }
 
 /** Runs `interrupt` once, when the first batch has been saved. */
-function afterFirstBatch(app, regionId, interrupt) {
+function runAfterFirstBatch(app, regionId, interrupt) {
   return new Promise(resolve => {
     const unsubscribe = app.translations.subscribe(() => {
       if (app.translations.getCounts(regionId)?.translatedCount > 0) {
@@ -77,7 +77,7 @@ test('a retry sends only the failed summaries', async () => {
 
 test('Cancel stops the job and keeps the finished batches', async () => {
   const {app, regionId} = await startWithRegion();
-  const cancelled = afterFirstBatch(app, regionId, () =>
+  const cancelled = runAfterFirstBatch(app, regionId, () =>
     app.translations.cancel(regionId),
   );
   await translateTown(app);
@@ -88,7 +88,7 @@ test('Cancel stops the job and keeps the finished batches', async () => {
 
 test('a restart resumes without repeating a saved batch', async () => {
   const {app, regionId} = await startWithRegion();
-  const restart = afterFirstBatch(app, regionId, app.restart);
+  const restart = runAfterFirstBatch(app, regionId, app.restart);
   await app.translations.translate(regionId, 'es');
   const restartedApp = await restart;
   await startTranslations(restartedApp);
@@ -167,7 +167,7 @@ test('a write error stops the job, so that it can be continued', async () => {
 
 test('a disk that fills during the job stops it', async () => {
   const {app, regionId} = await startWithRegion();
-  void afterFirstBatch(app, regionId, () => {
+  void runAfterFirstBatch(app, regionId, () => {
     app.fake.disk.injectFault = ({name}) =>
       name === 'files.writeText' ? 'fail' : undefined;
   });

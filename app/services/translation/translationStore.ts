@@ -7,6 +7,7 @@ import {
   createJsonFile,
   type FilePath,
   type JsonFile,
+  readJsonValue,
 } from '../storage/jsonFile';
 import {SHARD_COUNT} from '../storage/placeShards';
 
@@ -48,11 +49,6 @@ export interface TranslationStore {
   removeOtherRegions(regionIds: readonly string[]): Promise<void>;
 }
 
-async function readValue<Value>(file: JsonFile<Value>): Promise<Value | null> {
-  const result = await file.read();
-  return 'value' in result ? result.value : null;
-}
-
 function createRegionTranslations(
   files: FileSystem,
   directory: FilePath,
@@ -72,7 +68,7 @@ function createRegionTranslations(
 
   return {
     async find({pageId, lang}) {
-      const rows = await readValue(shards[pageId % SHARD_COUNT]);
+      const rows = await readJsonValue(shards[pageId % SHARD_COUNT]);
       return (
         rows?.find(row => row.pageId === pageId && row.sourceLang === lang) ??
         null
@@ -81,7 +77,7 @@ function createRegionTranslations(
     async add(translations) {
       const groups = groupBy(translations, ({pageId}) => pageId % SHARD_COUNT);
       for (const [shardNumber, additions] of groups) {
-        const rows = (await readValue(shards[shardNumber])) ?? [];
+        const rows = (await readJsonValue(shards[shardNumber])) ?? [];
         await shards[shardNumber].write([...rows, ...additions]);
       }
     },
@@ -93,14 +89,14 @@ function createRegionTranslations(
       for (const shard of shards.filter((_, index) =>
         shardNumbers.has(index),
       )) {
-        const rows = (await readValue(shard)) ?? [];
+        const rows = (await readJsonValue(shard)) ?? [];
         const currentRows = rows.filter(isCurrent);
         if (currentRows.length < rows.length) {
           await shard.write(currentRows);
         }
       }
     },
-    readReport: () => readValue(report),
+    readReport: () => readJsonValue(report),
     writeReport: report.write,
   };
 }

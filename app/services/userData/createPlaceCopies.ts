@@ -1,7 +1,11 @@
 import {placeSchema} from '../../domain/place/placeSchema';
 import type {Place, PlaceReference} from '../../domain/place/types';
 import type {FileSystem} from '../platform/storage';
-import {createJsonFile, type JsonFile} from '../storage/jsonFile';
+import {
+  createJsonFile,
+  type JsonFile,
+  readJsonValue,
+} from '../storage/jsonFile';
 import {getFileStem} from './createUserFile';
 
 const DIRECTORY = 'user/places';
@@ -37,9 +41,8 @@ export function createPlaceCopies(files: FileSystem): PlaceCopies {
     return file;
   }
 
-  async function readCopy(name: string): Promise<Place | null> {
-    const result = await openFile(name).read();
-    return 'value' in result ? result.value : null;
+  function readCopy(name: string): Promise<Place | null> {
+    return readJsonValue(openFile(name));
   }
 
   return {
