@@ -5,43 +5,26 @@ import {Platform, StyleSheet, Text} from 'react-native';
 
 import {
   findNativeMap,
-  findNativeViews,
   finishStyleLoad,
   layOutViews,
   pressNativeView,
 } from '../../../../test/native/mapEvents';
 import {mockDispatchCommand} from '../../../../test/native/modules/map';
-import {createNativeMap} from './createNativeMap';
+import {
+  createMap,
+  findNativeView,
+  nativeMap,
+  onMapPress,
+  PANTHEON,
+  renderLoadedMap,
+} from '../../../../test/native/renderMap';
 import {LiveMarker} from './LiveMarker';
 import {SnapshotMarker} from './SnapshotMarker';
 
-const {View, Marker, DotLayer, LineLayer} = createNativeMap('Wayside');
-const LIGHT_STYLE = {name: 'light', layers: [{id: 'land'}]};
+const {Marker} = nativeMap;
 const DARK_STYLE = {name: 'dark', layers: [{id: 'land'}]};
-const PANTHEON = {lat: 41.8986, lon: 12.4769};
-const TREVI = {lat: 41.9009, lon: 12.4833};
 
-const onMapPress = jest.fn();
 const onPress = jest.fn();
-
-function createMap(children, mapStyle = LIGHT_STYLE) {
-  return (
-    <View
-      mapStyle={mapStyle}
-      initialCamera={{center: PANTHEON, zoom: 14}}
-      accessibilityLabel="Map"
-      onViewportChange={jest.fn()}
-      onPress={onMapPress}>
-      {children}
-    </View>
-  );
-}
-
-function renderLoadedMap(children) {
-  render(createMap(children));
-  layOutViews(screen.root);
-  finishStyleLoad(screen.root);
-}
 
 function createMarker(Component, props = {}) {
   return (
@@ -56,10 +39,6 @@ function createMarker(Component, props = {}) {
       <Text>Pin</Text>
     </Component>
   );
-}
-
-function findNativeView(name) {
-  return findNativeViews(screen.root, name)[0];
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -198,67 +177,5 @@ describe('a snapshot marker', () => {
     act(() => jest.runAllTimers());
 
     expect(mockDispatchCommand).not.toHaveBeenCalled();
-  });
-});
-
-describe('layers', () => {
-  const dots = (
-    <DotLayer
-      id="dots"
-      coordinates={[PANTHEON, TREVI]}
-      color="#FF7F50"
-      strokeColor="#FFFFFF"
-      radius={4}
-      onPress={onPress}
-    />
-  );
-
-  function createLines(lines) {
-    return <LineLayer id="route" lines={lines} color="#FF7F50" width={4} />;
-  }
-
-  function getDrawnLines() {
-    const {features} = JSON.parse(findNativeView('Source').props.data);
-    return features.map(({geometry}) => geometry.coordinates);
-  }
-
-  it('inserts lines below dots, and both below the markers, whatever the mount order', () => {
-    renderLoadedMap(
-      <>
-        {dots}
-        {createLines([])}
-      </>,
-    );
-
-    const {layers} = JSON.parse(findNativeMap(screen.root).props.mapStyle);
-    const anchorIndexes = findNativeViews(screen.root, 'MLRNLayer').map(layer =>
-      layers.findIndex(({id}) => id === layer.props.beforeId),
-    );
-    expect(anchorIndexes).toEqual([2, 1]);
-  });
-
-  it('reports only the nearest of the pressed dots', () => {
-    renderLoadedMap(dots);
-    const source = findNativeView('Source');
-    pressNativeView(source, {
-      lngLat: [12.483, 41.9],
-      features: JSON.parse(source.props.data).features,
-    });
-
-    expect(onPress.mock.calls).toEqual([[1]]);
-    expect(onMapPress).not.toHaveBeenCalled();
-  });
-
-  it('draws a line across the antimeridian the short way', () => {
-    const line = [179.5, -179.5].map(lon => ({lat: -17, lon}));
-    renderLoadedMap(createLines([line]));
-
-    expect(getDrawnLines()[0].map(([lon]) => lon)).toEqual([179.5, 180.5]);
-  });
-
-  it('omits a line of one position, which is invalid GeoJSON', () => {
-    renderLoadedMap(createLines([[PANTHEON]]));
-
-    expect(getDrawnLines()).toEqual([]);
   });
 });
