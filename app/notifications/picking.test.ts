@@ -8,6 +8,7 @@ import {
 } from '../../test/daily/startDailyPhone';
 import {addMark} from '../redux/savedSlice';
 import {selectSelectedPlace} from '../redux/selectionSlice';
+import {REQUEST_TIMEOUT_MS} from '../services/api/request/runWithTimeout';
 
 const OFFLINE = {isAirplaneMode: true};
 
@@ -49,6 +50,22 @@ test('stored regions stand in when Wikipedia refuses', async () => {
   await phone.changeSettings({notifyEnabled: true});
 
   expect(getPendingTitles(phone)[0]).toBe(TOWN_PLACE_TITLE);
+});
+
+test('stored regions stand in after the first timeout', async () => {
+  const phone = await startDailyPhone({
+    regions: [TOWN_REGION],
+    settings: {notifyEnabled: false},
+  });
+  phone.server.setInterceptor(() => {
+    phone.clock.skipTime(REQUEST_TIMEOUT_MS);
+    return {type: 'noResponse'};
+  });
+
+  await phone.changeSettings({notifyEnabled: true});
+
+  expect(getPendingTitles(phone)[0]).toBe(TOWN_PLACE_TITLE);
+  expect(phone.server.requests).toHaveLength(1);
 });
 
 test('reconnecting replaces the offline picks after today', async () => {

@@ -92,10 +92,15 @@ async function replenishPicks(
   ];
   if (worldwideDates.length > 0 && selectIsOnline(getState())) {
     const priority = isRequested ? 'user' : 'download';
+    // The retries of an unanswered request take over a minute, longer than the app may stay open.
+    const allowsRetries = !runtime.regions
+      .getRegions()
+      .some(region => region.isUsableOffline);
     await applyPlan(
       options,
       await fetchWorldwidePicks(runtime, getState(), worldwideDates, {
         priority,
+        allowsRetries,
         signal,
       }),
     );

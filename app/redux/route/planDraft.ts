@@ -5,13 +5,14 @@ import {
 import {getSearchArea} from '../../domain/geo/searchArea';
 import type {Circle} from '../../domain/geo/types';
 import {getDayArea, planDay} from '../../domain/itinerary/planDay';
-import {addPlaces} from '../../domain/place/mergePlaces';
+import {addPlaces, createIndexedPlaces} from '../../domain/place/indexedPlaces';
+import {runWithTimeout} from '../../services/api/request/runWithTimeout';
 import type {Runtime} from '../../services/createRuntime';
 import {selectIsOnline} from '../deviceSlice';
-import type {AppThunk} from '../hooks';
 import {selectDraft} from '../routeSlice';
 import {selectFavouritePlaces, selectSeenIdentities} from '../savedSlice';
 import {selectLanguage} from '../settingsSlice';
+import type {AppThunk} from '../store';
 import {editDraft} from './draftThunks';
 import {selectStartCoordinate} from './selectors';
 
@@ -22,9 +23,12 @@ export type PlanOutcome =
   | {status: 'planned'; addedCount: number}
   | {status: 'noStart' | 'nothingFits' | 'offline' | 'loadFailed'};
 
-/** Resolves to false at the first failure, so that planning does not wait for the retries. */
+/**
+ * Resolves to false at the first failure, or after one request timeout that
+ * includes the wait in the queue. The places loaded until then stay usable.
+ */
 async function loadOnlinePlaces(
-  {onlinePlaces}: Runtime,
+  {onlinePlaces, services}: Runtime,
   {center, radiusM}: Circle,
   lang: string,
 ): Promise<boolean> {
@@ -35,16 +39,15 @@ async function loadOnlinePlaces(
   if (area === null) {
     return false;
   }
-  const controller = new AbortController();
-  return onlinePlaces
-    .loadArea(area, lang, 'relevance', {
-      signal: controller.signal,
-      onRetry: () => controller.abort(),
-    })
-    .then(
-      () => true,
-      () => false,
-    );
+  return runWithTimeout(services.clock, signal =>
+    onlinePlaces.loadArea(area, lang, 'relevance', {
+      signal,
+      allowsRetries: false,
+    }),
+  ).then(
+    () => true,
+    () => false,
+  );
 }
 
 /** Fills the draft's available time. Wikipedia is asked only if no region holds the start. Rejects if the stored places are unreadable. */
@@ -64,8 +67,10 @@ export function planDraft(): AppThunk<Promise<PlanOutcome>> {
       );
     const hasPlaces = isStored || (await loadOnlinePlaces(runtime, area, lang));
     const bbox = getCircleBoundingBox(area);
-    const places = addPlaces(
-      await runtime.storedPlaces.queryBoundingBox(bbox, lang),
+    const {places} = addPlaces(
+      createIndexedPlaces(
+        await runtime.storedPlaces.queryBoundingBox(bbox, lang),
+      ),
       runtime.onlinePlaces.queryBoundingBox(bbox, lang),
       lang,
     );

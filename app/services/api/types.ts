@@ -6,6 +6,8 @@ export interface RequestOptions {
   /** `user` requests go ahead of `download` requests. */
   priority: 'user' | 'download';
   signal?: AbortSignal;
+  /** Default: true. False suits a caller that has a fallback. */
+  allowsRetries?: boolean;
   /** Called before each wait for a retry. */
   onRetry?(): void;
 }

@@ -42,7 +42,7 @@ export function createRequestRunner(
   }
 
   return async (attempt, options) => {
-    const {signal, onRetry} = options;
+    const {signal, allowsRetries = true, onRetry} = options;
     for (let attemptIndex = 0; ; attemptIndex++) {
       await throwIfOffline();
       try {
@@ -53,7 +53,7 @@ export function createRequestRunner(
       } catch (error) {
         throwIfAborted(signal);
         const delayMs = getRetryDelayMs(error, attemptIndex);
-        if (delayMs === null) {
+        if (!allowsRetries || delayMs === null) {
           throw error;
         }
         await throwIfOffline();

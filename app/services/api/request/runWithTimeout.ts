@@ -8,7 +8,7 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 export async function runWithTimeout<Result>(
   clock: Clock,
   attempt: (signal: AbortSignal) => Promise<Result>,
-  signal: AbortSignal | undefined,
+  signal?: AbortSignal,
 ): Promise<Result> {
   throwIfAborted(signal);
   const controller = new AbortController();
