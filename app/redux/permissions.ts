@@ -5,11 +5,14 @@ import type {
 import {permissionChanged, selectPermission} from './deviceSlice';
 import type {AppThunk} from './store';
 
+/** If the check fails, the status stays as it was. */
 export function refreshPermission(
   name: PermissionName,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, {services}) => {
-    const status = await services.permissions.check(name);
+    const status = await services.permissions
+      .check(name)
+      .catch(() => selectPermission(getState(), name));
     // Android's check reports a blocked permission as requestable.
     const isStillBlocked =
       status === 'requestable' &&

@@ -43,12 +43,14 @@ export function updateSettings(
   changes: Partial<Settings>,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, {services}) => {
-    const previousSettings = getState().settings;
+    const previousValues = Object.fromEntries(
+      Object.entries(getState().settings).filter(([name]) => name in changes),
+    );
     dispatch(settingsChanged(changes));
     try {
       await saveSettings(services.keyValueStore, getState().settings);
     } catch (error) {
-      dispatch(settingsChanged(previousSettings));
+      dispatch(settingsChanged(previousValues));
       throw error;
     }
   };
