@@ -15,7 +15,7 @@ import {synchronizePicks} from './synchronizePicks';
 import {startMidnightTimer, watchSyncTriggers} from './watchSyncTriggers';
 
 /** Resolves once no notification is scheduled or saved any more. */
-type StopDailyPlace = () => Promise<void>;
+export type StopDailyPlace = () => Promise<void>;
 
 function openNotification(store: AppStore, notificationId: string): void {
   const pick = selectPicks(store.getState()).find(

@@ -8,6 +8,7 @@ import {selectIsOnline} from '../redux/deviceSlice';
 import {selectLanguage} from '../redux/settingsSlice';
 import type {AppStore} from '../redux/store';
 import {watchState} from '../redux/watchState';
+import {combineSubscriptions} from '../services/combineSubscriptions';
 import type {Runtime} from '../services/createRuntime';
 import type {Unsubscribe} from '../services/platform/device';
 import type {Services} from '../services/Services';
@@ -37,7 +38,7 @@ export function watchSyncTriggers(
       listener();
     }
   }
-  const subscriptions = [
+  return combineSubscriptions(
     watchState(store, selectActiveNotifyTime, listener),
     watchState(store, selectLanguage, listener),
     watchState(store, selectIsOnline, listener),
@@ -47,6 +48,5 @@ export function watchSyncTriggers(
     watchState(store, selectSeenPendingCount, listener),
     services.lifecycle.subscribe(notifyIf),
     storedPlaces.subscribe(listener),
-  ];
-  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  );
 }

@@ -22,6 +22,23 @@ test('a failed start offers a restart that leads to the map', async () => {
   expect(await screen.findByRole('button', {name: 'Radar'})).toBeVisible();
 });
 
+test('a failed start stops watching the position', async () => {
+  const errorLog = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const app = await renderApp({
+    prepare({fake}) {
+      jest
+        .spyOn(fake.services.lifecycle, 'isForeground')
+        .mockImplementation(() => {
+          throw new Error('isForeground failed');
+        });
+    },
+  });
+  await screen.findByRole('button', {name: 'Restart Wayside'});
+  errorLog.mockRestore();
+
+  expect(app.records.locationSubscriberCount).toBe(0);
+});
+
 test('a render error offers a restart that leads to the map', async () => {
   const app = await renderApp();
   const radarButton = await screen.findByRole('button', {name: 'Radar'});

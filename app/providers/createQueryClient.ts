@@ -1,10 +1,4 @@
-import {focusManager, onlineManager, QueryClient} from '@tanstack/react-query';
-
-import {selectIsOnline} from '../redux/deviceSlice';
-import type {AppStore} from '../redux/store';
-import {watchState} from '../redux/watchState';
-import type {Unsubscribe} from '../services/platform/device';
-import type {Services} from '../services/Services';
+import {QueryClient} from '@tanstack/react-query';
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -21,18 +15,4 @@ export function createQueryClient(): QueryClient {
       },
     },
   });
-}
-
-/** Makes queries that failed run again on reconnect and on return to the foreground. */
-export function connectQueryManagers(
-  store: AppStore,
-  {lifecycle}: Services,
-): Unsubscribe {
-  const subscriptions = [
-    watchState(store, selectIsOnline, isOnline =>
-      onlineManager.setOnline(isOnline),
-    ),
-    lifecycle.subscribe(isForeground => focusManager.setFocused(isForeground)),
-  ];
-  return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }

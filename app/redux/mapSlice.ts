@@ -1,9 +1,8 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-import type {MarkFilter} from '../domain/clustering/filterPlaces';
+import type {MarkFilter} from '../domain/clustering/placeFilter';
 import type {BoundingBox, Camera, Coordinate} from '../domain/geo/types';
 import type {PlaceCategory} from '../domain/place/types';
-import type {Unsubscribe} from '../services/platform/device';
 import {loadCamera, saveCamera} from '../services/storage/cameraStorage';
 import type {AppThunk} from './store';
 
@@ -74,11 +73,9 @@ export const {
   selectLastCamera,
 } = mapSlice.selectors;
 
-export function startMap(): AppThunk<Promise<Unsubscribe>> {
+export function restoreCamera(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {services}) => {
     dispatch(cameraChanged(await loadCamera(services.keyValueStore)));
-    // Each camera is written when it is recorded, so there is nothing to stop.
-    return () => undefined;
   };
 }
 

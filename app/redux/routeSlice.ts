@@ -6,10 +6,9 @@ import {createEmptyDraft} from '../domain/itinerary/draft';
 import {getRouteDocumentPlaces} from '../domain/itinerary/heldPlaces';
 import {routeDocumentSchema} from '../domain/itinerary/itinerarySchema';
 import type {RouteDocument, RouteDraft} from '../domain/itinerary/types';
-import type {Unsubscribe} from '../services/platform/device';
 import type {UserData, UserDocument} from '../services/userData/types';
 import {positionChanged} from './deviceSlice';
-import type {AppThunk} from './hooks';
+import type {AppThunk} from './store';
 
 /** Under a minute's walk, so that GPS jitter does not re-time and redraw the route. */
 const MIN_START_MOVE_M = 40;
@@ -79,14 +78,12 @@ function openRouteDocument(userData: UserData): UserDocument<RouteDocument> {
   });
 }
 
-export function startRoute(): AppThunk<Promise<Unsubscribe>> {
+export function restoreRoute(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {userData}) => {
     const document = await openRouteDocument(userData).load();
     if (document !== null) {
       dispatch(documentChanged(document));
     }
-    // Each change is written when it is made, so there is nothing to stop.
-    return () => undefined;
   };
 }
 

@@ -12,8 +12,8 @@ import type {Mark, MarkKind, SavedItems} from '../domain/saved/types';
 import type {Unsubscribe} from '../services/platform/device';
 import {getIsoTimestamp} from '../services/timing';
 import type {DataProblem} from '../services/userData/types';
-import type {AppThunk} from './hooks';
 import {loadPlace} from './loadPlace';
+import type {AppThunk} from './store';
 
 /** Mirrors UserData, whose arrays it shares. It holds no summaries. */
 export interface SavedState extends SavedItems {

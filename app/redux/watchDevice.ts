@@ -1,4 +1,6 @@
+import {combineSubscriptions} from '../services/combineSubscriptions';
 import type {Unsubscribe} from '../services/platform/device';
+import type {Services} from '../services/Services';
 import {
   firstFixTimedOut,
   networkChanged,
@@ -7,23 +9,20 @@ import {
 } from './deviceSlice';
 import {refreshPermission} from './permissions';
 import type {AppStore} from './store';
-import type {Services} from '../services/Services';
 import {watchState} from './watchState';
 
 const FIRST_FIX_TIMEOUT_MS = 15_000;
 
 function watchPosition(store: AppStore, services: Services): Unsubscribe {
-  const cancelTimeout = services.clock.startTimer(
-    () => store.dispatch(firstFixTimedOut()),
-    FIRST_FIX_TIMEOUT_MS,
+  return combineSubscriptions(
+    services.clock.startTimer(
+      () => store.dispatch(firstFixTimedOut()),
+      FIRST_FIX_TIMEOUT_MS,
+    ),
+    services.location.subscribe(position =>
+      store.dispatch(positionChanged(position)),
+    ),
   );
-  const unsubscribe = services.location.subscribe(position =>
-    store.dispatch(positionChanged(position)),
-  );
-  return () => {
-    cancelTimeout();
-    unsubscribe();
-  };
 }
 
 async function refreshPermissions(store: AppStore): Promise<void> {
@@ -46,7 +45,7 @@ export async function watchDevice(
   store.dispatch(networkChanged(networkState));
 
   let stopPosition: Unsubscribe | undefined;
-  const subscriptions = [
+  return combineSubscriptions(
     network.subscribe(state => store.dispatch(networkChanged(state))),
     lifecycle.subscribe(isForeground => {
       if (isForeground) {
@@ -62,6 +61,5 @@ export async function watchDevice(
       },
     ),
     () => stopPosition?.(),
-  ];
-  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  );
 }

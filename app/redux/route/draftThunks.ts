@@ -8,13 +8,13 @@ import {optimizeStops, scheduleRoute} from '../../domain/itinerary/schedule';
 import type {RouteDraft, RouteStop} from '../../domain/itinerary/types';
 import type {PlaceEntry} from '../../domain/place/types';
 import {selectPosition} from '../deviceSlice';
-import type {AppThunk} from '../hooks';
 import {
   pendingDraftChanged,
   selectDraft,
   updateRouteDocument,
 } from '../routeSlice';
 import {selectFavouritePlaces} from '../savedSlice';
+import type {AppThunk} from '../store';
 import {selectHasUnsavedChanges, selectPlan} from './selectors';
 
 export function editDraft(changes: Partial<RouteDraft>): AppThunk {

@@ -10,8 +10,8 @@ import {
 import type {Itinerary} from '../../domain/itinerary/types';
 import {createUuid} from '../../services/createUuid';
 import {getIsoTimestamp} from '../../services/timing';
-import type {AppThunk} from '../hooks';
 import {selectDraft} from '../routeSlice';
+import type {AppThunk} from '../store';
 import {editDraft} from './draftThunks';
 import {selectDraftItinerary, selectPlan} from './selectors';
 

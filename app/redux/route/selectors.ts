@@ -8,9 +8,9 @@ import {
 import {scheduleRoute, type RoutePlan} from '../../domain/itinerary/schedule';
 import type {Itinerary, RouteStop} from '../../domain/itinerary/types';
 import {selectPosition} from '../deviceSlice';
-import type {RootState} from '../hooks';
 import {selectDraft} from '../routeSlice';
 import {selectItineraries} from '../savedSlice';
+import type {RootState} from '../store';
 
 /** The user's position, which changes only after a move that affects walking times. */
 export function selectCoarsePosition(state: RootState): Coordinate | null {

@@ -6,8 +6,8 @@ import {
   retimeWalk,
 } from '../../domain/itinerary/walk';
 import {selectPosition} from '../deviceSlice';
-import type {AppThunk} from '../hooks';
 import {selectWalk, updateRouteDocument} from '../routeSlice';
+import type {AppThunk} from '../store';
 import {selectPlan} from './selectors';
 
 function editWalk(

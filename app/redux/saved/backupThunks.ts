@@ -7,8 +7,8 @@ import {
   type RestoreResult,
 } from '../../services/backup/restoreBackup';
 import {selectPermission} from '../deviceSlice';
-import type {AppThunk} from '../hooks';
 import {selectSettings, updateSettings} from '../settingsSlice';
+import type {AppThunk} from '../store';
 
 export function shareBackupFile(): AppThunk<Promise<ExportStatus>> {
   return (_, getState, runtime) =>

@@ -2,7 +2,7 @@ import {differenceInDays} from 'date-fns/differenceInDays';
 
 import type {PlaceEntry} from '../../domain/place/types';
 import {selectIsOnline} from '../deviceSlice';
-import type {AppThunk} from '../hooks';
+import type {AppThunk} from '../store';
 
 const MAX_SUMMARY_AGE_DAYS = 30;
 

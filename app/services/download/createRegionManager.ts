@@ -1,4 +1,5 @@
 import {requeueJob} from '../../domain/region/transitions';
+import {combineSubscriptions} from '../combineSubscriptions';
 import type {Unsubscribe} from '../platform/device';
 import {createRegionRecords} from '../storage/regionRecords';
 import type {RegionDependencies} from './context';
@@ -19,7 +20,7 @@ export function createRegionManager(
   const registry = createRegionRegistry(records);
   const context = {...dependencies, registry};
   const scheduler = createJobScheduler(context);
-  let subscriptions: Unsubscribe[] = [];
+  let unsubscribe: Unsubscribe | undefined;
 
   function repairInBackground(): void {
     void scheduler.runExclusively(() => tryReconcileStorage(context));
@@ -40,18 +41,18 @@ export function createRegionManager(
       await loadRegions(context, records);
       applyConditions(await network.getState());
       repairInBackground();
-      subscriptions = [
+      unsubscribe = combineSubscriptions(
         network.subscribe(applyConditions),
         lifecycle.subscribe(isForeground => applyConditions({isForeground})),
         placeStore.subscribeToDamage(repairInBackground),
-      ];
+      );
       scheduler.setConditions({
         isEnabled: true,
         isForeground: lifecycle.isForeground(),
       });
     },
     async stop() {
-      subscriptions.forEach(unsubscribe => unsubscribe());
+      unsubscribe?.();
       scheduler.setConditions({isEnabled: false});
       await scheduler.waitUntilIdle();
     },

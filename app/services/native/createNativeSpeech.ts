@@ -1,6 +1,8 @@
 import TextToSpeech from '@mhpdev/react-native-speech';
 
+import {combineSubscriptions} from '../combineSubscriptions';
 import {createEmitter} from '../createEmitter';
+import type {Unsubscribe} from '../platform/device';
 import type {Speech} from '../platform/integrations';
 
 /** Resolves to the id of the utterance when it is queued, not when it ends. */
@@ -19,7 +21,7 @@ export function createNativeSpeech(): Speech {
 
   return {
     speak(text, lang) {
-      const cleanups: Array<() => void> = [];
+      let unsubscribe: Unsubscribe | undefined;
       return new Promise<void>((resolve, reject) => {
         const utteranceId = queueUtterance(text, lang);
         utteranceId.catch(reject);
@@ -28,20 +30,22 @@ export function createNativeSpeech(): Speech {
         function settleOn(
           subscribe: typeof TextToSpeech.onFinish,
           settle: () => void,
-        ): void {
+        ): Unsubscribe {
           const subscription = subscribe(event => {
             utteranceId.then(id => id === event.id && settle(), reject);
           });
-          cleanups.push(() => subscription.remove());
+          return () => subscription.remove();
         }
 
-        settleOn(TextToSpeech.onFinish, resolve);
-        settleOn(TextToSpeech.onStopped, resolve);
-        settleOn(TextToSpeech.onError, () =>
-          reject(new Error(`Speech synthesis failed for language ${lang}`)),
+        unsubscribe = combineSubscriptions(
+          settleOn(TextToSpeech.onFinish, resolve),
+          settleOn(TextToSpeech.onStopped, resolve),
+          settleOn(TextToSpeech.onError, () =>
+            reject(new Error(`Speech synthesis failed for language ${lang}`)),
+          ),
+          stopRequests.subscribe(resolve),
         );
-        cleanups.push(stopRequests.subscribe(resolve));
-      }).finally(() => cleanups.forEach(runCleanup => runCleanup()));
+      }).finally(() => unsubscribe?.());
     },
     stop() {
       stopRequests.emit();

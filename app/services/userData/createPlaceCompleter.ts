@@ -1,4 +1,5 @@
 import type {Place, PlaceEntry} from '../../domain/place/types';
+import {combineSubscriptions} from '../combineSubscriptions';
 import {createSerialQueue} from '../createSerialQueue';
 import type {PhotoStore} from '../photos/types';
 import type {Services} from '../Services';
@@ -122,13 +123,11 @@ export function createPlaceCompleter({
   return {
     start(loadPlace) {
       placeLoader = loadPlace;
-      const subscriptions = [
+      const unsubscribe = combineSubscriptions(
         network.subscribe(state => state.isConnected && completeBacklog()),
         lifecycle.subscribe(isForeground => isForeground && completeBacklog()),
-      ];
-      signal.addEventListener('abort', () =>
-        subscriptions.forEach(unsubscribe => unsubscribe()),
       );
+      signal.addEventListener('abort', unsubscribe);
       completeBacklog();
     },
     completeNow(entry) {

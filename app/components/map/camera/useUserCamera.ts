@@ -3,9 +3,10 @@ import {type RefObject, useCallback, useEffect, useRef, useState} from 'react';
 import {getViewportPoint} from '../../../domain/geo/mercator';
 import type {Camera, Viewport} from '../../../domain/geo/types';
 import {selectPosition} from '../../../redux/deviceSlice';
-import {type RootState, useAppStore} from '../../../redux/hooks';
+import {useAppStore} from '../../../redux/hooks';
 import {selectLastCamera} from '../../../redux/mapSlice';
 import {selectSelectedPlace} from '../../../redux/selectionSlice';
+import type {RootState} from '../../../redux/store';
 import {watchState} from '../../../redux/watchState';
 import type {BaseMapHandle} from '../BaseMap';
 
