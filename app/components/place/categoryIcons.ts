@@ -2,7 +2,7 @@ import type {PlaceCategory} from '../../domain/place/types';
 
 /** The Ionicons glyph of each category. */
 export const CATEGORY_ICONS = {
-  history: 'hourglass',
+  history: 'shield',
   religion: 'flame',
   art: 'color-palette',
   nature: 'leaf',

@@ -7,8 +7,9 @@ export const CATEGORY_WORDS: KeywordTable = {
   history: `amphitheatre amphitheater aqueduct arch archaeological bath baths castle
     catacomb catacombs cemetery citadel column fort fortress forum gate mausoleum
     memorial monument necropolis obelisk pyramid ruin ruins tomb walls
-    castillo monumento ruinas termas foro arco cementerio château thermes cimetière
-    burg denkmal castel castello terme porta mausoleo castelo кремль крепость памятник قلعة`,
+    acueducto anfiteatro castillo catacumbas monumento obelisco ruinas termas tumba foro
+    arco cementerio amphithéâtre aqueduc château obélisque thermes tombeau cimetière
+    burg denkmal acquedotto castel castello terme porta mausoleo castelo кремль крепость памятник قلعة`,
   religion: `abbey basilica cathedral chapel church convent monastery mosque
     oratory priory sanctuary shrine synagogue temple
     basílica capilla catedral iglesia mezquita monasterio templo abbaye basilique

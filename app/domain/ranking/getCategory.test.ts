@@ -7,6 +7,7 @@ test.each([
   ['Museum of the Walls', 'art'],
   ['Battle of Stamford Bridge', 'event'],
   ['Mercury (statue)', 'art'],
+  ['Anfiteatro Flavio', 'history'],
   ['Iglesia de San Pedro', 'religion'],
   ["Orto Botanico dell'Università", 'nature'],
   ['Frauenkirche', 'religion'],
