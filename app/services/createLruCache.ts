@@ -4,6 +4,7 @@ export interface LruCache<Value> {
   set(key: string, value: Value): void;
   delete(key: string): void;
   getValues(): Value[];
+  isFull(): boolean;
 }
 
 /** Returns a map that drops its least recently used key beyond `maxSize` keys. */
@@ -32,5 +33,6 @@ export function createLruCache<Value>(maxSize: number): LruCache<Value> {
       values.delete(key);
     },
     getValues: () => Array.from(values.values()),
+    isFull: () => values.size === maxSize,
   };
 }

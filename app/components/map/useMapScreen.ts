@@ -3,9 +3,9 @@ import {type RefObject, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {getExpansionCamera} from '../../domain/clustering/getExpansionCamera';
+import {listMembers} from '../../domain/clustering/listMembers';
 import type {Cluster, PinLayout} from '../../domain/clustering/types';
 import type {Viewport} from '../../domain/geo/types';
-import {compareNotability} from '../../domain/ranking/compareNotability';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {recordCamera} from '../../redux/mapSlice';
 import {
@@ -63,9 +63,8 @@ export function useMapScreen(): MapScreenModel {
   useCameraFocus(mapRef, viewport !== null, controls.padding);
 
   function handleClusterPress(cluster: Cluster): void {
-    const {members} = cluster;
-    if (members.length === 1) {
-      dispatch(placeSelected(members[0]));
+    if (cluster.count === 1) {
+      dispatch(placeSelected(cluster.place));
       return;
     }
     dispatch(placeDeselected());
@@ -75,8 +74,8 @@ export function useMapScreen(): MapScreenModel {
       mapRef.current?.moveCamera(expansionCamera);
     } else {
       setPlaceList({
-        title: t('list.clusterTitle', {count: members.length}),
-        places: members,
+        title: t('list.clusterTitle', {count: cluster.count}),
+        places: cluster.getMembers(),
       });
     }
   }
@@ -108,9 +107,7 @@ export function useMapScreen(): MapScreenModel {
             ? 'list.partialSubtitle'
             : 'list.subtitle',
         ),
-        places: layout.visibleClusters
-          .flatMap(cluster => cluster.members)
-          .sort(compareNotability),
+        places: listMembers(layout.visibleClusters, area.places),
       }),
     closePlaceList: () => setPlaceList(null),
   };

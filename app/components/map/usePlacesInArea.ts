@@ -8,7 +8,7 @@ import {
 } from '../../domain/geo/boundingBox';
 import {containsCircle, getSearchArea} from '../../domain/geo/searchArea';
 import type {BoundingBox, Circle} from '../../domain/geo/types';
-import {addPlaces} from '../../domain/place/mergePlaces';
+import {addPlaces, type IndexedPlaces} from '../../domain/place/indexedPlaces';
 import type {PlaceEntry} from '../../domain/place/types';
 import {compareNotability} from '../../domain/ranking/compareNotability';
 import {useRevision, useRuntime} from '../../providers/hooks';
@@ -31,9 +31,8 @@ interface PlacesInAreaOptions {
   onRetry?(): void;
 }
 
-export interface PlacesInArea {
-  /** Stored, online and saved places; one per identity, most notable first. */
-  places: readonly PlaceEntry[];
+/** Stored, saved and online places. */
+export interface PlacesInArea extends IndexedPlaces {
   /** `places` may already hold some of the area's places. */
   isLoading: boolean;
   /** `circle` may hold more places than the geosearch returned. */
@@ -92,21 +91,22 @@ export function usePlacesInArea({
         : NO_PLACES,
     [bbox, isOnline, lang, onlinePlaces, onlineRevision],
   );
-  const places = useMemo(() => {
+  const localPlaces = useMemo(() => {
     const savedEntries = savedPlaces.filter(
       place => bbox && containsCoordinate(bbox, place),
     );
-    return addPlaces(
-      stored.places,
-      addPlaces(onlineEntries, savedEntries, lang),
-      lang,
-    );
-  }, [bbox, lang, onlineEntries, savedPlaces, stored.places]);
+    return addPlaces(stored.index, savedEntries, lang);
+  }, [bbox, lang, savedPlaces, stored.index]);
+  const {places, findByIdentity} = useMemo(
+    () => addPlaces(localPlaces, onlineEntries, lang),
+    [lang, localPlaces, onlineEntries],
+  );
 
   const coverage = searchQuery.data;
   const hasSearchFailed = searchQuery.isError && !searchQuery.isFetching;
   return {
     places,
+    findByIdentity,
     isLoading: stored.isLoading || searchQuery.isFetching,
     isTruncated: Boolean(
       circle &&

@@ -3,6 +3,10 @@ import {useEffect, useMemo, useRef, useState} from 'react';
 
 import {containsCoordinate} from '../../domain/geo/boundingBox';
 import type {BoundingBox} from '../../domain/geo/types';
+import {
+  createIndexedPlaces,
+  type IndexedPlaces,
+} from '../../domain/place/indexedPlaces';
 import type {PlaceEntry} from '../../domain/place/types';
 import {useRevision, useRuntime} from '../../providers/hooks';
 
@@ -10,7 +14,7 @@ type PlaceList = readonly PlaceEntry[];
 
 interface StoredPlacesResult {
   /** While loading: the places of the previous result, or of the overview, that lie in the box. */
-  places: PlaceList;
+  index: IndexedPlaces;
   isLoading: boolean;
   hasFailed: boolean;
   retry(): void;
@@ -56,17 +60,23 @@ export function useStoredPlaces(
       previousPlaces.current = completePlaces;
     }
   }, [bbox, completePlaces]);
-  const places = useMemo(
-    () =>
-      completePlaces ??
+  const index = useMemo((): IndexedPlaces => {
+    if (bbox && completePlaces) {
+      return {
+        places: completePlaces,
+        findByIdentity: identities =>
+          storedPlaces.findByIdentity(bbox, identities),
+      };
+    }
+    return createIndexedPlaces(
       (previousPlaces.current ?? overview).filter(
         place => bbox && containsCoordinate(bbox, place),
       ),
-    [bbox, completePlaces, overview],
-  );
+    );
+  }, [bbox, completePlaces, overview, storedPlaces]);
 
   return {
-    places,
+    index,
     isLoading: query.isFetching,
     hasFailed: query.isError && !query.isFetching,
     retry: query.refetch,

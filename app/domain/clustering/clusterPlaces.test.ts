@@ -14,10 +14,16 @@ import type {Viewport} from '../geo/types';
 import type {PlaceEntry} from '../place/types';
 import {clusterPlaces} from './clusterPlaces';
 import {getClusteringArea} from './getClusteringArea';
+import {createPlaceColumns} from './placeColumns';
+import type {PlaceMatcher} from './placeFilter';
 
-function getClusterPageIds(places: PlaceEntry[], zoom = VIEWPORT.zoom) {
-  return clusterPlaces(places, zoom).map(({members}) =>
-    members.map(member => member.pageId),
+function getClusters(places: PlaceEntry[], isIncluded?: PlaceMatcher) {
+  return clusterPlaces(createPlaceColumns(places), VIEWPORT.zoom, isIncluded);
+}
+
+function getClusterPageIds(places: PlaceEntry[], isIncluded?: PlaceMatcher) {
+  return getClusters(places, isIncluded).map(({getMembers}) =>
+    getMembers().map(member => member.pageId),
   );
 }
 
@@ -37,6 +43,42 @@ test('adds a place in range of two clusters to the more notable one', () => {
   expect(getClusterPageIds(createRow(0, 60, 40))).toEqual([[1, 3], [2]]);
 });
 
+test('a cluster reports its most notable member and its size', () => {
+  const places = createRow(0, 10, 20);
+
+  expect(getClusters(places)).toMatchObject([{place: places[0], count: 3}]);
+});
+
+test('an excluded place does not merge its neighbours', () => {
+  expect(
+    getClusterPageIds(createRow(40, 0, 80), place => place.pageId !== 1),
+  ).toEqual([[2], [3]]);
+});
+
+test('separates places that lie a whole grid length apart', () => {
+  expect(getClusterPageIds(createRow(0, 32 * 48))).toEqual([[1], [2]]);
+});
+
+test.each([
+  ['the equator and the prime meridian', 0, 0],
+  ['a south-western position', -33.45, -70.67],
+])('merges places on all sides of %s', (_, lat, lon) => {
+  const places = [
+    [1, 1],
+    [1, -1],
+    [-1, 1],
+    [-1, -1],
+  ].map(([north, east], index) =>
+    createPlace({
+      pageId: index + 1,
+      lat: lat + north * 1e-4,
+      lon: lon + east * 1e-4,
+    }),
+  );
+
+  expect(getClusterPageIds(places)).toEqual([[1, 2, 3, 4]]);
+});
+
 test('merges places across the antimeridian', () => {
   const places = [179.9999, -179.9999, 180].map((lon, index) =>
     createPlace({pageId: index + 1, lon}),
@@ -46,8 +88,8 @@ test('merges places across the antimeridian', () => {
 });
 
 test('leaves no two clusters under 48 points apart', () => {
-  const points = clusterPlaces(createScatteredPlaces(1000), VIEWPORT.zoom).map(
-    ({members}) => getViewportPoint(VIEWPORT, members[0]),
+  const points = getClusters(createScatteredPlaces(1000)).map(({place}) =>
+    getViewportPoint(VIEWPORT, place),
   );
 
   const crowdedPoints = points.filter(a =>
@@ -67,9 +109,9 @@ test.each([0, 70, 190])(
     const area = getClusteringArea(viewport);
     const visibleArea = getViewportBoundingBox(viewport);
     const getVisibleMembers = (input: PlaceEntry[]) =>
-      clusterPlaces(input, viewport.zoom)
-        .filter(({members}) => containsCoordinate(visibleArea, members[0]))
-        .map(({members}) => members.map(member => member.pageId));
+      getClusters(input)
+        .filter(({place}) => containsCoordinate(visibleArea, place))
+        .map(({getMembers}) => getMembers().map(member => member.pageId));
 
     expect(
       getVisibleMembers(

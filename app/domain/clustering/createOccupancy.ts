@@ -6,11 +6,20 @@ export interface Occupancy {
   add(footprint: Footprint): void;
 }
 
-function intersectsDisc(first: Disc, second: Disc): boolean {
-  const xDistance = first.center.x - second.center.x;
-  const yDistance = first.center.y - second.center.y;
-  const reach = first.radius + second.radius;
-  return xDistance * xDistance + yDistance * yDistance < reach * reach;
+function intersectsAnyDisc(
+  {center: {x, y}, radius}: Disc,
+  others: readonly Disc[],
+): boolean {
+  for (let index = 0; index < others.length; index++) {
+    const other = others[index];
+    const xDistance = x - other.center.x;
+    const yDistance = y - other.center.y;
+    const reach = radius + other.radius;
+    if (xDistance * xDistance + yDistance * yDistance < reach * reach) {
+      return true;
+    }
+  }
+  return false;
 }
 
 function intersectsRectangle(first: Rectangle, second: Rectangle): boolean {
@@ -22,15 +31,21 @@ function intersectsRectangle(first: Rectangle, second: Rectangle): boolean {
   );
 }
 
+/** Returns the distance from `position` to the interval that begins at `start`. */
+function getGap(position: number, start: number, length: number): number {
+  if (position < start) {
+    return start - position;
+  }
+  return position > start + length ? position - start - length : 0;
+}
+
 function overlapsRectangle(
   {center: {x, y}, radius}: Disc,
   rectangle: Rectangle,
 ): boolean {
-  const distance = Math.hypot(
-    Math.max(rectangle.x - x, 0, x - rectangle.x - rectangle.width),
-    Math.max(rectangle.y - y, 0, y - rectangle.y - rectangle.height),
-  );
-  return distance < radius;
+  const xDistance = getGap(x, rectangle.x, rectangle.width);
+  const yDistance = getGap(y, rectangle.y, rectangle.height);
+  return xDistance * xDistance + yDistance * yDistance < radius * radius;
 }
 
 export function createOccupancy(obstacles: readonly Rectangle[]): Occupancy {
@@ -40,7 +55,7 @@ export function createOccupancy(obstacles: readonly Rectangle[]): Occupancy {
   function isDiscCovered(disc: Disc): boolean {
     return (
       rectangles.some(rectangle => overlapsRectangle(disc, rectangle)) ||
-      discs.some(other => intersectsDisc(disc, other))
+      intersectsAnyDisc(disc, discs)
     );
   }
 

@@ -1,16 +1,18 @@
 import {createPlacesAtPoints, VIEWPORT} from '../../../test/fixtures/mapPlaces';
 import {clusterPlaces} from './clusterPlaces';
+import {createCluster} from './createCluster';
 import {getExpansionCamera} from './getExpansionCamera';
+import {createPlaceColumns} from './placeColumns';
 
 const MAX_ZOOM = 19;
 
 function createPair(distance: number) {
-  return {
-    members: createPlacesAtPoints([
+  return createCluster(
+    createPlacesAtPoints([
       [0, 0],
       [distance, 0],
     ]),
-  };
+  );
 }
 
 test.each([47, 20, 4])('splits places that are %d points apart', distance => {
@@ -18,7 +20,9 @@ test.each([47, 20, 4])('splits places that are %d points apart', distance => {
 
   const camera = getExpansionCamera(cluster, VIEWPORT.zoom, MAX_ZOOM);
 
-  expect(clusterPlaces(cluster.members, camera!.zoom)).toHaveLength(2);
+  expect(
+    clusterPlaces(createPlaceColumns(cluster.getMembers()), camera!.zoom),
+  ).toHaveLength(2);
 });
 
 test('does not exceed the maximum zoom', () => {

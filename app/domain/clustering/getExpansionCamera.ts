@@ -1,4 +1,4 @@
-import {getViewportPoint} from '../geo/mercator';
+import {createProjection} from '../geo/mercator';
 import type {Camera} from '../geo/types';
 import {CLUSTER_RADIUS} from './clusterPlaces';
 import type {Cluster} from './types';
@@ -11,14 +11,14 @@ const MIN_ZOOM_STEP = 1.5;
  * one cluster at `maxZoom`.
  */
 export function getExpansionCamera(
-  {members}: Cluster,
+  {place, getMembers}: Cluster,
   zoom: number,
   maxZoom: number,
 ): Camera | null {
-  const center = {lat: members[0].lat, lon: members[0].lon};
-  const origin = {center, zoom, width: 0, height: 0};
-  const spread = members.reduce((maxDistance, member) => {
-    const {x, y} = getViewportPoint(origin, member);
+  const center = {lat: place.lat, lon: place.lon};
+  const project = createProjection({center, zoom, width: 0, height: 0});
+  const spread = getMembers().reduce((maxDistance, member) => {
+    const {x, y} = project(member);
     return Math.max(maxDistance, Math.hypot(x, y));
   }, 0);
   const splitZoom = zoom + Math.log2(CLUSTER_RADIUS / spread);

@@ -6,6 +6,7 @@ import {
 import type {PlaceEntry} from '../place/types';
 import {clusterPlaces} from './clusterPlaces';
 import {layOutPins, MAX_LABEL_COUNT, MAX_PIN_COUNT} from './layOutPins';
+import {createPlaceColumns} from './placeColumns';
 import type {Rectangle} from './types';
 
 function getLayout(
@@ -16,7 +17,7 @@ function getLayout(
     selectedPlace = null as PlaceEntry | null,
   } = {},
 ) {
-  const clusters = clusterPlaces(places, viewport.zoom);
+  const clusters = clusterPlaces(createPlaceColumns(places), viewport.zoom);
   return layOutPins(clusters, viewport, obstacles, selectedPlace);
 }
 
@@ -33,7 +34,7 @@ test('every place belongs to exactly one pin or dot', () => {
 
   const {pins, dots} = getLayout(places, {selectedPlace: places[2000]});
 
-  const members = [...pins, ...dots].flatMap(cluster => cluster.members);
+  const members = [...pins, ...dots].flatMap(cluster => cluster.getMembers());
   expect([members.length, new Set(members).size]).toEqual([3000, 3000]);
 });
 
@@ -70,7 +71,7 @@ test('draws a dot for a place under a more notable label', () => {
     [195, 360],
   ]);
 
-  expect(getLayout(places).dots).toMatchObject([{members: [places[1]]}]);
+  expect(getLayout(places).dots).toMatchObject([{place: places[1], count: 1}]);
 });
 
 test('draws a dot for a place under an obstacle', () => {
@@ -95,8 +96,8 @@ test('takes the selected place out of its cluster, in any language', () => {
   const selectedPlace = {...places[1], lang: 'es', pageId: 99};
 
   expect(getLayout(places, {selectedPlace})).toMatchObject({
-    pins: [{members: [selectedPlace], variant: 'selected', label: null}],
-    dots: [{members: [places[0]]}],
+    pins: [{place: selectedPlace, count: 1, variant: 'selected', label: null}],
+    dots: [{place: places[0], count: 1}],
   });
 });
 
@@ -107,5 +108,5 @@ test("draws a dot for a place that would cover a cluster's count", () => {
     [45, 265],
   ]);
 
-  expect(getLayout(places).dots).toMatchObject([{members: [places[2]]}]);
+  expect(getLayout(places).dots).toMatchObject([{place: places[2], count: 1}]);
 });

@@ -1,8 +1,9 @@
-import {getViewportPoint} from '../geo/mercator';
+import {createProjection, type Projection} from '../geo/mercator';
 import type {Point, Viewport} from '../geo/types';
 import {getPlaceIdentity} from '../place/identity';
 import type {PlaceEntry} from '../place/types';
 import {CLUSTER_RADIUS} from './clusterPlaces';
+import {createCluster} from './createCluster';
 import {createOccupancy} from './createOccupancy';
 import {createPinLabel, getFootprint} from './pinGeometry';
 import type {Cluster, Pin, PinLayout, Rectangle} from './types';
@@ -14,42 +15,41 @@ const AREA_PER_PIN = 11_000;
 /** Only this many of the first pins may have a label. */
 const LABEL_CANDIDATE_COUNT = 12;
 
-/** Returns `cluster` without the article or articles about `place`. */
-function removeMember(cluster: Cluster, place: PlaceEntry): Cluster {
+/** Returns `cluster` without the article or articles about `place`, or null if none remain. */
+function removeMember(cluster: Cluster, place: PlaceEntry): Cluster | null {
   const identity = getPlaceIdentity(place);
-  return {
-    members: cluster.members.filter(
-      member => getPlaceIdentity(member) !== identity,
-    ),
-  };
+  const members = cluster
+    .getMembers()
+    .filter(member => getPlaceIdentity(member) !== identity);
+  return members.length > 0 ? createCluster(members) : null;
 }
 
 function detachPlace(
   clusters: readonly Cluster[],
   place: PlaceEntry,
-  viewport: Viewport,
+  project: Projection,
 ): Cluster[] {
-  const placePoint = getViewportPoint(viewport, place);
+  const placePoint = project(place);
   return clusters
     .map(cluster => {
-      const {x, y} = getViewportPoint(viewport, cluster.members[0]);
+      const {x, y} = project(cluster.place);
       // Twice the radius, as coordinates differ slightly between languages.
       const isInRange =
         Math.hypot(x - placePoint.x, y - placePoint.y) < 2 * CLUSTER_RADIUS;
       return isInRange ? removeMember(cluster, place) : cluster;
     })
-    .filter(({members}) => members.length > 0);
+    .filter(cluster => cluster !== null);
 }
 
-function createPlainPin({members}: Cluster): Pin {
+function createPlainPin({place, count, getMembers}: Cluster): Pin {
   // A count badge would hide most of an icon-sized pin.
-  const isIcon = members.length === 1 && members[0].photoKey === null;
-  return {members, variant: isIcon ? 'icon' : 'photo', label: null};
+  const variant = count === 1 && place.photoKey === null ? 'icon' : 'photo';
+  return {place, count, getMembers, variant, label: null};
 }
 
 /** Only a photo is worth enlarging. */
 function createLabelledPin(cluster: Cluster): Pin | null {
-  const {title, photoKey} = cluster.members[0];
+  const {title, photoKey} = cluster.place;
   const label = createPinLabel(title);
   const pin = createPlainPin(cluster);
   return (
@@ -88,6 +88,7 @@ export function layOutPins(
 ): PinLayout {
   const {width, height} = viewport;
   const maxPinCount = Math.min(MAX_PIN_COUNT, (width * height) / AREA_PER_PIN);
+  const project = createProjection(viewport);
   const occupancy = createOccupancy(obstacles);
   const pins: Pin[] = [];
   const dots: Cluster[] = [];
@@ -118,20 +119,20 @@ export function layOutPins(
 
   if (selectedPlace !== null) {
     const pin: Pin = {
-      members: [selectedPlace],
+      ...createCluster([selectedPlace]),
       variant: 'selected',
       label: null,
     };
     pins.push(pin);
     visibleClusters.push(pin);
-    occupancy.add(getFootprint(pin, getViewportPoint(viewport, selectedPlace)));
+    occupancy.add(getFootprint(pin, project(selectedPlace)));
   }
   const otherClusters =
     selectedPlace === null
       ? clusters
-      : detachPlace(clusters, selectedPlace, viewport);
+      : detachPlace(clusters, selectedPlace, project);
   for (const cluster of otherClusters) {
-    const point = getViewportPoint(viewport, cluster.members[0]);
+    const point = project(cluster.place);
     const isVisible = containsPoint(viewport, point);
     if (isVisible) {
       visibleClusters.push(cluster);

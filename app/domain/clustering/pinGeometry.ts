@@ -76,7 +76,7 @@ export function getLabelHeight({lines}: PinLabel): number {
 
 /** Returns what `pin` covers: its photo, a cluster's count badge, and its label. */
 export function getFootprint(
-  {members, variant, label}: Pin,
+  {count, variant, label}: Pin,
   center: Point,
 ): Footprint {
   const radius = PIN_DIAMETERS[variant] / 2;
@@ -92,7 +92,7 @@ export function getFootprint(
     height: getLabelHeight(label),
   };
   return {
-    discs: members.length > 1 ? [{center, radius}, badge] : [{center, radius}],
+    discs: count > 1 ? [{center, radius}, badge] : [{center, radius}],
     rectangles: labelBox ? [labelBox] : [],
   };
 }

@@ -22,8 +22,11 @@ export interface Footprint {
 }
 
 export interface Cluster {
-  /** Most notable first. The cluster is drawn at the first member. */
-  members: readonly PlaceEntry[];
+  /** The most notable member, at which the cluster is drawn. */
+  place: PlaceEntry;
+  count: number;
+  /** Most notable first. A call can take time proportional to `count`. */
+  getMembers(): readonly PlaceEntry[];
 }
 
 export interface PinLabel {

@@ -34,17 +34,29 @@ export function unprojectLatitude(y: number): number {
 }
 
 /** Returns the position of `coordinate` from the viewport's top left corner. */
+export type Projection = (coordinate: Coordinate) => Point;
+
+export function createProjection({
+  center,
+  zoom,
+  width,
+  height,
+}: Viewport): Projection {
+  const worldSize = getWorldSize(zoom);
+  const centerLon = center.lon;
+  const centerY = projectLatitude(center.lat);
+  return ({lat, lon}) => ({
+    x: width / 2 + (wrapDegrees(lon - centerLon) / 360) * worldSize,
+    y: height / 2 + (projectLatitude(lat) - centerY) * worldSize,
+  });
+}
+
+/** Projects one coordinate. For many, `createProjection` is faster. */
 export function getViewportPoint(
-  {center, zoom, width, height}: Viewport,
+  viewport: Viewport,
   coordinate: Coordinate,
 ): Point {
-  const worldSize = getWorldSize(zoom);
-  const xOffset = wrapDegrees(coordinate.lon - center.lon) / 360;
-  const yOffset = projectLatitude(coordinate.lat) - projectLatitude(center.lat);
-  return {
-    x: width / 2 + xOffset * worldSize,
-    y: height / 2 + yOffset * worldSize,
-  };
+  return createProjection(viewport)(coordinate);
 }
 
 export function getViewportCoordinate(

@@ -1,5 +1,7 @@
 import {createPlace} from '../../../test/fixtures/createPlace';
-import {addPlaces, mergePlaces} from './mergePlaces';
+import {createSeededRandom} from '../random';
+import {compareNotability} from '../ranking/compareNotability';
+import {mergePlaces, mergeSorted} from './mergePlaces';
 
 const [first, second, third] = [1, 2, 3].map(pageId =>
   createPlace({pageId, notability: 100 - pageId}),
@@ -34,11 +36,27 @@ test('keeps one copy of an object that two lists hold', () => {
   expect(mergePlaces([[first], [first]], 'en')).toEqual([first]);
 });
 
-test('addPlaces gives the same result as mergePlaces', () => {
-  const places = [first, third];
-  const additions = [second, spanishFirst];
+test.each([
+  [200, 1],
+  [200, 7],
+  [50, 50],
+  [3, 200],
+])(
+  'mergeSorted orders lists of %d and %d places',
+  (firstCount, secondCount) => {
+    const getRandom = createSeededRandom(1);
+    const places = Array.from({length: firstCount + secondCount}, (_, index) =>
+      createPlace({
+        pageId: index + 1,
+        notability: Math.floor(getRandom() * 20),
+      }),
+    );
 
-  expect(addPlaces(places, additions, 'es')).toEqual(
-    mergePlaces([places, additions], 'es'),
-  );
-});
+    const merged = mergeSorted(
+      places.slice(0, firstCount).sort(compareNotability),
+      places.slice(firstCount).sort(compareNotability),
+    );
+
+    expect(merged).toEqual(places.sort(compareNotability));
+  },
+);

@@ -1,8 +1,40 @@
-import {compareNotability} from '../ranking/compareNotability';
+import {getSortKey} from '../ranking/compareNotability';
 import {FALLBACK_LANGUAGE, getPlaceIdentity} from './identity';
 import type {PlaceEntry} from './types';
 
-/** Merges two lists that are sorted most notable first, and keeps duplicates. */
+/**
+ * Returns the first index from `start` at which `entry` precedes the item of
+ * `list`. It advances by `step` items, then bisects the last step.
+ */
+function findInsertionIndex(
+  list: readonly PlaceEntry[],
+  entry: PlaceEntry,
+  start: number,
+  step: number,
+): number {
+  const {length} = list;
+  const sortKey = getSortKey(entry);
+  let low = start;
+  while (low + step <= length && getSortKey(list[low + step - 1]) <= sortKey) {
+    low += step;
+  }
+  let high = Math.min(low + step - 1, length);
+  while (low < high) {
+    // eslint-disable-next-line no-bitwise
+    const middle = (low + high) >> 1;
+    if (getSortKey(list[middle]) <= sortKey) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+}
+
+/**
+ * Merges two lists that are sorted most notable first, and keeps duplicates.
+ * If `second` is short, it compares few items of `first`.
+ */
 export function mergeSorted<Entry extends PlaceEntry>(
   first: readonly Entry[],
   second: readonly Entry[],
@@ -11,23 +43,18 @@ export function mergeSorted<Entry extends PlaceEntry>(
     return second.length === 0 ? first : second;
   }
   // On Hermes, overwriting a full array is several times faster than growing one.
-  const merged = first.concat(second);
-  const firstCount = first.length;
-  let secondIndex = 0;
-  let nextNotability = second[0].notability;
-  for (let firstIndex = 0; firstIndex < firstCount; firstIndex++) {
-    const entry = first[firstIndex];
-    while (
-      nextNotability >= entry.notability &&
-      compareNotability(second[secondIndex], entry) < 0
-    ) {
-      merged[firstIndex + secondIndex] = second[secondIndex];
-      secondIndex += 1;
-      nextNotability = second[secondIndex]?.notability ?? -Infinity;
+  const merged = second.concat(first);
+  const step = Math.ceil(first.length / second.length);
+  let firstIndex = 0;
+  for (let secondIndex = 0; secondIndex < second.length; secondIndex++) {
+    const entry = second[secondIndex];
+    const insertionIndex = findInsertionIndex(first, entry, firstIndex, step);
+    for (; firstIndex < insertionIndex; firstIndex++) {
+      merged[firstIndex + secondIndex] = first[firstIndex];
     }
     merged[firstIndex + secondIndex] = entry;
   }
-  // The rest of `second` is already in place.
+  // The rest of `first` is already at its final indexes.
   return merged;
 }
 
@@ -38,7 +65,8 @@ function getLanguagePreference(entry: PlaceEntry, lang: string): number {
   return entry.lang === FALLBACK_LANGUAGE ? 1 : 0;
 }
 
-function isPreferred(
+/** An article in `lang` is preferred to one in English, and that to any other. */
+export function isPreferred(
   entry: PlaceEntry,
   rival: PlaceEntry,
   lang: string,
@@ -48,15 +76,11 @@ function isPreferred(
   );
 }
 
-/**
- * Merges `lists`, each sorted most notable first, into one sorted list with one
- * article per identity: the one in `lang`, else in English, else any. Among
- * equals, the one from the earliest list wins.
- */
-export function mergePlaces<Entry extends PlaceEntry>(
+/** Maps each identity to its preferred article. Among equals, the first one wins. */
+export function findPreferredEntries<Entry extends PlaceEntry>(
   lists: ReadonlyArray<readonly Entry[]>,
   lang: string,
-): readonly Entry[] {
+): Map<string, Entry> {
   const preferredEntries = new Map<string, Entry>();
   lists.forEach(list =>
     list.forEach(entry => {
@@ -67,6 +91,18 @@ export function mergePlaces<Entry extends PlaceEntry>(
       }
     }),
   );
+  return preferredEntries;
+}
+
+/**
+ * Merges `lists`, each sorted most notable first, into one sorted list with one
+ * article per identity, the one that `findPreferredEntries` chooses.
+ */
+export function mergePlaces<Entry extends PlaceEntry>(
+  lists: ReadonlyArray<readonly Entry[]>,
+  lang: string,
+): readonly Entry[] {
+  const preferredEntries = findPreferredEntries(lists, lang);
 
   // Deleting the key keeps one copy of an object that several lists hold.
   function takePreferredEntry(entry: Entry): boolean {
@@ -80,41 +116,4 @@ export function mergePlaces<Entry extends PlaceEntry>(
     (merged, list) => mergeSorted(merged, list.filter(takePreferredEntry)),
     [],
   );
-}
-
-/**
- * Equals `mergePlaces([places, additions], lang)` for lists that each hold one
- * article per identity, and is faster if `additions` is the shorter list. It
- * returns `places` itself if `additions` change nothing.
- */
-export function addPlaces<Entry extends PlaceEntry>(
-  places: readonly Entry[],
-  additions: readonly Entry[],
-  lang: string,
-): readonly Entry[] {
-  if (places.length === 0 || additions.length === 0) {
-    return additions.length === 0 ? places : additions;
-  }
-  // A Map keeps the order of insertion, so its values stay sorted.
-  const newEntries = new Map<string, Entry>();
-  additions.forEach(entry => newEntries.set(getPlaceIdentity(entry), entry));
-  const replacedPlaces = new Set<Entry>();
-  for (let index = 0; index < places.length; index++) {
-    const place = places[index];
-    const identity = getPlaceIdentity(place);
-    const addition = newEntries.get(identity);
-    if (addition === undefined) {
-      continue;
-    }
-    if (isPreferred(addition, place, lang)) {
-      replacedPlaces.add(place);
-    } else {
-      newEntries.delete(identity);
-    }
-  }
-  const keptPlaces =
-    replacedPlaces.size === 0
-      ? places
-      : places.filter(place => !replacedPlaces.has(place));
-  return mergeSorted(keptPlaces, Array.from(newEntries.values()));
 }

@@ -1,4 +1,4 @@
-import {addPlaces} from '../../domain/place/mergePlaces';
+import {addPlaces, createIndexedPlaces} from '../../domain/place/indexedPlaces';
 import {createTimeSlicer} from '../createTimeSlicer';
 import type {Clock} from '../platform/device';
 import type {IndexEntry} from './indexChunk';
@@ -39,7 +39,7 @@ export function createEntryMerger(clock: Clock): EntryMerger {
     let merged = lists[0];
     for (const list of lists.slice(1)) {
       await yieldIfDue();
-      merged = addPlaces(merged, list, lang);
+      merged = addPlaces(createIndexedPlaces(merged), list, lang).places;
     }
     last = {lists, lang, merged};
     return merged;

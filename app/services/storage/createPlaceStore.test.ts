@@ -2,6 +2,7 @@ import {createFakeServices} from '../../../dev/fakes/createFakeServices';
 import {createPlace} from '../../../test/fixtures/createPlace';
 import {containsCoordinate} from '../../domain/geo/boundingBox';
 import type {BoundingBox} from '../../domain/geo/types';
+import {getPlaceIdentity} from '../../domain/place/identity';
 import type {Place, PlaceEntry} from '../../domain/place/types';
 import {createSeededRandom} from '../../domain/random';
 import {compareNotability} from '../../domain/ranking/compareNotability';
@@ -98,6 +99,32 @@ test('queryLoadedPlaces does not answer from a removed region', async () => {
   await store.removeRegion('region-0');
 
   expect(store.queryLoadedPlaces(CITY, 'en')).toBeNull();
+});
+
+test('findByIdentity returns only the matches in the box', async () => {
+  const {store} = await createStore(CITY_PLACES);
+  await store.queryBoundingBox(CITY, 'en');
+  const [inside] = await store.queryBoundingBox(STREET, 'en');
+  const outside = CITY_PLACES.find(
+    place => !containsCoordinate(STREET, place),
+  )!;
+
+  expect(
+    store.findByIdentity(STREET, [inside, outside].map(getPlaceIdentity)),
+  ).toEqual([inside]);
+});
+
+test('findByIdentity covers chunks that load after its first call', async () => {
+  const {store} = await createStore(CITY_PLACES);
+  const identities = CITY_PLACES.map(getPlaceIdentity);
+  await store.queryBoundingBox(STREET, 'en');
+  store.findByIdentity(CITY, identities);
+
+  await store.queryBoundingBox(CITY, 'en');
+
+  expect(store.findByIdentity(CITY, identities)).toHaveLength(
+    CITY_PLACES.length,
+  );
 });
 
 test('concurrent queries return the same entry objects', async () => {

@@ -100,6 +100,10 @@ export function createPlaceStore(services: StorageServices): PlaceStore {
       }
       return collectEntries(lang, index => index.queryBoundingBox(bbox));
     },
+    findByIdentity: (bbox, identities) =>
+      (openIndexes ?? []).flatMap(index =>
+        index.findByIdentity(bbox, identities),
+      ),
     getTitleIndex: titleIndexes.get,
     getRegionEntries: async regionId =>
       (await indexes.get(regionId))?.getAllEntries() ?? [],

@@ -5,6 +5,7 @@ import {
   splitAtAntimeridian,
 } from '../../domain/geo/boundingBox';
 import type {BoundingBox} from '../../domain/geo/types';
+import {getPlaceIdentity} from '../../domain/place/identity';
 import {createTimeSlicer} from '../createTimeSlicer';
 import {getChunkEntry, type IndexEntry} from './indexChunk';
 import {
@@ -22,6 +23,11 @@ export interface RegionIndex {
   queryLoadedEntries(bbox: BoundingBox): readonly IndexEntry[] | null;
   /** Reads only the chunk of the most notable places. */
   queryOverview(bbox: BoundingBox): Promise<readonly IndexEntry[]>;
+  /** Returns the loaded entries in `bbox` that have one of `identities`. */
+  findByIdentity(
+    bbox: BoundingBox,
+    identities: readonly string[],
+  ): IndexEntry[];
   getAllEntries(): Promise<readonly IndexEntry[]>;
 }
 
@@ -50,6 +56,9 @@ export function openRegionIndex(
   const entriesByRank = new Array<IndexEntry>(region.placeCount);
   /** The ranks in each loaded chunk, by chunk number. */
   const chunkRanks: Array<readonly number[] | undefined> = [];
+  /** Filled on demand, from the chunks in `identifiedChunks`. */
+  const entriesByIdentity = new Map<string, IndexEntry>();
+  const identifiedChunks = new Set<number>();
   let allEntries: readonly IndexEntry[] | null = null;
 
   async function loadChunk(chunkNumber: number): Promise<void> {
@@ -113,14 +122,27 @@ export function openRegionIndex(
       }
     }
     const matches: IndexEntry[] = [];
+    let matchCount = 0;
     for (
       let rank = isMatch.indexOf(1);
       rank !== -1;
       rank = isMatch.indexOf(1, rank + 1)
     ) {
-      matches.push(entriesByRank[rank]);
+      // On Hermes, this is faster than `push`.
+      matches[matchCount++] = entriesByRank[rank];
     }
     return matches;
+  }
+
+  function indexIdentities(chunkNumber: number): void {
+    const ranks = chunkRanks[chunkNumber];
+    if (ranks !== undefined && !identifiedChunks.has(chunkNumber)) {
+      identifiedChunks.add(chunkNumber);
+      ranks.forEach(rank => {
+        const entry = entriesByRank[rank];
+        entriesByIdentity.set(getPlaceIdentity(entry), entry);
+      });
+    }
   }
 
   async function queryChunks(
@@ -145,6 +167,15 @@ export function openRegionIndex(
         bbox,
         findChunks(bbox).filter(number => number === OVERVIEW_CHUNK_NUMBER),
       ),
+    findByIdentity(bbox, identities) {
+      findChunks(bbox).forEach(indexIdentities);
+      return identities
+        .map(identity => entriesByIdentity.get(identity))
+        .filter(
+          (entry): entry is IndexEntry =>
+            entry !== undefined && containsCoordinate(bbox, entry),
+        );
+    },
     async getAllEntries() {
       await loadChunks(chunkNumbers);
       return collectAllEntries();

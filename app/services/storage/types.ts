@@ -31,6 +31,14 @@ export interface StoredPlaces {
     bbox: BoundingBox,
     lang: string,
   ): readonly PlaceEntry[] | null;
+  /**
+   * Returns, unsorted, every region's entries in `bbox` that have one of
+   * `identities`. A query of `bbox` must have completed at this revision.
+   */
+  findByIdentity(
+    bbox: BoundingBox,
+    identities: readonly string[],
+  ): PlaceEntry[];
   getTitleIndex(lang: string): Promise<TitleIndex>;
   getRegionEntries(regionId: string): Promise<readonly PlaceEntry[]>;
   /** Reads one shard. Resolves to null if no region stores the article. */

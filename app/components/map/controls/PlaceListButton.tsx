@@ -4,6 +4,7 @@ import {ActivityIndicator} from 'react-native-paper';
 
 import type {Cluster} from '../../../domain/clustering/types';
 import {useTheme} from '../../../styles/theme';
+import {maxFontScales} from '../../../styles/tokens';
 import {Button} from '../../../ui/Button';
 import {Icon} from '../../../ui/Icon';
 import type {PlacesInArea} from '../usePlacesInArea';
@@ -42,7 +43,7 @@ export function PlaceListButton({
   const {t} = useTranslation('map');
   const {colors} = useTheme();
   const showsSpinner = useSpinnerDelay(area.isLoading);
-  const count = clusters.reduce((sum, {members}) => sum + members.length, 0);
+  const count = clusters.reduce((sum, cluster) => sum + cluster.count, 0);
   if (count === 0 && !showsSpinner) {
     return null;
   }
@@ -54,6 +55,7 @@ export function PlaceListButton({
     <Button
       variant="floating"
       isCompact
+      maxFontSizeMultiplier={maxFontScales.toolbar}
       leading={
         showsSpinner ? (
           <ActivityIndicator

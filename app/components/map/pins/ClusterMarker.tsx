@@ -10,7 +10,7 @@ const MAX_BADGE_COUNT = 999;
 
 interface ClusterMarkerProps {
   pin: Pin;
-  /** Receives the pin's first member, since a memoized `pin` can hold outdated others. */
+  /** Receives `pin.place`, since a memoized `pin` can hold outdated members. */
   onPress(place: PlaceEntry): void;
 }
 
@@ -22,24 +22,23 @@ function hasEqualAppearance(
     previous.onPress === next.onPress &&
     previous.pin.variant === next.pin.variant &&
     previous.pin.label?.width === next.pin.label?.width &&
-    previous.pin.members[0] === next.pin.members[0] &&
-    previous.pin.members.length === next.pin.members.length
+    previous.pin.place === next.pin.place &&
+    previous.pin.count === next.pin.count
   );
 }
 
 function ClusterMarkerContent({
-  pin: {members, variant, label},
+  pin: {place, count, variant, label},
   onPress,
 }: ClusterMarkerProps): ReactElement {
   const {t} = useTranslation('map');
-  const [place] = members;
   const {isFavourite, isSeen} = usePlaceMarks(place);
-  const isCluster = members.length > 1;
+  const isCluster = count > 1;
 
   function getAccessibilityLabel(): string {
     const {title} = place;
     if (isCluster) {
-      return t('pin.cluster', {title, count: members.length - 1});
+      return t('pin.cluster', {title, count: count - 1});
     }
     if (isFavourite) {
       return t(isSeen ? 'pin.favouriteAndSeen' : 'pin.favourite', {title});
@@ -48,9 +47,7 @@ function ClusterMarkerContent({
   }
 
   const countText =
-    members.length > MAX_BADGE_COUNT
-      ? `${MAX_BADGE_COUNT}+`
-      : String(members.length);
+    count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
   return (
     <PlaceMarker
       place={place}

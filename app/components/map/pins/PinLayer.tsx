@@ -24,10 +24,7 @@ export function PinLayer(props: PinLayerProps): ReactElement {
   const {pins, dots} = props.layout;
   const {map} = useServices();
   const {colors} = useTheme();
-  const dotCoordinates = useMemo(
-    () => dots.map(({members}) => members[0]),
-    [dots],
-  );
+  const dotCoordinates = useMemo(() => dots.map(dot => dot.place), [dots]);
 
   // A constant handler lets unchanged markers skip their render.
   const latestProps = useRef(props);
@@ -36,7 +33,7 @@ export function PinLayer(props: PinLayerProps): ReactElement {
   });
   const handlePinPress = useCallback((place: PlaceEntry) => {
     const {layout, onClusterPress} = latestProps.current;
-    const pin = layout.pins.find(({members}) => members[0] === place);
+    const pin = layout.pins.find(candidate => candidate.place === place);
     if (pin) {
       onClusterPress(pin);
     }
@@ -54,7 +51,7 @@ export function PinLayer(props: PinLayerProps): ReactElement {
       />
       {pins.map(pin => (
         <ClusterMarker
-          key={getPlaceKey(pin.members[0])}
+          key={getPlaceKey(pin.place)}
           pin={pin}
           onPress={handlePinPress}
         />

@@ -1,19 +1,23 @@
 import {createSelectorCreator, lruMemoize} from '@reduxjs/toolkit';
 
 import {clusterPlaces} from '../../../domain/clustering/clusterPlaces';
-import {
-  filterPlaces,
-  type PlaceFilter,
-} from '../../../domain/clustering/filterPlaces';
 import {getClusteringZoom} from '../../../domain/clustering/getClusteringArea';
 import {layOutPins} from '../../../domain/clustering/layOutPins';
+import {
+  createPlaceColumns,
+  type PlaceColumns,
+} from '../../../domain/clustering/placeColumns';
+import {
+  createPlaceMatcher,
+  type PlaceFilter,
+} from '../../../domain/clustering/placeFilter';
 import type {PinLayout, Rectangle} from '../../../domain/clustering/types';
 import type {Viewport} from '../../../domain/geo/types';
+import type {IndexedPlaces} from '../../../domain/place/indexedPlaces';
 import type {PlaceEntry} from '../../../domain/place/types';
 
-export interface PinInputs {
-  /** The places in `getClusteringArea(viewport)`, most notable first. */
-  places: readonly PlaceEntry[];
+/** `places` are those in `getClusteringArea(viewport)`. */
+export interface PinInputs extends IndexedPlaces {
   filter: PlaceFilter;
   viewport: Viewport;
   /** The controls that cover the map. */
@@ -30,14 +34,26 @@ const createLastResultSelector = createSelectorCreator({
 
 /** Returns the pure function from places to pins. It repeats only the steps whose inputs changed. */
 export function createPinSelector(): (inputs: PinInputs) => PinLayout {
-  const selectFilteredPlaces = createLastResultSelector(
-    [({places}: PinInputs) => places, ({filter}: PinInputs) => filter],
-    filterPlaces,
+  let columns: PlaceColumns | undefined;
+  const selectColumns = createLastResultSelector(
+    [({places}: PinInputs) => places],
+    places => {
+      columns = createPlaceColumns(places, columns);
+      return columns;
+    },
+  );
+  const selectMatcher = createLastResultSelector(
+    [
+      ({filter}: PinInputs) => filter,
+      ({findByIdentity}: PinInputs) => findByIdentity,
+    ],
+    createPlaceMatcher,
   );
   const selectClusters = createLastResultSelector(
     [
-      selectFilteredPlaces,
+      selectColumns,
       ({viewport}: PinInputs) => getClusteringZoom(viewport.zoom),
+      selectMatcher,
     ],
     clusterPlaces,
   );

@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {useState} from 'react';
 
-import type {PlaceFilter} from '../../../domain/clustering/filterPlaces';
+import type {PlaceFilter} from '../../../domain/clustering/placeFilter';
 import {getClusteringArea} from '../../../domain/clustering/getClusteringArea';
 import type {PinLayout, Rectangle} from '../../../domain/clustering/types';
 import {getViewportCircle} from '../../../domain/geo/getViewportCircle';
@@ -49,11 +49,18 @@ export function useMapPins(
     showsOverview: true,
     onRetry,
   });
-  const {places} = area;
+  const {places, findByIdentity} = area;
   return {
     area,
     layout: viewport
-      ? selectPins({places, filter, viewport, obstacles, selectedPlace})
+      ? selectPins({
+          places,
+          findByIdentity,
+          filter,
+          viewport,
+          obstacles,
+          selectedPlace,
+        })
       : NO_PINS,
   };
 }

@@ -56,7 +56,9 @@ export function createEntryCache(): EntryCache {
         lang,
         mergeSorted(sortedEntries.get(lang) ?? [], newEntries),
       );
-      dropEvictedEntries();
+      if (cache.isFull()) {
+        dropEvictedEntries();
+      }
     },
     queryBoundingBox(bbox, lang) {
       const entries = sortedEntries.get(lang) ?? [];

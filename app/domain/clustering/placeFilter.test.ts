@@ -1,11 +1,13 @@
 import {createPlace} from '../../../test/fixtures/createPlace';
-import {filterPlaces, type PlaceFilter} from './filterPlaces';
+import {createIndexedPlaces} from '../place/indexedPlaces';
+import {createPlaceMatcher, type PlaceFilter} from './placeFilter';
 
 const places = [
   createPlace({pageId: 1, category: 'art'}),
   createPlace({pageId: 2, category: 'art'}),
   createPlace({pageId: 3, category: 'nature'}),
 ];
+const {findByIdentity} = createIndexedPlaces(places);
 const NO_FILTER: PlaceFilter = {
   mark: 'all',
   categories: [],
@@ -14,13 +16,19 @@ const NO_FILTER: PlaceFilter = {
 };
 
 test.each<[Partial<PlaceFilter>, number[]]>([
-  [{}, [1, 2, 3]],
   [{mark: 'unseen'}, [2, 3]],
   [{mark: 'favourites'}, [1, 3]],
   [{categories: ['nature']}, [3]],
   [{mark: 'favourites', categories: ['art']}, [1]],
 ])('the filter %j keeps the places %j', (filter, expected) => {
-  const result = filterPlaces(places, {...NO_FILTER, ...filter});
+  const isMatch = createPlaceMatcher(
+    {...NO_FILTER, ...filter},
+    findByIdentity,
+  )!;
 
-  expect(result.map(place => place.pageId)).toEqual(expected);
+  expect(places.filter(isMatch).map(place => place.pageId)).toEqual(expected);
+});
+
+test('a filter without a condition needs no matcher', () => {
+  expect(createPlaceMatcher(NO_FILTER, findByIdentity)).toBeNull();
 });
