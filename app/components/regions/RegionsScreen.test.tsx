@@ -117,14 +117,14 @@ test('Download restores a region whose files are gone', async () => {
   expect(await screen.findByText('Ready offline')).toBeOnTheScreen();
 });
 
-test('a region that lost one photo says that the rest still works', async () => {
+test('a region that lost one photo is reported as partly damaged instead of ready', async () => {
   await openRegionsTab({
     regions,
     prepare: ({fake: {disk}}) =>
       disk.removeTree(disk.listFilePaths('downloads/photos')[0]),
   });
   expect(
-    await screen.findByText(/the rest still works offline/),
+    await screen.findByText('Partly damaged · 3 places kept'),
   ).toBeOnTheScreen();
   expect(screen.queryByText('Ready offline')).toBeNull();
 });

@@ -92,15 +92,30 @@ function describeKeptData(t: Translate, region: Region): string | null {
   return region.progress > 0 ? t('failure.progressKept') : null;
 }
 
+/** True if `region` lost some of its files and the rest still works. */
+export function isPartlyDamaged({failure, isUsableOffline}: Region): boolean {
+  return failure?.cause === 'dataMissing' && isUsableOffline;
+}
+
+function describeCause(
+  t: Translate,
+  region: Region,
+  failure: RegionFailure,
+): string {
+  if (failure.cause === 'notEnoughSpace') {
+    return describeMissingSpace(t, failure.neededBytes);
+  }
+  return isPartlyDamaged(region)
+    ? t('failure.partlyMissing')
+    : t(`failure.causes.${failure.cause}`);
+}
+
 export function describeFailure(
   t: Translate,
   region: Region,
   failure: RegionFailure,
 ): string {
-  const cause =
-    failure.cause === 'notEnoughSpace'
-      ? describeMissingSpace(t, failure.neededBytes)
-      : t(`failure.causes.${failure.cause}`);
+  const cause = describeCause(t, region, failure);
   return joinFacts(
     region.state === 'ready'
       ? [t('failure.update'), cause]
@@ -113,7 +128,7 @@ export function getFailureHint(
   region: Region,
   {cause}: RegionFailure,
 ): string {
-  return cause === 'dataMissing' && region.isUsableOffline
+  return isPartlyDamaged(region)
     ? t('failure.partlyMissingHint')
     : t(`failure.hints.${cause}`);
 }

@@ -15,6 +15,13 @@ async function startWalk(options: Parameters<typeof renderRoute>[0] = {}) {
   return app;
 }
 
+function startWalkWithoutLocation() {
+  return startWalk({
+    device: {locationPermission: 'blocked'},
+    draft: {start: {kind: 'point', coordinate: getOffsetCoordinate(0)}},
+  });
+}
+
 async function startWalkAndReorder() {
   await startWalk();
   await pressButton('Back');
@@ -87,10 +94,7 @@ test('opens directions to the next stop in the maps app', async () => {
 });
 
 test('can be completed with location denied', async () => {
-  await startWalk({
-    device: {locationPermission: 'blocked'},
-    draft: {start: {kind: 'point', coordinate: getOffsetCoordinate(0)}},
-  });
+  await startWalkWithoutLocation();
 
   await passStop();
   await passStop();
@@ -98,6 +102,14 @@ test('can be completed with location denied', async () => {
   expect(
     await screen.findByText('You reached 2 stops and walked about 1.5 km.'),
   ).toBeOnTheScreen();
+});
+
+test('with location denied, a confirmed arrival is compared with the schedule', async () => {
+  await startWalkWithoutLocation();
+
+  await pressButton("I'm here");
+
+  expect(await screen.findByText('10 min ahead of schedule')).toBeOnTheScreen();
 });
 
 test('leads back to the start of a loop', async () => {

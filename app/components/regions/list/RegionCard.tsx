@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, View} from 'react-native';
 
 import {isActiveRegion} from '../../../domain/region/transitions';
-import {sizes, spacing} from '../../../styles/tokens';
+import {maxFontScales, sizes, spacing} from '../../../styles/tokens';
 import {Button} from '../../../ui/Button';
 import {Card} from '../../../ui/Card';
 import {ClampedText} from '../../../ui/ClampedText';
@@ -61,7 +61,10 @@ export const RegionCard = memo(function RegionCardContent({
             aria-label={t('card.show', {name})}
             onPress={() => showOnMap(region)}
             style={styles.title}>
-            <ClampedText variant="cardTitle" numberOfLines={2}>
+            <ClampedText
+              variant="cardTitle"
+              numberOfLines={2}
+              maxFontSizeMultiplier={maxFontScales.title}>
               {name}
             </ClampedText>
           </Touchable>
@@ -69,6 +72,7 @@ export const RegionCard = memo(function RegionCardContent({
             <Button
               variant="text"
               isCompact
+              maxFontSizeMultiplier={maxFontScales.toolbar}
               label={tCommon('cancel')}
               accessibilityLabel={t('job.cancel', {name})}
               onPress={cancelJob}

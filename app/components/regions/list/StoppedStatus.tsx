@@ -6,7 +6,7 @@ import type {Region} from '../../../domain/region/types';
 import {spacing} from '../../../styles/tokens';
 import {Button} from '../../../ui/Button';
 import {Text} from '../../../ui/Text';
-import {describeFailure, getFailureHint} from '../regionText';
+import {describeFailure, getFailureHint, isPartlyDamaged} from '../regionText';
 import {useRegionActions} from '../useRegionActions';
 import {SkipPhotosButton} from './SkipPhotosButton';
 
@@ -22,6 +22,7 @@ export function StoppedStatus({region}: {region: Region}): ReactElement | null {
   if (failure === null && state !== 'cancelled') {
     return null;
   }
+  const failureColor = isPartlyDamaged(region) ? 'warning' : 'error';
   const isNothingStored =
     failure === null ||
     (failure.cause === 'dataMissing' && !region.isUsableOffline);
@@ -30,7 +31,7 @@ export function StoppedStatus({region}: {region: Region}): ReactElement | null {
       <Text
         aria-live="polite"
         variant="secondaryStrong"
-        color={failure ? 'error' : 'textSecondary'}>
+        color={failure ? failureColor : 'textSecondary'}>
         {failure ? describeFailure(t, region, failure) : t('card.cancelled')}
       </Text>
       <View style={styles.row}>

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {useFormatters} from '../../../providers/useFormatters';
-import {spacing, typography} from '../../../styles/tokens';
+import {maxFontScales, spacing, typography} from '../../../styles/tokens';
 import {Notice} from '../../../ui/Notice';
 import {ProgressBar} from '../../../ui/ProgressBar';
 import {Skeleton} from '../../../ui/Skeleton';
@@ -12,6 +12,11 @@ import {useStorageUsage} from './useStorageUsage';
 
 /** Keeps a small region visible on a large disk. */
 const MIN_VISIBLE_SHARE = 0.02;
+const LABEL_PROPS = {
+  variant: 'secondary',
+  color: 'textSecondary',
+  maxFontSizeMultiplier: maxFontScales.toolbar,
+} as const;
 
 function getUsedShare(usedBytes: number, freeBytes: number | null): number {
   return usedBytes === 0
@@ -39,11 +44,11 @@ export function StorageMeter(): ReactElement {
     <View style={styles.meter}>
       {usage ? (
         <View style={styles.labels}>
-          <Text variant="secondary" color="textSecondary">
+          <Text {...LABEL_PROPS}>
             {t('storage.used', {size: formatSize(usage.usedBytes)})}
           </Text>
           {usage.freeBytes !== null && (
-            <Text variant="secondary" color="textSecondary">
+            <Text {...LABEL_PROPS}>
               {t('storage.free', {size: formatSize(usage.freeBytes)})}
             </Text>
           )}

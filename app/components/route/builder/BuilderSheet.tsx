@@ -5,7 +5,7 @@ import Animated, {useAnimatedRef} from 'react-native-reanimated';
 
 import type {Schedule} from '../../../domain/itinerary/schedule';
 import {useTheme} from '../../../styles/theme';
-import {spacing} from '../../../styles/tokens';
+import {maxFontScales, spacing} from '../../../styles/tokens';
 import {ButtonBar} from '../../../ui/ButtonBar';
 import {SheetFrame} from '../../../ui/overlay/SheetFrame';
 import {useLayoutHeight} from '../../../ui/useLayoutHeight';
@@ -100,6 +100,7 @@ export function BuilderSheet({
               label: t('optimize.label'),
               variant: isOrderConfirmed ? 'secondary' : 'filled',
               isDisabled: !hasEnoughStops,
+              maxFontSizeMultiplier: maxFontScales.toolbar,
               onPress: builder.optimizeOrder,
             },
             {
@@ -107,6 +108,7 @@ export function BuilderSheet({
               label: t(builder.isWalkResumable ? 'walk.resume' : 'walk.start'),
               variant: isOrderConfirmed ? 'filled' : 'secondary',
               isDisabled: !hasEnoughStops,
+              maxFontSizeMultiplier: maxFontScales.toolbar,
               onPress: builder.requestWalk,
             },
           ]}

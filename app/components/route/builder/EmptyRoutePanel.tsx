@@ -4,8 +4,9 @@ import {useTranslation} from 'react-i18next';
 
 import {spacing} from '../../../styles/tokens';
 import {Button} from '../../../ui/Button';
-import {Text} from '../../../ui/Text';
 import {MapPanel} from '../../../ui/MapPanel';
+import {Text} from '../../../ui/Text';
+import {useIsLargeText} from '../../../ui/useIsLargeText';
 import {useRouteFromFavourites} from '../useRouteFromFavourites';
 import {RouteOptions} from './RouteOptions';
 import {StartNotice} from './StartNotice';
@@ -23,6 +24,12 @@ export function EmptyRoutePanel({
 }: EmptyRoutePanelProps): ReactElement {
   const {t} = useTranslation('route');
   const favouritesAction = useRouteFromFavourites();
+  const isLargeText = useIsLargeText();
+  const message = (
+    <Text variant="secondary" color="textSecondary">
+      {t('empty.message')}
+    </Text>
+  );
   return (
     <MapPanel
       onHeightChange={onHeightChange}
@@ -38,9 +45,7 @@ export function EmptyRoutePanel({
         <Text role="heading" variant="sheetTitle">
           {t('empty.title')}
         </Text>
-        <Text variant="secondary" color="textSecondary">
-          {t('empty.message')}
-        </Text>
+        {!isLargeText && message}
       </View>
       <StartNotice />
       <View>
@@ -63,6 +68,8 @@ export function EmptyRoutePanel({
           )}
         </View>
       </View>
+      {/* With large text it would push the options out of view. */}
+      {isLargeText && message}
     </MapPanel>
   );
 }

@@ -12,7 +12,7 @@ import {
   selectDraftItinerary,
   selectHasUnsavedChanges,
 } from '../../../redux/route/selectors';
-import {spacing} from '../../../styles/tokens';
+import {maxFontScales, spacing} from '../../../styles/tokens';
 import {Button} from '../../../ui/Button';
 import {IconButton} from '../../../ui/IconButton';
 import {Tag} from '../../../ui/Tag';
@@ -26,6 +26,7 @@ interface RouteSummaryProps {
   schedule: Schedule;
 }
 
+/** It does not scroll, so its text scales like a toolbar's. */
 export function RouteSummary({
   builder,
   schedule,
@@ -48,13 +49,20 @@ export function RouteSummary({
   return (
     <View style={styles.summary}>
       {name !== undefined && (
-        <Text variant="captionStrong" color="accentText" numberOfLines={1}>
+        <Text
+          variant="captionStrong"
+          color="accentText"
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScales.toolbar}>
           {name}
         </Text>
       )}
       <View style={styles.titleRow}>
         <View style={styles.total}>
-          <Text role="heading" variant="sheetTitle">
+          <Text
+            role="heading"
+            variant="sheetTitle"
+            maxFontSizeMultiplier={maxFontScales.toolbar}>
             {isWalkable
               ? formatDuration(schedule.totalMinutes)
               : t('summary.tooFar')}
@@ -69,6 +77,7 @@ export function RouteSummary({
           <Button
             variant="text"
             isCompact
+            maxFontSizeMultiplier={maxFontScales.toolbar}
             label={tCommon('save')}
             accessibilityLabel={t('summary.saveLabel')}
             isDisabled={!builder.hasEnoughStops}
@@ -84,7 +93,11 @@ export function RouteSummary({
           onPress={() => builder.setOverlay('menu')}
         />
       </View>
-      <Text variant="caption" color="textSecondary" style={styles.details}>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        maxFontSizeMultiplier={maxFontScales.toolbar}
+        style={styles.details}>
         {details.join(' · ')}
       </Text>
     </View>

@@ -41,6 +41,11 @@ export function StopListFooter({
   const freeMinutes = availableMinutes - totalMinutes;
   return (
     <View style={styles.footer}>
+      {stops.length < MIN_STOP_COUNT && (
+        <Text variant="secondary" color="textSecondary" style={styles.hint}>
+          {t('notices.tooFew', {count: MIN_STOP_COUNT})}
+        </Text>
+      )}
       <Divider horizontalInset />
       {isFull ? (
         <Notice
@@ -52,11 +57,6 @@ export function StopListFooter({
         <ListRow
           icon="add"
           label={t('stop.add')}
-          description={
-            stops.length < MIN_STOP_COUNT
-              ? t('notices.tooFew', {count: MIN_STOP_COUNT})
-              : undefined
-          }
           onPress={() => builder.setOverlay('addStop')}
         />
       )}
@@ -96,5 +96,6 @@ export function StopListFooter({
 
 const styles = StyleSheet.create({
   footer: {paddingTop: spacing.sm, paddingBottom: spacing.xl},
+  hint: {marginHorizontal: spacing.lg, marginBottom: spacing.md},
   notice: {marginHorizontal: spacing.lg, marginTop: spacing.sm},
 });

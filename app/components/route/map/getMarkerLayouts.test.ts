@@ -19,7 +19,7 @@ function getMinDistance(points) {
 
 test.each([
   ['one stop', [0], 'photo'],
-  ['stops a photo apart', [0, 42], 'photo,photo'],
+  ['stops with room for their photos', [0, 52], 'photo,photo'],
   ['close stops and a distant one', [0, 30, 200], 'number,number,photo'],
 ])('%s at x = %j get the variants %s', (_, xPositions, expected) => {
   const variants = getLayoutsAt(xPositions).map(({variant}) => variant);

@@ -3,13 +3,15 @@ import type {Point} from '../../../domain/geo/types';
 
 export const NUMBER_DIAMETER = 22;
 const NUMBER_GAP = 2;
+/** How far a photo's number extends beyond it. */
+const BADGE_OVERHANG = 5;
 const MAX_ITERATION_COUNT = 100;
 /** In points. A smaller overlap is not visible. */
 const OVERLAP_TOLERANCE = 0.5;
 
 const RADII = {
   selected: PIN_DIAMETERS.selected / 2,
-  photo: PIN_DIAMETERS.photo / 2,
+  photo: PIN_DIAMETERS.photo / 2 + BADGE_OVERHANG,
   number: (NUMBER_DIAMETER + NUMBER_GAP) / 2,
 };
 

@@ -5,8 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {getWalkedDistanceM} from '../../../domain/itinerary/walk';
 import {useFormatters} from '../../../providers/useFormatters';
 import {spacing} from '../../../styles/tokens';
-import {Text} from '../../../ui/Text';
 import {MapPanel} from '../../../ui/MapPanel';
+import {Text} from '../../../ui/Text';
 import {PhotoStack} from '../PhotoStack';
 import type {WalkPanelProps} from './types';
 

@@ -6,18 +6,18 @@ import {getDepartureMs, getWalkProgress} from '../../../domain/itinerary/walk';
 import {useFormatters} from '../../../providers/useFormatters';
 import {useAppDispatch} from '../../../redux/hooks';
 import {placeSelected} from '../../../redux/selectionSlice';
-import {radii, sizes, spacing} from '../../../styles/tokens';
+import {maxFontScales, radii, sizes, spacing} from '../../../styles/tokens';
 import {Button} from '../../../ui/Button';
 import {ClampedText} from '../../../ui/ClampedText';
+import {MapPanel} from '../../../ui/MapPanel';
 import {Text} from '../../../ui/Text';
 import {Touchable} from '../../../ui/Touchable';
 import {useIsLargeText} from '../../../ui/useIsLargeText';
 import {PlaceMarkIcons} from '../../place/PlaceMarkIcons';
 import {PlacePhoto} from '../../place/PlacePhoto';
-import {WriteFailureNotice} from '../WriteFailureNotice';
-import {MapPanel} from '../../../ui/MapPanel';
 import {useCurrentMinuteMs} from '../useCurrentMinuteMs';
 import {useIsNarrowScreen} from '../useIsNarrowScreen';
+import {WriteFailureNotice} from '../WriteFailureNotice';
 import type {WalkPanelProps} from './types';
 import {useStopActions} from './useStopActions';
 import {useWalkProgress} from './useWalkProgress';
@@ -40,10 +40,10 @@ export function StopPanel({
   const followingStop = walk.stops[stopIndex + 1];
   const nowMs = useCurrentMinuteMs();
   const measuredProgress = useWalkProgress(walk);
-  const {hasArrived, confirmArrival, buttons} = useStopActions(
+  const {hasArrived, buttons, secondaryAction} = useStopActions(
     walk,
     stop.place,
-    measuredProgress?.hasArrived ?? false,
+    measuredProgress,
   );
   const progress = hasArrived
     ? getWalkProgress(walk, stop.place, nowMs)
@@ -69,7 +69,10 @@ export function StopPanel({
             />
           )}
           <View style={styles.fill}>
-            <ClampedText variant="cardTitle" numberOfLines={3}>
+            <ClampedText
+              variant="cardTitle"
+              numberOfLines={3}
+              maxFontSizeMultiplier={maxFontScales.title}>
               {stop.place.title}
             </ClampedText>
             <Text variant="caption" color="textSecondary">
@@ -103,12 +106,11 @@ export function StopPanel({
               })
             : t('walk.lastStop')}
         </ClampedText>
-        {!hasArrived && (
+        {secondaryAction && (
           <Button
+            {...secondaryAction}
             variant="text"
             isCompact
-            label={t('walk.here')}
-            onPress={confirmArrival}
             style={styles.edgeButton}
           />
         )}

@@ -21,7 +21,7 @@ export function WalkStatus({
   const enableLocation = useEnableLocation();
   const isDenied = useAppSelector(selectLocationStatus) === 'denied';
 
-  if (isDenied) {
+  if (progress === null && isDenied) {
     return (
       <Notice
         tone="warning"
