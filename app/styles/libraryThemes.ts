@@ -1,11 +1,11 @@
 import {
-  DefaultTheme,
+  DefaultTheme as DefaultNavigationTheme,
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
+// Paper's Babel plugin cannot map MD3LightTheme or MD3DarkTheme, and would bundle the whole library for them.
 import {
   configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
+  DefaultTheme as DefaultPaperTheme,
   type MD3Theme,
 } from 'react-native-paper';
 
@@ -16,12 +16,12 @@ const systemFonts = configureFonts({
 });
 
 export function createPaperTheme({isDark, colors}: Theme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...DefaultPaperTheme,
+    dark: isDark,
     fonts: systemFonts,
     colors: {
-      ...baseTheme.colors,
+      ...DefaultPaperTheme.colors,
       // Paper uses `primary` for text buttons, so it needs text contrast.
       primary: colors.accentText,
       onPrimary: colors.surface,
@@ -46,7 +46,12 @@ export function createPaperTheme({isDark, colors}: Theme): MD3Theme {
       inversePrimary: colors.accent,
       outline: colors.track,
       outlineVariant: colors.divider,
+      surfaceDisabled: colors.surfaceVariant,
+      onSurfaceDisabled: colors.textSecondary,
       error: colors.error,
+      onError: colors.surface,
+      errorContainer: colors.errorSoft,
+      onErrorContainer: colors.error,
       backdrop: colors.backdrop,
       elevation: {
         level0: colors.transparent,
@@ -66,7 +71,7 @@ export function createNavigationTheme({
 }: Theme): NavigationTheme {
   return {
     dark: isDark,
-    fonts: DefaultTheme.fonts,
+    fonts: DefaultNavigationTheme.fonts,
     colors: {
       primary: colors.accentText,
       background: colors.background,

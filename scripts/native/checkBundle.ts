@@ -13,6 +13,9 @@ const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
 const TOOLING_MODULE =
   /^(bench|dev|e2e|scripts|test)\/|^app\/.*\.test\.tsx?$|^node_modules\/(react-native-web|react-dom|maplibre-gl)\//;
 
+const PAPER_INDEX =
+  /^node_modules\/react-native-paper\/(src|lib\/module)\/index\./;
+
 function formatFileSize(path: string): string {
   return `${(statSync(path).size / 1e6).toFixed(1)} MB`;
 }
@@ -35,6 +38,8 @@ export async function checkBundle(
     '--entry-file=index.js',
     '--dev=false',
     '--minify=false',
+    // Metro's cache key omits babel.config.js.
+    '--reset-cache',
     `--platform=${platform}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
@@ -49,6 +54,10 @@ export async function checkBundle(
   assert(
     toolingPaths.length === 0,
     `The bundle contains development modules: ${toolingPaths.join(', ')}`,
+  );
+  assert(
+    !modulePaths.some(path => PAPER_INDEX.test(path)),
+    "The bundle contains all of react-native-paper: one imported name is absent from its Babel plugin's mappings",
   );
 
   await runCommand(
