@@ -16,7 +16,7 @@ export const WIKIMEDIA_RATE_LIMITS: AppConfig['rateLimits'] = {
 };
 
 /** The variables that `.env.example` documents. An empty value counts as unset. */
-export interface Environment {
+interface Environment {
   MAP_STYLE_URL?: string;
   WIKIMEDIA_CONTACT?: string;
   ANALYTICS_URL?: string;

@@ -4,7 +4,7 @@ import {es} from './es';
 import {fr} from './fr';
 import {it} from './it';
 
-export type InterfaceLanguage = 'en' | 'es' | 'fr' | 'de' | 'it';
+type InterfaceLanguage = 'en' | 'es' | 'fr' | 'de' | 'it';
 
 /** A translation that lacks an English key does not compile. */
 export const resources: Record<InterfaceLanguage, typeof en> = {

@@ -14,7 +14,7 @@ interface DeviceState {
   hasFirstFixTimedOut: boolean;
 }
 
-export type LocationStatus = 'denied' | 'locating' | 'noFix' | 'located';
+type LocationStatus = 'denied' | 'locating' | 'noFix' | 'located';
 
 const initialState: DeviceState = {
   network: {isConnected: true, isCellular: false},

@@ -16,7 +16,7 @@ import {loadPlace} from './loadPlace';
 import type {AppThunk} from './store';
 
 /** Mirrors UserData, whose arrays it shares. It holds no summaries. */
-export interface SavedState extends SavedItems {
+interface SavedState extends SavedItems {
   problem: DataProblem | null;
 }
 

@@ -1,4 +1,4 @@
-export interface LruCache<Value> {
+interface LruCache<Value> {
   /** Counts as a use. */
   get(key: string): Value | undefined;
   set(key: string, value: Value): void;

@@ -1,7 +1,5 @@
 /** Runs `task` after all earlier tasks have settled. */
-export type SerialQueue = <Result>(
-  task: () => Promise<Result>,
-) => Promise<Result>;
+type SerialQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 export function createSerialQueue(): SerialQueue {
   let tail: Promise<unknown> = Promise.resolve();

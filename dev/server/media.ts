@@ -7,7 +7,7 @@ const MEDIA_PATH_PATTERN = /^\/media\/(?:thumb\/[^/]+\/(\d+)px-)?([^/]+)$/;
 /** Wikimedia's image URLs can end in tracking parameters. */
 const TRACKING_QUERY = '?utm_source=wikipedia.org&utm_campaign=api';
 
-export interface ImageDescription extends ImageSize {
+interface ImageDescription extends ImageSize {
   source: string;
 }
 

@@ -10,7 +10,7 @@ export const USER_AGENT = 'Wayside/1.0 (https://example.org)';
 
 type Headers = Record<string, string>;
 
-export interface TestResponse {
+interface TestResponse {
   status?: number;
   headers: IncomingMessage['headers'];
   body: Buffer;

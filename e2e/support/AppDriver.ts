@@ -14,7 +14,7 @@ import {MapDriver} from './MapDriver';
 
 const LAUNCH_TIMEOUT_MS = 120_000;
 
-export type AppOptions = LaunchOptions['firstLaunch'] & {
+type AppOptions = LaunchOptions['firstLaunch'] & {
   /** Default: true. If false, no settings are stored and no permission is granted. */
   isOnboarded?: boolean;
   config?: Partial<AppConfig>;

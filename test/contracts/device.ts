@@ -1,6 +1,6 @@
 import type {Device} from '../../app/services/platform/device';
 
-export interface DeviceHarness {
+interface DeviceHarness {
   device: Device;
   /** Null makes the operating system fail to report it. */
   setFreeBytes(freeBytes: number | null): void;

@@ -9,7 +9,7 @@ import type {
 } from '../../app/services/platform/device';
 import {flushEvents} from './flushEvents';
 
-export interface EventSourceHarness<Source, Event> {
+interface EventSourceHarness<Source, Event> {
   source: Source;
   /** Makes the operating system report `event`. */
   emit(event: Event): void;

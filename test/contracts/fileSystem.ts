@@ -4,7 +4,7 @@ import type {
 } from '../../app/services/platform/storage';
 import {TextDecodingError} from '../../app/services/platform/TextDecodingError';
 
-export interface FileSystemHarness {
+interface FileSystemHarness {
   /** Starts empty. */
   files: FileSystem;
   /** Returns a URL that answers with `status` and `body`. */

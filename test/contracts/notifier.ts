@@ -1,7 +1,7 @@
 import type {Notifier} from '../../app/services/platform/integrations';
 import {flushEvents} from './flushEvents';
 
-export interface NotifierHarness {
+interface NotifierHarness {
   notifier: Notifier;
   getPending(): Array<{id: string; timeMs: number}>;
   /** Delivers the pending notification `id` and taps it. */

@@ -1,6 +1,6 @@
 import type {Permissions} from '../../app/services/platform/device';
 
-export interface PermissionsHarness {
+interface PermissionsHarness {
   /** No permission has been requested yet. */
   permissions: Permissions;
   /** A refusal is final. */

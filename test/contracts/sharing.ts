@@ -1,6 +1,6 @@
 import type {Links, Sharing} from '../../app/services/platform/integrations';
 
-export interface SharingHarness {
+interface SharingHarness {
   sharing: Sharing;
   /** Returns the content of the last file that reached the share sheet. */
   getSharedText(): string | undefined;
@@ -8,7 +8,7 @@ export interface SharingHarness {
   setPickedText(text: string | null): void;
 }
 
-export interface LinksHarness {
+interface LinksHarness {
   links: Links;
   getOpenedUrls(): string[];
 }

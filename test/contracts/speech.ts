@@ -1,7 +1,7 @@
 import type {Speech} from '../../app/services/platform/integrations';
 import {flushEvents} from './flushEvents';
 
-export interface SpeechHarness {
+interface SpeechHarness {
   speech: Speech;
   /** Lets the current utterance reach its end. */
   finishUtterance(): void;

@@ -3,7 +3,7 @@ import type {
   TilePacks,
 } from '../../app/services/platform/tilePacks';
 
-export interface TilePacksHarness {
+interface TilePacksHarness {
   /** Starts with no pack. A download makes no progress until a method below lets it. */
   tilePacks: TilePacks;
   styleUrl: string;

@@ -3,7 +3,7 @@ import type {
   Translator,
 } from '../../app/services/platform/integrations';
 
-export interface TranslatorHarness {
+interface TranslatorHarness {
   /** The languages are installed at first. */
   translator: Translator;
   setAvailability(availability: TranslationAvailability): void;

@@ -1,7 +1,7 @@
 // The recordings come from MediaWiki 1.39 with GeoData's database backend and
 // local files. The fake server follows Wikipedia where the two differ.
 
-export interface Difference {
+interface Difference {
   reason: string;
   /** Keys left out of the comparison, at any depth. */
   ignoredKeys?: string[];

@@ -7,7 +7,7 @@ import {
   type FakeServices,
 } from '../../dev/fakes/createFakeServices';
 
-export interface UserDataProcess {
+interface UserDataProcess {
   fake: FakeServices;
   userData: UserData;
   /** Stops in an orderly way, and starts again on the same disk. */

@@ -18,7 +18,7 @@ export interface Backup {
   items: SavedItems;
 }
 
-export type ParsedBackup =
+type ParsedBackup =
   | {status: 'valid'; backup: Backup}
   | {status: 'foreign' | 'damaged' | 'newerVersion'};
 

@@ -3,7 +3,7 @@ import type {Circle, Coordinate} from '../geo/types';
 import {assignWeight, type Weighted} from './sampling';
 
 /** A circle, and every article in it. */
-export interface Census<Hit> {
+interface Census<Hit> {
   circle: Circle;
   hits: readonly Hit[];
 }

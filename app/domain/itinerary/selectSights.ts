@@ -14,7 +14,7 @@ const EXCLUDED_CATEGORIES: ReadonlySet<PlaceCategory> = new Set([
   'transport',
 ]);
 
-export interface SightQuery {
+interface SightQuery {
   /** Most notable first. */
   places: readonly PlaceEntry[];
   area: Circle;

@@ -1,7 +1,7 @@
 import {PLACE_CATEGORIES, type PlaceCategory} from '../place/types';
 import {CATEGORY_SUFFIXES, CATEGORY_WORDS} from './categoryKeywords';
 
-export interface CategorySignals {
+interface CategorySignals {
   title: string;
   description: string | null;
   /** The article's lead text; may be empty. */

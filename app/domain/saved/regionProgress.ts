@@ -6,12 +6,12 @@ import type {PlaceEntry} from '../place/types';
 
 const TOP_SIGHT_COUNT = 50;
 
-export interface SeenCount {
+interface SeenCount {
   seenCount: number;
   placeCount: number;
 }
 
-export interface RegionProgress {
+interface RegionProgress {
   allPlaces: SeenCount;
   topSights: SeenCount;
 }

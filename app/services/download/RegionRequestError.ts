@@ -1,4 +1,4 @@
-export type RegionRefusal =
+type RegionRefusal =
   | {cause: 'nameEmpty' | 'nameTooLong' | 'invalidArea' | 'areaTooLarge'}
   /** `neededBytes` is the free space that the download requires. */
   | {cause: 'notEnoughSpace'; neededBytes: number};

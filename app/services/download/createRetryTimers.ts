@@ -5,7 +5,7 @@ import type {Clock, Unsubscribe} from '../platform/device';
 const RETRY_DELAYS_MS = [120_000, 300_000, 900_000];
 
 /** Retries jobs after an outage that causes no network event, such as that of a router's uplink. */
-export interface RetryTimers {
+interface RetryTimers {
   /** Call it once after each run of the job of `region`. */
   schedule(region: Region): void;
   /** Cancels each timer whose region is absent from `regions` or no longer has its failure. */

@@ -16,7 +16,7 @@ const payloadSchema = z.object({
   body: z.string(),
 });
 
-export interface NotificationTaps extends Pick<Notifier, 'onOpen'> {
+interface NotificationTaps extends Pick<Notifier, 'onOpen'> {
   /** Allows a tap on `id` to be reported again. */
   resetTap(id: string): void;
 }

@@ -1,7 +1,7 @@
 import {AbortError, throwIfAborted} from '../timing';
 
 /** Runs `task` once no other task holds `key`. An abort ends the wait. */
-export type KeyedLock = <Result>(
+type KeyedLock = <Result>(
   key: string,
   signal: AbortSignal | undefined,
   task: () => Promise<Result>,

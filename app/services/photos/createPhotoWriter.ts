@@ -18,7 +18,7 @@ export type PhotoServices = Pick<
 >;
 
 /** Each method creates `target` from a complete image or not at all, and resolves to its size in bytes. */
-export interface PhotoWriter {
+interface PhotoWriter {
   downloadPhoto(
     url: string,
     target: StoragePath,

@@ -1,7 +1,7 @@
 import type {FileSystem, StorageRoot} from '../platform/storage';
 import {getPhotoDirectory, parsePhotoKey} from './photoPaths';
 
-export interface PhotoFile {
+interface PhotoFile {
   photoKey: string;
   sizeBytes: number;
   modifiedAtMs: number;

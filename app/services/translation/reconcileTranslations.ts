@@ -6,7 +6,7 @@ import {runTranslationJob} from './runTranslationJob';
 import type {TranslationStore} from './translationStore';
 import type {TranslationCounts, TranslationDependencies} from './types';
 
-export interface ReconcileContext extends TranslationDependencies {
+interface ReconcileContext extends TranslationDependencies {
   store: TranslationStore;
   /** Aborts as soon as a region's translation fields or places change. */
   signal: AbortSignal;

@@ -5,7 +5,7 @@ import type {UserDocument, UserDocumentOptions} from './types';
 
 export const DOCUMENT_DIRECTORY = 'user/documents';
 
-export interface Documents {
+interface Documents {
   open<Value>(options: UserDocumentOptions<Value>): UserDocument<Value>;
   /** Whether each document on disk has registered its places. */
   areAllLoaded(): Promise<boolean>;

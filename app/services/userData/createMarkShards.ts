@@ -12,10 +12,10 @@ const SHARD_COUNT = 16;
 const shardSchema = z.array(markSchema);
 
 /** Maps an identity to its new mark, or to null for a removal. */
-export type MarkChanges = ReadonlyMap<string, Mark | null>;
+type MarkChanges = ReadonlyMap<string, Mark | null>;
 
 /** The marks that are on disk. Calls of `write` must not overlap. */
-export interface MarkShards {
+interface MarkShards {
   load(): Promise<Mark[]>;
   getMark(identity: string): Mark | null;
   /** Rewrites only the shards that `changes` touch; each is atomic. */

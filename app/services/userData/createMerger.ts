@@ -20,14 +20,14 @@ const journalSchema = z.object({
   itineraries: z.array(itinerarySchema),
 });
 
-export interface StoredLists {
+interface StoredLists {
   favourites: StoredMarkList;
   visits: StoredMarkList;
   itineraries: StoredItineraryList;
 }
 
 /** A merge writes many files. Its journal lets the next launch finish it after a crash. */
-export interface Merger {
+interface Merger {
   merge(items: SavedItems): Promise<SavedItemCounts>;
   resumeMerge(): Promise<void>;
 }

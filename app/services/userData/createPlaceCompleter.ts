@@ -8,7 +8,7 @@ import type {TaskTracker} from './createTaskTracker';
 import type {PlaceLoader} from './types';
 
 /** Obtains the full record and the thumbnail of held places, in the background. */
-export interface PlaceCompleter {
+interface PlaceCompleter {
   /** Runs `completeBacklog` now, on each reconnect and on each return to the foreground. */
   start(loadPlace: PlaceLoader): void;
   /** Does not wait for the backlog, so that the place's region can be deleted next. */

@@ -13,7 +13,7 @@ const LIST_DIRECTORIES = [
 ] as const;
 
 /** A quarantined file is read only once, so its problem is reported on each launch until dismissed. */
-export interface ProblemLog {
+interface ProblemLog {
   getProblem(): DataProblem | null;
   report(problem: DataProblem): void;
   /** Reports the quarantined files of earlier launches, unless they were dismissed. */

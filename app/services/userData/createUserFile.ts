@@ -3,7 +3,7 @@ import type * as z from 'zod';
 import {createJsonFile, type FilePath} from '../storage/jsonFile';
 import type {UserDataContext} from './context';
 
-export interface UserFile<Value> {
+interface UserFile<Value> {
   /** Never rejects: it reports a problem and resolves to null. */
   read(): Promise<Value | null>;
   /** Rejects if the last `read` left unread content in place. */

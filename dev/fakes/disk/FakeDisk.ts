@@ -11,7 +11,7 @@ export interface Operation {
 }
 
 /** `kill` ends the process and tears a write in flight; `fail` rejects the operation. */
-export type FaultInjector = (operation: Operation) => 'kill' | 'fail' | void;
+type FaultInjector = (operation: Operation) => 'kill' | 'fail' | void;
 
 /** The phone's storage. It outlives the services, so an app can restart on it. */
 export class FakeDisk {

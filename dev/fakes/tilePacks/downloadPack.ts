@@ -12,7 +12,7 @@ import {
 const MAX_CONCURRENCY = 6;
 const RETRY_DELAY_MS = 1000;
 
-export interface PackDownload {
+interface PackDownload {
   appProcess: FakeProcess;
   sendRequest: SendRequest;
   userAgent: string;

@@ -4,7 +4,7 @@ import type {FakeDisk} from '../../fakes/disk/FakeDisk';
 
 const SAVE_DELAY_MS = 50;
 
-export interface DiskPersistence {
+interface DiskPersistence {
   /** Resolves once every change so far is in IndexedDB. */
   saveChanges(): Promise<void>;
   eraseAll(): Promise<void>;

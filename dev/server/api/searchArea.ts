@@ -12,7 +12,7 @@ const DEFAULT_RADIUS_METRES = 500;
 const MIN_BOX_SQUARE_METRES = 100;
 const MAX_BOX_SQUARE_METRES = 400e6;
 
-export interface SearchArea {
+interface SearchArea {
   center: Position;
   containsPosition(position: Position): boolean;
 }

@@ -5,7 +5,7 @@ import {getRelevance} from './ranking';
 
 type Predicate = (article: Article) => boolean;
 
-export interface SearchQuery {
+interface SearchQuery {
   matchesArticle: Predicate;
   getScore(article: Article): number;
 }

@@ -7,7 +7,7 @@ export interface StoredArticle extends Article {
   lastrevid: number;
 }
 
-export type ArticleChanges = Partial<Omit<PlaceInput, 'pageId' | 'lang'>>;
+type ArticleChanges = Partial<Omit<PlaceInput, 'pageId' | 'lang'>>;
 
 const MADE_UP_ITEM_OFFSET = 1_000_000_000;
 

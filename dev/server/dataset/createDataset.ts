@@ -11,7 +11,7 @@ export interface PlaceInput extends Omit<Article, 'pageId' | 'lang'> {
   photo?: boolean | PhotoCredit;
 }
 
-export interface DatasetInput {
+interface DatasetInput {
   places: readonly PlaceInput[];
   /** The photos that `photoFile` fields refer to. */
   photos?: Record<string, Photo>;

@@ -5,7 +5,7 @@ import type {FetchFunction} from '../../../dev/fakes/createTransport';
 /** The longest `Retry-After`. A test advances the clock itself to reach a later timer. */
 const MAX_SKIPPED_DELAY_MS = 60_000;
 
-export interface Simulation {
+interface Simulation {
   clock: ManualClock;
   fetch: FetchFunction;
 }

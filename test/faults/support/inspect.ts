@@ -12,7 +12,7 @@ const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 const TIMESTAMP_PATTERN = /\d{4}-\d\d-\d\dT[\d:.]+Z/g;
 
 /** What a traveller sees of one place. */
-export interface PlaceView {
+interface PlaceView {
   title: string;
   summary: string | undefined;
   hasPhoto: boolean;

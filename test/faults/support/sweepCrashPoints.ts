@@ -9,10 +9,7 @@ import type {FetchFunction} from '../../../dev/fakes/createTransport';
 import type {FakeDisk, Operation} from '../../../dev/fakes/disk/FakeDisk';
 import {createSimulation} from './createSimulation';
 
-export interface CrashScenario extends Pick<
-  FakeServicesOptions,
-  'server' | 'device'
-> {
+interface CrashScenario extends Pick<FakeServicesOptions, 'server' | 'device'> {
   /** The state before the operation. Each crash point gets its own clone. */
   disk: FakeDisk;
   /** Starts the app on `fake` and performs the operation. Call `armCrash` where the crash points begin. */

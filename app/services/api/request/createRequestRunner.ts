@@ -9,7 +9,7 @@ import {runWithTimeout} from './runWithTimeout';
 type Attempt<Result> = (signal: AbortSignal) => Promise<Result>;
 
 /** Runs `attempt` in the queue, with the timeout and the retries, unless the device is offline. */
-export type RequestRunner = <Result>(
+type RequestRunner = <Result>(
   attempt: Attempt<Result>,
   options: RequestOptions,
 ) => Promise<Result>;

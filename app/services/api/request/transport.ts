@@ -7,7 +7,7 @@ import {parseRetryAfterMs, throwIfFailedStatus} from './httpStatus';
 
 export type QueryParameters = Record<string, string | number | undefined>;
 
-export interface JsonReply {
+interface JsonReply {
   body: unknown;
   /** MediaWiki also sends `Retry-After` with errors inside HTTP 200. */
   retryAfterMs: number;

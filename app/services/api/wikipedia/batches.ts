@@ -5,7 +5,7 @@ import {MAX_PAGES_PER_REQUEST} from './types';
 /** Wikimedia refuses URLs over about 8,000 bytes, which 50 non-Latin titles can exceed. */
 const MAX_ENCODED_TITLES_LENGTH = 6500;
 
-export interface PageBatch<Reference> {
+interface PageBatch<Reference> {
   lang: string;
   references: Reference[];
   /** The value of the `pageids` parameter. */

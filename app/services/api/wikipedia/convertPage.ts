@@ -9,7 +9,7 @@ import type {ExistingPage} from './fetchPages';
 import type {ArticleEntry} from './types';
 
 /** What is already known of a place, from a geosearch or from its English article. */
-export type KnownFields = Coordinate & Partial<PlaceEntry>;
+type KnownFields = Coordinate & Partial<PlaceEntry>;
 
 /** Returns null for a link to a section, which is part of another subject's article. */
 export function getLinkedTitle(page: ExistingPage): string | null {

@@ -13,7 +13,7 @@ export interface ExistingPage extends Page {
   title: string;
 }
 
-export interface PageSet {
+interface PageSet {
   pages: ExistingPage[];
   /** Finds a requested title, after normalization, conversion and redirects. */
   findPage(title: string): ExistingPage | undefined;

@@ -100,5 +100,4 @@ export const imageInfoReplySchema = z.object({
 
 export type Envelope = z.infer<typeof envelopeSchema>;
 export type Page = z.infer<typeof pageSchema>;
-export type PageQuery = z.infer<typeof pageQuerySchema>;
 export type ImageInfo = z.infer<typeof imageInfoSchema>;

@@ -5,7 +5,7 @@ import type {JobPhase} from '../../../domain/region/types';
 import type {JobContext} from './JobContext';
 import {openJobJournal} from './openJobJournal';
 
-export interface BatchStep<Item, Result> {
+interface BatchStep<Item, Result> {
   phase: JobPhase;
   items: readonly Item[];
   getKey(item: Item): string;

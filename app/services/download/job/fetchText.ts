@@ -16,7 +16,7 @@ import type {JobContext} from './JobContext';
 
 type Article = (GeoHit | PlaceEntry) & {lastRevisionId?: number};
 
-export interface RegionText {
+interface RegionText {
   /** One article per identity. */
   places: readonly Place[];
   /** The members of `places` that the shards lack or hold in an older revision. */

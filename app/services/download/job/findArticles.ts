@@ -24,7 +24,7 @@ const searchedCellSchema = z.object({
 
 type SearchedCell = z.infer<typeof searchedCellSchema>;
 
-export interface FoundArticles {
+interface FoundArticles {
   /** English first. */
   hits: GeoHit[];
   isIncomplete: boolean;

@@ -10,7 +10,7 @@ const REPEATED_PRESS_WINDOW_MS = 500;
 type PressHandler<Event> = (event: NativeSyntheticEvent<Event>) => void;
 
 /** Each handler stops its event, which would otherwise bubble to the map's `onPress`. */
-export interface PressHandlers {
+interface PressHandlers {
   createMarkerHandler(onPress?: () => void): PressHandler<unknown>;
   /** For the map and its layers. */
   createSurfaceHandler<Event>(
