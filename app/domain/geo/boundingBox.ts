@@ -6,16 +6,17 @@ export function getLongitudeSpan(bbox: BoundingBox): number {
   return span < 0 ? span + 360 : span;
 }
 
+function containsLongitude(bbox: BoundingBox, lon: number): boolean {
+  const west = bbox[0];
+  const east = bbox[2];
+  return west <= east ? lon >= west && lon <= east : lon >= west || lon <= east;
+}
+
 export function containsCoordinate(
   bbox: BoundingBox,
   {lat, lon}: Coordinate,
 ): boolean {
-  if (lat < bbox[1] || lat > bbox[3]) {
-    return false;
-  }
-  return bbox[0] <= bbox[2]
-    ? lon >= bbox[0] && lon <= bbox[2]
-    : lon >= bbox[0] || lon <= bbox[2];
+  return lat >= bbox[1] && lat <= bbox[3] && containsLongitude(bbox, lon);
 }
 
 /** Returns `bbox`, or its two halves if it crosses the antimeridian. */
@@ -33,10 +34,10 @@ export function intersectsBoundingBox(
   first: BoundingBox,
   second: BoundingBox,
 ): boolean {
-  return splitAtAntimeridian(first).some(a =>
-    splitAtAntimeridian(second).some(
-      b => a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3],
-    ),
+  return (
+    first[1] <= second[3] &&
+    second[1] <= first[3] &&
+    (containsLongitude(first, second[0]) || containsLongitude(second, first[0]))
   );
 }
 

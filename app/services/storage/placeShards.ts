@@ -1,9 +1,9 @@
 import * as z from 'zod';
 
-import {groupBy} from '../../domain/collections';
 import {getPlaceKey} from '../../domain/place/identity';
 import type {Place, PlaceReference} from '../../domain/place/types';
-import {createTimeSlicer} from '../createTimeSlicer';
+import {createTimeSlicer, type YieldIfDue} from '../createTimeSlicer';
+import {groupInSlices} from '../groupInSlices';
 import {throwIfAborted} from '../timing';
 import {createJsonFile, isQuarantinedCopy, type JsonFile} from './jsonFile';
 import {SHARDS_DIRECTORY} from './paths';
@@ -44,8 +44,9 @@ export interface PlaceShards {
 
 function groupByShard<Item extends PlaceReference>(
   items: readonly Item[],
-): Map<number, Item[]> {
-  return groupBy(items, ({pageId}) => pageId % SHARD_COUNT);
+  yieldIfDue: YieldIfDue,
+): Promise<Map<number, Item[]>> {
+  return groupInSlices(items, ({pageId}) => pageId % SHARD_COUNT, yieldIfDue);
 }
 
 export function createPlaceShards(
@@ -81,7 +82,8 @@ export function createPlaceShards(
     getAdditions: (shardItems: Item[]) => Place[],
   ): Promise<void> {
     const yieldIfDue = createTimeSlicer(clock);
-    for (const [shardNumber, shardItems] of groupByShard(items)) {
+    const itemsByShard = await groupByShard(items, yieldIfDue);
+    for (const [shardNumber, shardItems] of itemsByShard) {
       const keys = new Set(shardItems.map(getPlaceKey));
       const places = (await readShard(shardNumber))
         .filter(place => !keys.has(getPlaceKey(place)))
@@ -103,7 +105,8 @@ export function createPlaceShards(
     async readPlaces(references) {
       const yieldIfDue = createTimeSlicer(clock);
       const placesByKey = new Map<string, Place>();
-      for (const [shardNumber, shardItems] of groupByShard(references)) {
+      const itemsByShard = await groupByShard(references, yieldIfDue);
+      for (const [shardNumber, shardItems] of itemsByShard) {
         if (placesByKey.size > 0) {
           await yieldIfDue();
         }

@@ -2,11 +2,15 @@ import {splitIntoBatches} from '../../domain/collections';
 import {
   containsCoordinate,
   intersectsBoundingBox,
-  splitAtAntimeridian,
 } from '../../domain/geo/boundingBox';
 import type {BoundingBox} from '../../domain/geo/types';
 import {getPlaceIdentity} from '../../domain/place/identity';
 import {createTimeSlicer} from '../createTimeSlicer';
+import {
+  type ChunkPositions,
+  containsChunk,
+  findMatchingEntries,
+} from './findMatchingEntries';
 import {getChunkEntry, type IndexEntry} from './indexChunk';
 import {
   OVERVIEW_CHUNK_NUMBER,
@@ -34,18 +38,6 @@ export interface RegionIndex {
 /** Reading several files at once hides the latency of each. */
 const CONCURRENT_READ_COUNT = 8;
 
-/** `chunkBox` never crosses the antimeridian. */
-function containsChunk(
-  bbox: BoundingBox,
-  [minLon, minLat, maxLon, maxLat]: BoundingBox,
-): boolean {
-  return splitAtAntimeridian(bbox).some(
-    half =>
-      containsCoordinate(half, {lat: minLat, lon: minLon}) &&
-      containsCoordinate(half, {lat: maxLat, lon: maxLon}),
-  );
-}
-
 export function openRegionIndex(
   {files, clock}: StorageServices,
   manifest: RegionManifest,
@@ -54,32 +46,42 @@ export function openRegionIndex(
   const {chunkBoxes, region} = manifest;
   const chunkNumbers = chunkBoxes.map((_, chunkNumber) => chunkNumber);
   const entriesByRank = new Array<IndexEntry>(region.placeCount);
-  /** The ranks in each loaded chunk, by chunk number. */
-  const chunkRanks: Array<readonly number[] | undefined> = [];
+  /** By chunk number, with holes for the chunks that are not loaded. */
+  const loadedChunks: ChunkPositions[] = [];
   /** Filled on demand, from the chunks in `identifiedChunks`. */
   const entriesByIdentity = new Map<string, IndexEntry>();
   const identifiedChunks = new Set<number>();
   let allEntries: readonly IndexEntry[] | null = null;
 
+  function isLoaded(chunkNumber: number): boolean {
+    return loadedChunks[chunkNumber] !== undefined;
+  }
+
   async function loadChunk(chunkNumber: number): Promise<void> {
     const chunk = await readIndexChunk(files, manifest, chunkNumber);
     // A concurrent query may have loaded it, and entries must keep their identity.
-    if (chunkRanks[chunkNumber] !== undefined) {
+    if (isLoaded(chunkNumber)) {
       return;
     }
-    chunkRanks[chunkNumber] = chunk?.rank ?? [];
+    const {rank = [], lat = [], lon = []} = chunk ?? {};
+    loadedChunks[chunkNumber] = {
+      rank,
+      lat,
+      lon,
+      extent: chunkBoxes[chunkNumber],
+    };
     if (chunk === null) {
       onDamage();
       return;
     }
-    chunk.rank.forEach((rank, row) => {
-      entriesByRank[rank] = getChunkEntry(chunk, row);
-    });
+    for (let row = 0; row < rank.length; row++) {
+      entriesByRank[rank[row]] = getChunkEntry(chunk, row);
+    }
   }
 
   async function loadChunks(numbers: readonly number[]): Promise<void> {
     const yieldIfDue = createTimeSlicer(clock);
-    const unloaded = numbers.filter(number => !chunkRanks[number]);
+    const unloaded = numbers.filter(number => !isLoaded(number));
     for (const batch of splitIntoBatches(unloaded, CONCURRENT_READ_COUNT)) {
       await yieldIfDue();
       await Promise.all(batch.map(loadChunk));
@@ -103,42 +105,19 @@ export function openRegionIndex(
     bbox: BoundingBox,
     numbers: readonly number[],
   ): readonly IndexEntry[] {
-    if (
-      numbers.length === chunkBoxes.length &&
-      chunkBoxes.every(chunkBox => containsChunk(bbox, chunkBox))
-    ) {
-      return collectAllEntries();
-    }
-    // Flagging the matches by rank orders them without a sort.
-    const isMatch = new Uint8Array(numbers.length > 0 ? region.placeCount : 0);
-    for (const chunkNumber of numbers) {
-      const isContained = containsChunk(bbox, chunkBoxes[chunkNumber]);
-      const ranks = chunkRanks[chunkNumber] ?? [];
-      for (let row = 0; row < ranks.length; row++) {
-        const rank = ranks[row];
-        if (isContained || containsCoordinate(bbox, entriesByRank[rank])) {
-          isMatch[rank] = 1;
-        }
-      }
-    }
-    const matches: IndexEntry[] = [];
-    let matchCount = 0;
-    for (
-      let rank = isMatch.indexOf(1);
-      rank !== -1;
-      rank = isMatch.indexOf(1, rank + 1)
-    ) {
-      // On Hermes, this is faster than `push`.
-      matches[matchCount++] = entriesByRank[rank];
-    }
-    return matches;
+    const chunks = numbers.map(chunkNumber => loadedChunks[chunkNumber]);
+    const matchesAll =
+      chunks.length === chunkBoxes.length &&
+      chunks.every(chunk => containsChunk(bbox, chunk));
+    return matchesAll
+      ? collectAllEntries()
+      : findMatchingEntries(entriesByRank, chunks, bbox);
   }
 
   function indexIdentities(chunkNumber: number): void {
-    const ranks = chunkRanks[chunkNumber];
-    if (ranks !== undefined && !identifiedChunks.has(chunkNumber)) {
+    if (isLoaded(chunkNumber) && !identifiedChunks.has(chunkNumber)) {
       identifiedChunks.add(chunkNumber);
-      ranks.forEach(rank => {
+      loadedChunks[chunkNumber].rank.forEach(rank => {
         const entry = entriesByRank[rank];
         entriesByIdentity.set(getPlaceIdentity(entry), entry);
       });
@@ -158,9 +137,7 @@ export function openRegionIndex(
     queryBoundingBox: bbox => queryChunks(bbox, findChunks(bbox)),
     queryLoadedEntries(bbox) {
       const numbers = findChunks(bbox);
-      return numbers.every(number => chunkRanks[number])
-        ? collectMatches(bbox, numbers)
-        : null;
+      return numbers.every(isLoaded) ? collectMatches(bbox, numbers) : null;
     },
     queryOverview: bbox =>
       queryChunks(

@@ -1,9 +1,9 @@
-import {groupBy} from '../../domain/collections';
 import type {BoundingBox} from '../../domain/geo/types';
 import type {Place} from '../../domain/place/types';
 import {compareNotability} from '../../domain/ranking/compareNotability';
 import type {Region} from '../../domain/region/types';
 import {createTimeSlicer, type YieldIfDue} from '../createTimeSlicer';
+import {groupInSlices} from '../groupInSlices';
 import {
   createIndexChunk,
   INDEX_CHUNK_FORMAT,
@@ -20,8 +20,12 @@ async function rankPlaces(
   places: readonly Place[],
   yieldIfDue: YieldIfDue,
 ): Promise<RankedPlace[]> {
-  const groups = [...groupBy(places, place => place.notability).values()];
-  await yieldIfDue();
+  const groupsByScore = await groupInSlices(
+    places,
+    place => place.notability,
+    yieldIfDue,
+  );
+  const groups = [...groupsByScore.values()];
   groups.sort((first, second) => compareNotability(first[0], second[0]));
   const rows: RankedPlace[] = [];
   for (const group of groups) {
@@ -46,15 +50,19 @@ function getExtent(rows: readonly RankedPlace[]): BoundingBox {
 }
 
 /** Halves `extent` across its longer side. Rows at one point stay in one group. */
-function splitRows(
+async function splitRows(
   rows: readonly RankedPlace[],
   [minLon, minLat, maxLon, maxLat]: BoundingBox,
-): RankedPlace[][] {
+  yieldIfDue: YieldIfDue,
+): Promise<RankedPlace[][]> {
   const isWide = maxLon - minLon > maxLat - minLat;
-  const halves = groupBy(rows, ({place}) =>
-    isWide
-      ? place.lon > (minLon + maxLon) / 2
-      : place.lat > (minLat + maxLat) / 2,
+  const halves = await groupInSlices(
+    rows,
+    ({place}) =>
+      isWide
+        ? place.lon > (minLon + maxLon) / 2
+        : place.lat > (minLat + maxLat) / 2,
+    yieldIfDue,
   );
   return [...halves.values()];
 }
@@ -76,8 +84,10 @@ export async function writeRegionIndex(
   async function writeChunks(rows: readonly RankedPlace[]): Promise<void> {
     await yieldIfDue();
     const extent = getExtent(rows);
-    await yieldIfDue();
-    const halves = rows.length > MAX_CHUNK_SIZE ? splitRows(rows, extent) : [];
+    const halves =
+      rows.length > MAX_CHUNK_SIZE
+        ? await splitRows(rows, extent, yieldIfDue)
+        : [];
     if (halves.length === 2) {
       await writeChunks(halves[0]);
       await writeChunks(halves[1]);

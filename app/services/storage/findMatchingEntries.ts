@@ -1,0 +1,75 @@
+import {splitAtAntimeridian} from '../../domain/geo/boundingBox';
+import type {BoundingBox} from '../../domain/geo/types';
+import type {IndexChunk, IndexEntry} from './indexChunk';
+
+/** What a query reads of a loaded chunk. `extent` never crosses the antimeridian. */
+export interface ChunkPositions extends Pick<
+  IndexChunk,
+  'rank' | 'lat' | 'lon'
+> {
+  extent: BoundingBox;
+}
+
+/** Neither box may cross the antimeridian. */
+function containsExtent(box: BoundingBox, extent: BoundingBox): boolean {
+  return (
+    box[0] <= extent[0] &&
+    box[1] <= extent[1] &&
+    box[2] >= extent[2] &&
+    box[3] >= extent[3]
+  );
+}
+
+export function containsChunk(
+  bbox: BoundingBox,
+  {extent}: ChunkPositions,
+): boolean {
+  return splitAtAntimeridian(bbox).some(half => containsExtent(half, extent));
+}
+
+/** `box` must not cross the antimeridian. */
+function flagMatches(
+  isMatchByRank: Uint8Array,
+  {rank, lat, lon, extent}: ChunkPositions,
+  box: BoundingBox,
+): void {
+  const [west, south, east, north] = box;
+  const isContained = containsExtent(box, extent);
+  const {length} = rank;
+  for (let row = 0; row < length; row++) {
+    if (
+      isContained ||
+      (lat[row] >= south &&
+        lat[row] <= north &&
+        lon[row] >= west &&
+        lon[row] <= east)
+    ) {
+      isMatchByRank[rank[row]] = 1;
+    }
+  }
+}
+
+/** Returns the entries of `chunks` in `bbox`. Flagging them by rank orders them without a sort. */
+export function findMatchingEntries(
+  entriesByRank: readonly IndexEntry[],
+  chunks: readonly ChunkPositions[],
+  bbox: BoundingBox,
+): IndexEntry[] {
+  const isMatchByRank = new Uint8Array(
+    chunks.length > 0 ? entriesByRank.length : 0,
+  );
+  splitAtAntimeridian(bbox).forEach(half =>
+    chunks.forEach(chunk => flagMatches(isMatchByRank, chunk, half)),
+  );
+  const matches: IndexEntry[] = [];
+  let matchCount = 0;
+  for (
+    let rank = isMatchByRank.indexOf(1);
+    rank !== -1;
+    rank = isMatchByRank.indexOf(1, rank + 1)
+  ) {
+    // On Hermes, this is faster than `push`.
+    matches[matchCount++] = entriesByRank[rank];
+  }
+  return matches;
+}
