@@ -24,7 +24,7 @@ export const test = baseTest.extend<Fixtures>({
     await server.close();
   },
   async app({page, server}, provide) {
-    const problems = watchPageProblems(page);
+    const problems = watchPageProblems(page, server.url);
     await provide(new AppDriver(page, server));
     expect(problems).toEqual([]);
   },
