@@ -103,6 +103,21 @@ test('a truncated geosearch is shown as a lower bound', async () => {
   expect(await screen.findByText('At least 500 places')).toBeVisible();
 });
 
+test('an exact count stays exact in the other order', async () => {
+  const farPlaces = Array.from({length: 600}, (_, index) => ({
+    title: `House ${index}`,
+    ...getPointNorth(1200),
+  }));
+  await openRadar({places: [...PLACES, ...farPlaces]});
+  await screen.findByText('2 places');
+
+  fireEvent.press(screen.getByRole('button', {name: 'Sort by: Nearest first'}));
+  fireEvent.press(await screen.findByText('Best first'));
+
+  await screen.findByRole('button', {name: 'Sort by: Best first'});
+  expect(screen.getByText('2 places')).toBeVisible();
+});
+
 test('with nothing in range it offers the next radius', async () => {
   await openRadar({places: [PLACES[2]]});
   fireEvent.press(

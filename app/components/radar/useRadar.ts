@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 
 import {
   containsBoundingBox,
@@ -101,6 +101,15 @@ export function useRadar(): Radar {
     () => (order === 'distance' ? sortByDistance(hits) : hits),
     [hits, order],
   );
+  const isSearchPartial =
+    isTruncated || hasFailed || (isOnline && isLoading && !isRangeStored);
+  // A geosearch in the other order can be truncated, but removes no place.
+  const completeRange = useRef<Circle>(null);
+  useEffect(() => {
+    if (!isSearchPartial) {
+      completeRange.current = isOnline ? range : null;
+    }
+  }, [isOnline, isSearchPartial, range]);
   const isSearching = isLoading && hits.length === 0;
   const isSlow = useIsSlow(String(bbox), isOnline && isSearching);
 
@@ -125,8 +134,7 @@ export function useRadar(): Radar {
     range,
     hits,
     rows,
-    isCountPartial:
-      isTruncated || hasFailed || (isOnline && isLoading && !isRangeStored),
+    isCountPartial: isSearchPartial && completeRange.current !== range,
     hasFailed,
     isSlow: isSlow && isSearching,
     radiusM,
