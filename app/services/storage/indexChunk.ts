@@ -66,20 +66,30 @@ export function createIndexChunk(rows: readonly RankedPlace[]): IndexChunk {
   };
 }
 
-export function getChunkEntry(chunk: IndexChunk, row: number): IndexEntry {
-  // Hermes stores the first fields inside the object, so those of the pin loops go first.
-  return {
-    lat: chunk.lat[row],
-    lon: chunk.lon[row],
-    wikidataId: chunk.wikidataId[row],
-    notability: chunk.notability[row],
-    category: chunk.category[row],
-    pageId: chunk.pageId[row],
-    lang: chunk.lang[row],
-    title: chunk.title[row],
-    normalizedTitle: chunk.normalizedTitle[row],
-    description: chunk.description[row],
-    englishTitle: chunk.englishTitle[row],
-    photoKey: chunk.photoKey[row],
-  };
+/** Stores an entry for each row of `chunk` at its rank in `entriesByRank`. */
+export function unpackChunk(
+  chunk: IndexChunk,
+  entriesByRank: IndexEntry[],
+): void {
+  const {rank, lat, lon, wikidataId, notability, category, pageId} = chunk;
+  const {lang, title, normalizedTitle, description, englishTitle, photoKey} =
+    chunk;
+  const {length} = rank;
+  for (let row = 0; row < length; row++) {
+    // Hermes stores the first fields inside the object, so those of the pin loops go first.
+    entriesByRank[rank[row]] = {
+      lat: lat[row],
+      lon: lon[row],
+      wikidataId: wikidataId[row],
+      notability: notability[row],
+      category: category[row],
+      pageId: pageId[row],
+      lang: lang[row],
+      title: title[row],
+      normalizedTitle: normalizedTitle[row],
+      description: description[row],
+      englishTitle: englishTitle[row],
+      photoKey: photoKey[row],
+    };
+  }
 }

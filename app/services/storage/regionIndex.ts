@@ -11,7 +11,7 @@ import {
   containsChunk,
   findMatchingEntries,
 } from './findMatchingEntries';
-import {getChunkEntry, type IndexEntry} from './indexChunk';
+import {type IndexEntry, unpackChunk} from './indexChunk';
 import {
   OVERVIEW_CHUNK_NUMBER,
   readIndexChunk,
@@ -72,10 +72,8 @@ export function openRegionIndex(
     };
     if (chunk === null) {
       onDamage();
-      return;
-    }
-    for (let row = 0; row < rank.length; row++) {
-      entriesByRank[rank[row]] = getChunkEntry(chunk, row);
+    } else {
+      unpackChunk(chunk, entriesByRank);
     }
   }
 

@@ -2,7 +2,7 @@ import {memo, type ReactElement, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
-import {MARK_FILTERS} from '../../../domain/clustering/filterPlaces';
+import {MARK_FILTERS} from '../../../domain/clustering/placeFilter';
 import {useServices} from '../../../providers/hooks';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import {
