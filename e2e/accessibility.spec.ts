@@ -7,9 +7,19 @@ import {
 import {crashApp} from './support/crashApp';
 import {expect, test} from './support/fixtures';
 import {openPlace} from './support/openPlace';
-import {chooseRegionAction, openRegionPicker} from './support/regions';
-import {getButton, planDay, saveRoute} from './support/route';
+import {
+  chooseRegionAction,
+  getDownloadButton,
+  openRegionPicker,
+} from './support/regions';
+import {
+  getButton,
+  moveFirstStopLater,
+  planDay,
+  saveRoute,
+} from './support/route';
 import {openMainTab, openSavedTab, openSettingsRow} from './support/savedItems';
+import {translateRegion} from './support/translateRegion';
 
 // Each feature's own spec checks its screens. This one checks their sheets and
 // dialogs, the remaining screens, and the check itself.
@@ -86,6 +96,45 @@ test('the overlays of a region are accessible', async ({app, page, server}) => {
   await checkOverlay(page);
 });
 
+test('the dialogs of a download are accessible', async ({
+  app,
+  page,
+  server,
+}) => {
+  await app.launch();
+  await openRegionPicker(app);
+  await expect(getDownloadButton(page)).toBeEnabled();
+  await getButton(page, /^Region name/).click();
+  await checkOverlay(page, 'Cancel');
+  server.setInterceptor(({kind}) =>
+    kind === 'thumbnail' ? {type: 'noResponse'} : undefined,
+  );
+  await getDownloadButton(page).click();
+  await expect(page.getByText(/^Saving photos/)).toBeVisible();
+  await getButton(page, /^Cancel ./).click();
+  await checkOverlay(page, 'Keep downloading');
+  await app.setDevice({isCellular: true});
+  await checkOverlay(page, 'Wait for Wi-Fi');
+});
+
+test('the dialogs of a translation are accessible', async ({
+  app,
+  page,
+  server,
+}) => {
+  await app.launch({
+    regions: [{name: 'Haight', bbox: server.dataset.boundingBox}],
+    device: {translationAvailability: 'notInstalled'},
+  });
+  await translateRegion(page, 'Haight');
+  await checkOverlay(page, 'Cancel');
+  await app.setDevice({translationAvailability: 'installed'});
+  await translateRegion(page, 'Haight');
+  await expect(page.getByText('Translated to Spanish')).toBeVisible();
+  await chooseRegionAction(page, 'Haight', 'Delete translation');
+  await checkOverlay(page, 'Cancel');
+});
+
 test('the city search is accessible', async ({app, page}) => {
   await app.launch();
   await openRegionPicker(app);
@@ -119,6 +168,25 @@ test('saving and listing an itinerary are accessible', async ({app, page}) => {
   await checkOverlay(page);
   await openSavedTab(page, 'Itineraries');
   await expectAccessible(page);
+});
+
+test('the dialogs that end or replace a route are accessible', async ({
+  app,
+  page,
+}) => {
+  await app.launch();
+  await openMainTab(page, 'Route');
+  await planDay(page);
+  await getButton(page, 'Start walk').click();
+  await getButton(page, 'End walk').click();
+  await checkOverlay(page, 'Keep walking');
+  await getButton(page, 'Back').click();
+  await moveFirstStopLater(page);
+  await getButton(page, 'Start walk').click();
+  await checkOverlay(page, 'Cancel');
+  await getButton(page, 'More route actions').click();
+  await getButton(page, 'New route').click();
+  await checkOverlay(page, 'Keep editing');
 });
 
 test('the overlays of Settings are accessible', async ({app, page}) => {

@@ -59,7 +59,8 @@ scene('a region being updated', async ({app, page, server, capture}) => {
 });
 
 scene('running and waiting downloads', async ({app, page, server, capture}) => {
-  await app.launch();
+  // Far from the region, so that the map's photos are not requested ahead of the download's.
+  await app.launch({device: {position: {lat: 10, lon: 10}}});
   server.setInterceptor(({kind}) =>
     kind === 'thumbnail' ? {type: 'delay', delayMs: 6000} : undefined,
   );
