@@ -30,6 +30,21 @@ test('dragging the sheet down closes it', async ({page}) => {
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
+test('a toast moves down when the sheet closes', async ({page}) => {
+  const seenToggle = page.getByRole('checkbox', {name: 'Seen'});
+  const getToastTop = async () =>
+    (await page.getByRole('alert').boundingBox())!.y;
+  await seenToggle.click();
+  await expect(seenToggle).toBeChecked();
+  await seenToggle.click();
+  await page.getByRole('button', {name: 'Undo'}).click({trial: true});
+  const initialTop = await getToastTop();
+
+  await page.getByRole('button', {name: 'Close'}).click();
+
+  await expect.poll(getToastTop).toBeGreaterThan(initialTop + 200);
+});
+
 test('the Place sheet has no serious accessibility violation', async ({
   page,
 }) => {

@@ -73,14 +73,17 @@ export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   const offset = useCurrentToastOffset() ?? insets.bottom + sizes.tabBar;
   const duration = useReducedMotion() ? 0 : durationsMs.short;
+  // The library reads `bottomOffset` only when a toast appears, and the controls can move afterwards.
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      type="message"
-      position="bottom"
-      bottomOffset={offset + spacing.sm}
-      animationConfig={{type: 'timing', duration}}
-    />
+    <View style={[styles.host, {bottom: offset}]}>
+      <Toast
+        config={TOAST_CONFIG}
+        type="message"
+        position="bottom"
+        bottomOffset={spacing.sm}
+        animationConfig={{type: 'timing', duration}}
+      />
+    </View>
   );
 }
 
@@ -94,6 +97,7 @@ export function showToast(message: string, action?: Action): void {
 }
 
 const styles = StyleSheet.create({
+  host: {...StyleSheet.absoluteFill, pointerEvents: 'box-none'},
   toast: {
     maxWidth: '92%',
     paddingHorizontal: spacing.lg,
