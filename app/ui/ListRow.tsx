@@ -5,6 +5,7 @@ import {spacing} from '../styles/tokens';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {useIsLargeText} from './useIsLargeText';
 
 export interface ListRowProps extends Pick<
   AccessibilityProps,
@@ -12,6 +13,7 @@ export interface ListRowProps extends Pick<
 > {
   label: string;
   onPress(): void;
+  /** Omitted at large text sizes. */
   icon?: IconName;
   description?: string;
   value?: string;
@@ -35,13 +37,14 @@ export function ListRow({
   isDisabled = false,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       {...accessibilityProps}
       disabled={isDisabled}
       onPress={onPress}
       style={styles.row}>
-      {icon && (
+      {icon && !isLargeText && (
         <Icon
           name={icon}
           size={22}

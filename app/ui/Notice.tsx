@@ -14,11 +14,13 @@ import {InlineAction} from './InlineAction';
 import {Text} from './Text';
 import {type Tone, TONE_COLORS} from './tones';
 import type {Action} from './types';
+import {useIsLargeText} from './useIsLargeText';
 
 const MIN_MESSAGE_WIDTH = 130;
 
 interface NoticeProps {
   message: string;
+  /** Omitted at large text sizes. */
   icon?: IconName;
   tone?: Tone;
   action?: Action;
@@ -36,6 +38,7 @@ export function Notice({
   const {colors} = useTheme();
   const {background, foreground} = TONE_COLORS[tone];
   const {fontScale} = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   return (
     <View
       aria-live="polite"
@@ -49,7 +52,9 @@ export function Notice({
       ]}>
       <View
         style={[styles.content, {flexBasis: MIN_MESSAGE_WIDTH * fontScale}]}>
-        {icon && <Icon name={icon} size={18} color={foreground} />}
+        {icon && !isLargeText && (
+          <Icon name={icon} size={18} color={foreground} />
+        )}
         <Text variant="secondary" color={foreground} style={styles.message}>
           {message}
         </Text>

@@ -12,6 +12,7 @@ import {useKeyboardHeight} from '../useKeyboardHeight';
 import {OverlayLayer} from './OverlayLayer';
 import {OverlayTitle} from './OverlayTitle';
 
+const CARD_PADDING = 20;
 const CARD_ENTRANCE = FadeInDown.duration(durationsMs.medium);
 
 export interface DialogProps {
@@ -64,18 +65,18 @@ function OpenDialog({
             <Text color="textSecondary">{message}</Text>
           )}
           {children}
-          <View style={styles.buttons}>
-            {buttons.map(button => (
-              <Button key={button.label} {...button} style={styles.button} />
-            ))}
-          </View>
         </ScrollView>
+        <View style={styles.buttons}>
+          {buttons.map(button => (
+            <Button key={button.label} {...button} style={styles.button} />
+          ))}
+        </View>
       </Animated.View>
     </Animated.View>
   );
 }
 
-/** A dialog that stays above the keyboard. */
+/** A dialog that stays above the keyboard. Its buttons stay visible while its content scrolls. */
 export function Dialog(props: DialogProps): ReactElement | null {
   return props.isOpen ? (
     <Portal>
@@ -95,9 +96,10 @@ const styles = StyleSheet.create({
     marginVertical: spacing.sm,
     borderRadius: radii.sheet,
   },
-  content: {padding: 20, gap: spacing.md},
+  content: {padding: CARD_PADDING, paddingBottom: spacing.sm, gap: spacing.md},
   buttons: {
-    marginTop: spacing.sm,
+    padding: CARD_PADDING,
+    paddingTop: spacing.md,
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.sm,
