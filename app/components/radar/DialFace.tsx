@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
 
 import {useTheme} from '../../styles/theme';
@@ -22,11 +21,7 @@ export function DialFace({size, hasViewCone}: DialFaceProps): ReactElement {
     strokeWidth: 0.7,
   };
   return (
-    <Svg
-      width={size}
-      height={size}
-      viewBox="-101 -101 202 202"
-      style={styles.face}>
+    <Svg width={size} height={size} viewBox="-101 -101 202 202">
       <Circle r={100} fill={colors.accent} fillOpacity={0.09} {...ringProps} />
       {RING_RADII.map(radius => (
         <Circle key={radius} r={radius} fill="none" {...ringProps} />
@@ -44,5 +39,3 @@ export function DialFace({size, hasViewCone}: DialFaceProps): ReactElement {
     </Svg>
   );
 }
-
-const styles = StyleSheet.create({face: {position: 'absolute'}});

@@ -20,7 +20,9 @@ import {DialFace} from './DialFace';
 
 const MAX_DIAL_SIZE = 240;
 const WINDOW_HEIGHT_SHARE = 0.29;
-const PHOTO_SIZE = 32;
+const PHOTO_SHARE_OF_DIAL = 0.14;
+const MIN_PHOTO_SIZE = 26;
+const NORTH_MARK_SIZE = 16;
 const DOT_RADIUS = 2.5;
 
 interface RadarDialProps {
@@ -45,8 +47,12 @@ export const RadarDial = memo(function RadarDialContent({
     Math.round(height * WINDOW_HEIGHT_SHARE),
   );
   const center = size / 2;
+  const photoSize = Math.max(
+    MIN_PHOTO_SIZE,
+    Math.round(size * PHOTO_SHARE_OF_DIAL),
+  );
   const layout =
-    range && layOutDial(hits, range, center - PHOTO_SIZE / 2, PHOTO_SIZE);
+    range && layOutDial(hits, range, center - photoSize / 2, photoSize);
   const turnStyle = useAnimatedStyle(() => ({
     transform: [{rotate: `${heading ? -heading.get() : 0}deg`}],
   }));
@@ -54,13 +60,15 @@ export const RadarDial = memo(function RadarDialContent({
     transform: [{rotate: `${heading ? heading.get() : 0}deg`}],
   }));
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('dial')}
-      style={[styles.dial, {width: size, height: size}]}>
-      <DialFace size={size} hasViewCone={Boolean(heading)} />
-      <Animated.View style={[StyleSheet.absoluteFill, turnStyle]}>
+    <View style={[styles.dial, {width: size, height: size}]}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('dial')}
+        style={StyleSheet.absoluteFill}>
+        <DialFace size={size} hasViewCone={Boolean(heading)} />
+      </View>
+      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, turnStyle]}>
         <Svg width={size} height={size}>
           {layout?.dots.map(({x, y}, index) => (
             <SvgCircle
@@ -72,40 +80,52 @@ export const RadarDial = memo(function RadarDialContent({
             />
           ))}
         </Svg>
-        <Animated.View style={[styles.north, uprightStyle]}>
-          <Text variant="small" color="textSecondary" allowFontScaling={false}>
-            {t('north')}
-          </Text>
-        </Animated.View>
         {layout?.photos.map(({x, y, place}) => (
           <Animated.View
             key={getPlaceKey(place)}
             style={[
               styles.pin,
-              {left: center + x, top: center + y},
+              {
+                left: center + x - photoSize / 2,
+                top: center + y - photoSize / 2,
+              },
               uprightStyle,
             ]}>
             <Touchable
-              aria-hidden
               tabIndex={-1}
               testID="dial-photo"
-              hitSlop={(sizes.touchTarget - PHOTO_SIZE) / 2}
+              hitSlop={(sizes.touchTarget - photoSize) / 2}
               onPress={() => dispatch(placeSelected(place))}>
-              <PhotoPin place={place} diameter={PHOTO_SIZE} />
+              <PhotoPin place={place} diameter={photoSize} />
             </Touchable>
           </Animated.View>
         ))}
+        <Animated.View
+          style={[
+            styles.north,
+            {backgroundColor: colors.surface},
+            uprightStyle,
+          ]}>
+          <Text variant="small" color="textSecondary" allowFontScaling={false}>
+            {t('north')}
+          </Text>
+        </Animated.View>
       </Animated.View>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  dial: {alignSelf: 'center'},
-  north: {position: 'absolute', top: 3, alignSelf: 'center'},
-  pin: {
+  dial: {marginTop: NORTH_MARK_SIZE / 2, alignSelf: 'center'},
+  north: {
     position: 'absolute',
-    marginLeft: -PHOTO_SIZE / 2,
-    marginTop: -PHOTO_SIZE / 2,
+    top: -NORTH_MARK_SIZE / 2,
+    width: NORTH_MARK_SIZE,
+    height: NORTH_MARK_SIZE,
+    borderRadius: NORTH_MARK_SIZE / 2,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
   },
+  pin: {position: 'absolute'},
 });
