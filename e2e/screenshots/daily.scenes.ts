@@ -13,8 +13,9 @@ scene('daily place, on', async ({app, page, capture}) => {
   await capture('daily-search');
   await page.getByRole('button', {name: 'Back'}).click();
   await openMainTab(page, 'Settings');
-  await page.getByText('may arrive').scrollIntoViewIfNeeded();
-  await capture('daily-exact-alarm');
+  await capture('daily-exact-alarm', () =>
+    page.getByText('may arrive').scrollIntoViewIfNeeded(),
+  );
   await openSettingsRow(page, 'Time');
   await capture('daily-time');
 });
@@ -25,8 +26,9 @@ scene(
     await app.launch({device: {promptAnswer: 'deny'}});
     await openMainTab(page, 'Settings');
     await page.getByRole('switch', {name: 'Daily notification'}).click();
-    await page.getByText('turned off').scrollIntoViewIfNeeded();
-    await capture('daily-denied');
+    await capture('daily-denied', () =>
+      page.getByText('turned off').scrollIntoViewIfNeeded(),
+    );
     server.setInterceptor(() => ({type: 'noResponse'}));
     await openSettingsRow(page, 'Discover somewhere new');
     await capture('daily-loading');
@@ -39,6 +41,7 @@ scene('daily place, offline', async ({app, page, capture}) => {
     device: {notificationsPermission: 'granted', isAirplaneMode: true},
   });
   await openSettingsRow(page, 'Discover somewhere new');
-  await page.getByText('Nothing to suggest').scrollIntoViewIfNeeded();
-  await capture('daily-offline');
+  await capture('daily-offline', () =>
+    page.getByText('Nothing to suggest').scrollIntoViewIfNeeded(),
+  );
 });

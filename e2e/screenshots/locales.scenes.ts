@@ -19,95 +19,105 @@ for (const language of ['de', 'fr'] as const) {
   const {t} = i18n;
 
   const localizedScene = scene.extend<{
-    save(name: string): Promise<void>;
-    press(name: string): Promise<void>;
+    captureLocalized(name: string): Promise<void>;
+    pressButton(name: string): Promise<void>;
   }>({
-    save: ({capture}, provide) =>
+    captureLocalized: ({capture}, provide) =>
       provide(name => capture(`locale-${language}-${name}`)),
-    press: ({page}, provide) =>
+    pressButton: ({page}, provide) =>
       provide(name => page.getByRole('button', {name}).last().click()),
   });
   const device = {localeTags: [language]};
 
-  localizedScene(`onboarding in ${language}`, async ({app, save, press}) => {
-    await app.launch({isOnboarded: false, device});
-    await save('onboarding-purpose');
-    await press(t('onboarding:purpose.accept'));
-    await save('onboarding-location');
-    await press(t('onboarding:location.accept'));
-    await save('onboarding-notifications');
-  });
+  localizedScene(
+    `onboarding in ${language}`,
+    async ({app, captureLocalized, pressButton}) => {
+      await app.launch({isOnboarded: false, device});
+      await captureLocalized('onboarding-purpose');
+      await pressButton(t('onboarding:purpose.accept'));
+      await captureLocalized('onboarding-location');
+      await pressButton(t('onboarding:location.accept'));
+      await captureLocalized('onboarding-notifications');
+    },
+  );
 
   localizedScene(
     `places in ${language}`,
-    async ({app, page, server, save, press}) => {
+    async ({app, page, server, captureLocalized, pressButton}) => {
       const regions = [{name: REGION_NAME, bbox: server.dataset.boundingBox}];
       await app.launch({regions, device: {...device, isAirplaneMode: true}});
-      await save('map');
-      await press(t('map:radar'));
-      await save('radar');
+      await captureLocalized('map');
+      await pressButton(t('map:radar'));
+      await captureLocalized('radar');
       await page
         .getByRole('button', {name: /\d\sm\b/})
         .first()
         .click();
-      await save('place');
+      await captureLocalized('place');
     },
   );
 
   localizedScene(
     `regions in ${language}`,
-    async ({app, page, server, save, press}) => {
+    async ({app, page, server, captureLocalized, pressButton}) => {
       const regions = [{name: REGION_NAME, bbox: server.dataset.boundingBox}];
       await app.launch({regions, device});
       await openMainTab(page, t('tabs.Saved'));
       await page.getByRole('tab', {name: t('saved:tabs.unseen')}).click();
-      await save('saved');
+      await captureLocalized('saved');
       await openMainTab(page, t('tabs.Regions'));
-      await save('regions');
-      await press(t('regions:card.actions', {name: REGION_NAME}));
-      await save('region-menu');
-      await press(t('close'));
-      await press(t('regions:downloadRegion'));
+      await captureLocalized('regions');
+      await pressButton(t('regions:card.actions', {name: REGION_NAME}));
+      await captureLocalized('region-menu');
+      await pressButton(t('close'));
+      await pressButton(t('regions:downloadRegion'));
       await page.getByText(/≈/).first().waitFor();
-      await save('region-picker');
+      await captureLocalized('region-picker');
     },
   );
 
-  localizedScene(`route in ${language}`, async ({app, page, save, press}) => {
-    await app.launch({device, timeMs: MORNING_MS});
-    await openMainTab(page, t('tabs.Route'));
-    await save('route-empty');
-    await press(t('route:plan.label'));
-    await page.getByText(t('route:summary.estimated'), {exact: true}).waitFor();
-    await save('route-planned');
-    await press(t('route:hours.title'));
-    await page.getByRole('radio', {name: t('units.hours', {hours: 2})}).click();
-    await save('route-hours');
-    await press(t('done'));
-    await save('route-over-time');
-    await press(t('route:walk.start'));
-    await save('walk');
-    await press(t('route:walk.here'));
-    await save('walk-arrived');
-  });
+  localizedScene(
+    `route in ${language}`,
+    async ({app, page, captureLocalized, pressButton}) => {
+      await app.launch({device, timeMs: MORNING_MS});
+      await openMainTab(page, t('tabs.Route'));
+      await captureLocalized('route-empty');
+      await pressButton(t('route:plan.label'));
+      await page
+        .getByText(t('route:summary.estimated'), {exact: true})
+        .waitFor();
+      await captureLocalized('route-planned');
+      await pressButton(t('route:hours.title'));
+      await page
+        .getByRole('radio', {name: t('units.hours', {hours: 2})})
+        .click();
+      await captureLocalized('route-hours');
+      await pressButton(t('done'));
+      await captureLocalized('route-over-time');
+      await pressButton(t('route:walk.start'));
+      await captureLocalized('walk');
+      await pressButton(t('route:walk.here'));
+      await captureLocalized('walk-arrived');
+    },
+  );
 
   localizedScene(
     `settings in ${language}`,
-    async ({app, page, save, press}) => {
+    async ({app, page, captureLocalized, pressButton}) => {
       await app.launch({
         settings: {notifyEnabled: true},
         device: {...device, notificationsPermission: 'granted'},
       });
       await openMainTab(page, t('tabs.Settings'));
-      await save('settings');
+      await captureLocalized('settings');
       await page.getByRole('button', {name: /10:00/}).click();
-      await save('time-picker');
-      await press(t('cancel'));
-      await press(t('settings:clear.row'));
-      await save('clear-data');
-      await press(t('cancel'));
-      await press(t('settings:backup.title'));
-      await save('backup');
+      await captureLocalized('time-picker');
+      await pressButton(t('cancel'));
+      await pressButton(t('settings:clear.row'));
+      await captureLocalized('clear-data');
+      await pressButton(t('cancel'));
+      await pressButton(t('settings:backup.title'));
+      await captureLocalized('backup');
     },
   );
 }

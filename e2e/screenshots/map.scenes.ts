@@ -1,7 +1,11 @@
 import type {Page} from '@playwright/test';
 
 import {getBoundingBoxCenter} from '../../app/domain/geo/boundingBox';
-import {getClusters, getPlaceListButton} from '../support/mapLocators';
+import {
+  getClusters,
+  getPlaceListButton,
+  showPlace,
+} from '../support/mapLocators';
 import {expect, getSceneBoundingBox, scene} from '../support/scenes';
 
 const OPEN_SEA = {lat: 30, lon: -40};
@@ -20,7 +24,11 @@ scene('map at each scale', async ({app, page, server, capture}) => {
   await app.launch();
   await expect(getPlaceListButton(page)).toBeVisible();
   await capture('map');
-  await app.map.setCamera({zoom: 17});
+  await showPlace(
+    app,
+    server.dataset.isSample ? 'Amoeba Music' : 'Pantheon, Rome',
+    17,
+  );
   await capture('map-street');
   await app.map.setCamera({
     center: getBoundingBoxCenter(server.dataset.boundingBox),
@@ -29,6 +37,8 @@ scene('map at each scale', async ({app, page, server, capture}) => {
   await capture('map-district');
   await app.map.setCamera({zoom: 10});
   await capture('map-too-wide');
+  await app.map.setCamera({center: OPEN_SEA, zoom: 15});
+  await capture('map-no-places');
 });
 
 scene(
@@ -100,13 +110,13 @@ scene('map loading and failing', async ({app, page, server, capture}) => {
   await app.launch();
   await expect(page.getByText('Finding places')).toBeVisible();
   await capture('map-loading');
-  await expect(async () => {
-    await app.skipTime(15_000);
-    await expect(page.getByRole('button', {name: 'Retry'})).toBeVisible({
-      timeout: 500,
-    });
-  }).toPass();
-  await capture('map-failed');
+  server.setInterceptor(({kind}) =>
+    kind === 'api' ? {type: 'apiError', code: 'badvalue'} : undefined,
+  );
+  await app.skipTime(15_000);
+  await capture('map-failed', () =>
+    page.getByRole('button', {name: 'Retry'}).waitFor(),
+  );
 });
 
 scene('map with location denied', async ({app, page, capture}) => {

@@ -1,4 +1,5 @@
 import {getDistanceM} from '../../app/domain/geo/sphere';
+import {dragElement} from '../support/gestures';
 import {openPlace} from '../support/openPlace';
 import {expect, scene} from '../support/scenes';
 
@@ -45,6 +46,30 @@ scene('place with a long title', async ({app, page, server, capture}) => {
     findTitle(server, ({title}) => title.length),
   );
   await capture('place-long-title');
+});
+
+scene('place whose summary fails', async ({app, page, server, capture}) => {
+  await app.launch();
+  server.setInterceptor(({params}) =>
+    params.prop?.includes('extracts')
+      ? {type: 'status', status: 403}
+      : undefined,
+  );
+  const sheet = await openPlace(page, findTitle(server, getNotablePhotoScore));
+  await expect(sheet.getByRole('button', {name: 'Retry'})).toBeVisible();
+  await capture('place-failed');
+});
+
+scene('place with a long summary', async ({app, page, server, capture}) => {
+  await app.launch();
+  const sheet = await openPlace(
+    page,
+    findTitle(server, ({extract}) => extract?.length ?? 0),
+  );
+  await expect(sheet.getByRole('button', {name: 'Read aloud'})).toBeVisible();
+  await capture('place-expanded', () =>
+    dragElement(sheet.getByRole('heading'), {x: 0, y: -200}),
+  );
 });
 
 scene('place without a reply', async ({app, page, server, capture}) => {
