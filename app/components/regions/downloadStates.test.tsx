@@ -31,7 +31,7 @@ test('while photos load, the card says that the region already works', async () 
 
 test('finishing without the remaining photos counts them as missing', async () => {
   await startDownloads('thumbnail', NO_RESPONSE);
-  await pressControl('button', 'Finish without the remaining photos');
+  await pressControl('button', 'Skip the remaining photos');
   expect(await screen.findByText('2 photos missing')).toBeOnTheScreen();
 });
 
@@ -68,7 +68,7 @@ test('the question before a cancellation offers to keep the region without its p
   await screen.findByText('Saving photos · 0 of 2');
   await pressControl('button', 'Cancel Town');
   await screen.findByText('Cancel Town?');
-  await pressControl('button', 'Finish without the remaining photos');
+  await pressControl('button', 'Skip the remaining photos');
   expect(await screen.findByText('Ready offline')).toBeOnTheScreen();
 });
 

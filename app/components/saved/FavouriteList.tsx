@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 
 import {useAppSelector} from '../../redux/hooks';
 import {selectFavourites} from '../../redux/savedSlice';
@@ -20,9 +21,12 @@ export function FavouriteList(): ReactElement {
             variant="text"
             icon="walk-outline"
             isCompact
+            style={styles.routeButton}
           />
         )
       }
     />
   );
 }
+
+const styles = StyleSheet.create({routeButton: {flexShrink: 1}});

@@ -10,11 +10,9 @@ import {
 } from '../../../domain/itinerary/schedule';
 import type {RouteStop} from '../../../domain/itinerary/types';
 import {getPlaceKey} from '../../../domain/place/identity';
-import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
+import {useAppSelector} from '../../../redux/hooks';
 import {selectStartCoordinate} from '../../../redux/route/selectors';
 import {selectDraft} from '../../../redux/routeSlice';
-import {placeSelected} from '../../../redux/selectionSlice';
-import {PlaceMarker} from '../../map/PlaceMarker';
 import {RouteLine} from '../map/RouteLine';
 import {RouteMap} from '../map/RouteMap';
 import {useBrowsedCenter} from '../useBrowsedCenter';
@@ -36,7 +34,6 @@ function getPlanPoints({start, stops}: RoutePlan): Coordinate[] {
 
 /** Draws `plan`, or without one the top sights around the start or in the browsed area. */
 export function BuilderMap({plan, ...insets}: BuilderMapProps): ReactElement {
-  const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const start = useAppSelector(selectStartCoordinate);
   const startChoice = useAppSelector(state => selectDraft(state).start);
@@ -61,19 +58,12 @@ export function BuilderMap({plan, ...insets}: BuilderMapProps): ReactElement {
       stops={
         plan?.stops.map(({place}, index) => ({place, number: index + 1})) ?? []
       }
+      sights={sights}
       focusPoints={
         plan ? getPlanPoints(plan) : [...(start ? [start] : []), ...sights]
       }
       focusKey={focusKey}>
       {plan && <RouteLine start={plan.start} points={getRouteLine(plan)} />}
-      {sights.map(place => (
-        <PlaceMarker
-          key={getPlaceKey(place)}
-          place={place}
-          accessibilityLabel={place.title}
-          onPress={() => dispatch(placeSelected(place))}
-        />
-      ))}
     </RouteMap>
   );
 }

@@ -64,6 +64,7 @@ export function EmptyRoutePanel({
               variant="text"
               isCompact
               icon="heart-outline"
+              style={styles.link}
             />
           )}
         </View>
@@ -76,6 +77,7 @@ export function EmptyRoutePanel({
 
 const styles = StyleSheet.create({
   text: {paddingTop: spacing.xs, gap: spacing.xs},
+  link: {flexShrink: 1},
   links: {
     marginHorizontal: -spacing.sm,
     flexDirection: 'row',

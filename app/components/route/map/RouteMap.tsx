@@ -11,18 +11,22 @@ import {useTranslation} from 'react-i18next';
 
 import {getEnclosingBoundingBox} from '../../../domain/geo/boundingBox';
 import type {Coordinate, Viewport} from '../../../domain/geo/types';
+import type {PlaceEntry} from '../../../domain/place/types';
 import {useAppStore} from '../../../redux/hooks';
 import {spacing} from '../../../styles/tokens';
 import {BaseMap, type BaseMapHandle, CREDITS_HEIGHT} from '../../map/BaseMap';
 import {selectInitialCamera} from '../../map/camera/useUserCamera';
 import {StatusBarScrim} from '../../map/controls/StatusBarScrim';
 import {UserLocationMarker} from '../../map/UserLocationMarker';
+import {SightMarkers} from './SightMarkers';
 import {type MapStop, StopMarkers} from './StopMarkers';
 
 const MAX_FIT_ZOOM = 16;
 
 interface RouteMapProps {
   stops: readonly MapStop[];
+  /** Suggestions, for a map without stops. */
+  sights?: readonly PlaceEntry[];
   /** The points to keep in view. With none, the camera stays where it is. */
   focusPoints: readonly Coordinate[];
   /** The camera is fitted again when this or the visible area's size changes, and otherwise follows the user's gestures. */
@@ -37,6 +41,7 @@ interface RouteMapProps {
 /** Fills its parent, behind its siblings. */
 export function RouteMap({
   stops,
+  sights = [],
   focusPoints,
   focusKey,
   pinRadius,
@@ -84,6 +89,7 @@ export function RouteMap({
         onViewportChange={setViewport}>
         {children}
         {viewport && <StopMarkers stops={stops} viewport={viewport} />}
+        {viewport && <SightMarkers sights={sights} viewport={viewport} />}
         <UserLocationMarker />
       </BaseMap>
       <StatusBarScrim />

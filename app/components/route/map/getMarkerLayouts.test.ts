@@ -1,4 +1,8 @@
-import {getMarkerLayouts, NUMBER_DIAMETER} from './getMarkerLayouts';
+import {
+  getMarkerLayouts,
+  getNonOverlappingIndexes,
+  NUMBER_DIAMETER,
+} from './getMarkerLayouts';
 
 function getLayoutsAt(xPositions, selectedIndex = -1) {
   return getMarkerLayouts(
@@ -45,4 +49,10 @@ test('the selected stop keeps its photo and its point beside another stop', () =
   const [selected] = getLayoutsAt([0, 5], 0);
 
   expect(selected).toEqual({x: 0, y: 0, variant: 'selected'});
+});
+
+test('a photo that is left out does not displace a later one', () => {
+  const points = [0, 30, 60].map(x => ({x, y: 0}));
+
+  expect(getNonOverlappingIndexes(points)).toEqual([0, 2]);
 });

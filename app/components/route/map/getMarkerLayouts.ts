@@ -19,9 +19,14 @@ export interface MarkerLayout extends Point {
   variant: keyof typeof RADII;
 }
 
+function getDistance(first: Point, second: Point): number {
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
 function getOverlap(first: MarkerLayout, second: MarkerLayout): number {
-  const distance = Math.hypot(first.x - second.x, first.y - second.y);
-  return RADII[first.variant] + RADII[second.variant] - distance;
+  return (
+    RADII[first.variant] + RADII[second.variant] - getDistance(first, second)
+  );
 }
 
 /** Moves `marker` away from `obstacle`. `fallbackAngle`, in radians, applies if their centres are equal. */
@@ -86,4 +91,19 @@ export function getMarkerLayouts(
     }
   }
   return markers;
+}
+
+/** Returns the indexes of the `points` whose photo overlaps that of no earlier index in the result. */
+export function getNonOverlappingIndexes(points: readonly Point[]): number[] {
+  const indexes: number[] = [];
+  points.forEach((point, index) => {
+    if (
+      indexes.every(
+        other => getDistance(point, points[other]) >= PIN_DIAMETERS.photo,
+      )
+    ) {
+      indexes.push(index);
+    }
+  });
+  return indexes;
 }
