@@ -36,7 +36,7 @@ export async function loadStoredPicks(
   state: RootState,
   dates: readonly string[],
 ): Promise<DailyPick[]> {
-  const {entries} = await storedPlaces.getTitleIndex(selectLanguage(state));
+  const entries = await storedPlaces.getAllEntries(selectLanguage(state));
   const places = selectStoredPlaces({
     entries,
     count: dates.length,

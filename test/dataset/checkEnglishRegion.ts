@@ -61,7 +61,7 @@ export async function checkEnglishRegion(
   await checkContents(download, articles, report);
   checkDownloadRequests(download, report);
   checkUpdateRequests(download, report);
-  checkSearch(await runtime.storedPlaces.getTitleIndex('en'), report);
+  await checkSearch(runtime.storedPlaces, report);
   fake.kill();
 
   const storedIds = new Set(places.map(({pageId}) => pageId));

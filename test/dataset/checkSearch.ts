@@ -1,7 +1,7 @@
 import {createSeededRandom} from '../../app/domain/random';
 import {normalizeSearchText} from '../../app/domain/search/normalizeSearchText';
 import {searchTitles} from '../../app/domain/search/searchTitles';
-import type {TitleIndex} from '../../app/services/storage/types';
+import type {StoredPlaces} from '../../app/services/storage/types';
 import {SEED} from '../faults/support/seed';
 import type {Report} from './report';
 
@@ -36,10 +36,14 @@ function addTypo(text: string, getRandom: () => number): string {
   );
 }
 
-export function checkSearch(
-  {entries, normalizedTitles}: TitleIndex,
+/** `storedPlaces` must hold one region. */
+export async function checkSearch(
+  storedPlaces: StoredPlaces,
   report: Report,
-): void {
+): Promise<void> {
+  const [{normalizedTitles, loadEntries}] =
+    await storedPlaces.getTitleIndexes();
+  const entries = await loadEntries([...normalizedTitles.keys()]);
   const findTitles = (query: string, limit: number) =>
     searchTitles(normalizedTitles, query, limit).map(
       index => normalizedTitles[index],

@@ -56,7 +56,7 @@ describe.each(DAMAGES)('each JSON file in turn is %s', (_, damage) => {
     )) {
       const {state, failure} = damagedApp.getRegion();
       const [fileKind] = path.match(
-        /map-source|places|index|manifest|user/,
+        /map-source|places|index(?!.*titles)|titles|manifest|user/,
       ) ?? [path];
       outcomes.add(`${fileKind}: ${failure?.cause ?? state}`);
       await damagedApp.retryRegion();
@@ -67,6 +67,7 @@ describe.each(DAMAGES)('each JSON file in turn is %s', (_, damage) => {
       'map-source: ready',
       'places: dataMissing',
       'index: dataMissing',
+      'titles: ready',
       'manifest: ready',
       'user: ready',
     ]);

@@ -50,7 +50,7 @@ function getEmptyKind({local, online}: SearchResults): EmptyKind {
  */
 export function createSearchRows(results: SearchResults): SearchRow[] {
   const {local, online, summaries, isExpanded} = results;
-  if (local.isLoading) {
+  if (local.isLoading && local.places.length === 0) {
     return [{type: 'loading'}];
   }
   const localPlaces = isExpanded
@@ -58,9 +58,10 @@ export function createSearchRows(results: SearchResults): SearchRow[] {
     : local.places.slice(0, COLLAPSED_MATCH_COUNT);
   const summaryPlaces = excludePlaces(summaries.places, local.places);
   const listedPlaces = [...localPlaces, ...summaryPlaces];
-  const onlinePlaces = summaries.isLoading
-    ? []
-    : excludePlaces(online.places, listedPlaces);
+  const onlinePlaces =
+    local.isLoading || summaries.isLoading
+      ? []
+      : excludePlaces(online.places, listedPlaces);
   const isLoading =
     summaries.isLoading ||
     online.status === 'loading' ||

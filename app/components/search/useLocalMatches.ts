@@ -1,5 +1,4 @@
-import {keepPreviousData, useQuery} from '@tanstack/react-query';
-import {useMemo} from 'react';
+import {useEffect, useMemo, useRef} from 'react';
 
 import {getCircleBoundingBox} from '../../domain/geo/boundingBox';
 import type {PlaceEntry} from '../../domain/place/types';
@@ -9,14 +8,16 @@ import {
   createSearchablePlaces,
   searchPlaces,
 } from '../../domain/search/searchPlaces';
-import {useRevision, useRuntime} from '../../providers/hooks';
+import {useRuntime} from '../../providers/hooks';
 import {selectIsOnline} from '../../redux/deviceSlice';
 import {useAppSelector} from '../../redux/hooks';
 import {selectLastCamera} from '../../redux/mapSlice';
 import {selectSavedPlaces} from '../../redux/savedSlice';
 import {selectLanguage} from '../../redux/settingsSlice';
+import {useStoredMatches} from './useStoredMatches';
 
 export interface LocalMatches {
+  /** While loading: the matches of the previous query. */
   places: readonly PlaceEntry[];
   isLoading: boolean;
   hasFailed: boolean;
@@ -49,21 +50,10 @@ function useMapPlaces(lang: string): readonly PlaceEntry[] {
 
 /** Searches, without a request, the titles of stored, saved and recently loaded places. */
 export function useLocalMatches(query: string): LocalMatches {
-  const {storedPlaces} = useRuntime();
   const lang = useAppSelector(selectLanguage);
   const savedPlaces = useAppSelector(selectSavedPlaces);
   const mapPlaces = useMapPlaces(lang);
-  const {
-    data: storedIndex,
-    isPending,
-    isError,
-    refetch,
-  } = useQuery({
-    queryKey: ['titleIndex', lang, useRevision(storedPlaces)],
-    queryFn: () => storedPlaces.getTitleIndex(lang),
-    placeholderData: keepPreviousData,
-    gcTime: 0,
-  });
+  const {matchLists, ...stored} = useStoredMatches(query, MAX_MATCH_COUNT);
   const otherIndex = useMemo(
     () =>
       createSearchablePlaces(
@@ -71,19 +61,24 @@ export function useLocalMatches(query: string): LocalMatches {
       ),
     [savedPlaces, mapPlaces],
   );
-  const places = useMemo(() => {
-    if (isPending || !isSearchable(query)) {
-      return [];
+  const matches = useMemo(() => {
+    if (matchLists === null) {
+      return null;
     }
-    const sources = storedIndex ? [storedIndex, otherIndex] : [otherIndex];
-    return searchPlaces(sources, query, lang, MAX_MATCH_COUNT);
-  }, [isPending, storedIndex, otherIndex, query, lang]);
+    const sources = [...matchLists.map(createSearchablePlaces), otherIndex];
+    return isSearchable(query)
+      ? searchPlaces(sources, query, lang, MAX_MATCH_COUNT)
+      : [];
+  }, [matchLists, otherIndex, query, lang]);
+
+  const previousMatches = useRef<readonly PlaceEntry[]>([]);
+  useEffect(() => {
+    previousMatches.current = matches ?? previousMatches.current;
+  }, [matches]);
 
   return {
-    places,
-    isLoading: isPending,
-    hasFailed: isError,
-    hasStoredPlaces: Boolean(storedIndex?.entries.length),
-    retry: refetch,
+    ...stored,
+    places: matches ?? previousMatches.current,
+    isLoading: matches === null,
   };
 }

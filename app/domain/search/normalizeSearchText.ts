@@ -73,8 +73,8 @@ function foldUnicode(text: string): string {
 /**
  * Folds `text` into lower-case words without marks or punctuation, separated by
  * single spaces, whatever the device's locale. Hangul stays decomposed, so that
- * an unfinished syllable is a prefix. The place index stores the result: a
- * change to it needs a new index format version.
+ * an unfinished syllable is a prefix. Each region's title list stores the
+ * result: a change to it needs a new version of TITLE_LIST_FORMAT.
  */
 export function normalizeSearchText(text: string): string {
   return (NON_ASCII.test(text) ? foldUnicode(text) : text.toLowerCase())

@@ -1,9 +1,9 @@
 import {addPlaces, createIndexedPlaces} from '../../domain/place/indexedPlaces';
+import type {PlaceEntry} from '../../domain/place/types';
 import {createTimeSlicer} from '../createTimeSlicer';
 import type {Clock} from '../platform/device';
-import type {IndexEntry} from './indexChunk';
 
-type EntryList = readonly IndexEntry[];
+type EntryList = readonly PlaceEntry[];
 
 /** Merges one list per region into one list with one article per identity. */
 export interface EntryMerger {

@@ -1,9 +1,9 @@
 import {getPlaceKey} from '../../domain/place/identity';
+import type {PlaceEntry} from '../../domain/place/types';
 import {createEmitter} from '../createEmitter';
 import {waitForDelay} from '../timing';
 import {createAsyncCache} from './asyncCache';
 import {createEntryMerger} from './createEntryMerger';
-import type {IndexEntry} from './indexChunk';
 import {getRegionDirectory, REGIONS_DIRECTORY} from './paths';
 import {createPlaceShards} from './placeShards';
 import {openRegionIndex, type RegionIndex} from './regionIndex';
@@ -50,9 +50,9 @@ export function createPlaceStore(services: StorageServices): PlaceStore {
 
   async function collectEntries(
     lang: string,
-    getEntries: (index: RegionIndex) => Promise<readonly IndexEntry[]>,
-  ): Promise<readonly IndexEntry[]> {
-    const lists: Array<readonly IndexEntry[]> = [];
+    getEntries: (index: RegionIndex) => Promise<readonly PlaceEntry[]>,
+  ): Promise<readonly PlaceEntry[]> {
+    const lists: Array<readonly PlaceEntry[]> = [];
     for (const index of await indexLists.get('all')) {
       lists.push(await getEntries(index));
     }
@@ -66,12 +66,9 @@ export function createPlaceStore(services: StorageServices): PlaceStore {
       : null;
   };
 
-  const titleIndexes = createAsyncCache<TitleIndex>(async lang => {
-    const entries = await collectEntries(lang, index => index.getAllEntries());
-    return {
-      entries,
-      normalizedTitles: entries.map(entry => entry.normalizedTitle),
-    };
+  const titleIndexes = createAsyncCache<readonly TitleIndex[]>(async () => {
+    const regionIndexes = await indexLists.get('all');
+    return Promise.all(regionIndexes.map(index => index.readTitleIndex()));
   });
 
   function replaceIndex(regionId: string, index: RegionIndex | null): void {
@@ -104,7 +101,8 @@ export function createPlaceStore(services: StorageServices): PlaceStore {
       (openIndexes ?? []).flatMap(index =>
         index.findByIdentity(bbox, identities),
       ),
-    getTitleIndex: titleIndexes.get,
+    getTitleIndexes: () => titleIndexes.get('all'),
+    getAllEntries: lang => collectEntries(lang, index => index.getAllEntries()),
     getRegionEntries: async regionId =>
       (await indexes.get(regionId))?.getAllEntries() ?? [],
     getPlace: async reference =>

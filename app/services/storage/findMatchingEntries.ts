@@ -1,6 +1,7 @@
 import {splitAtAntimeridian} from '../../domain/geo/boundingBox';
 import type {BoundingBox} from '../../domain/geo/types';
-import type {IndexChunk, IndexEntry} from './indexChunk';
+import type {PlaceEntry} from '../../domain/place/types';
+import type {IndexChunk} from './indexChunk';
 
 /** What a query reads of a loaded chunk. `extent` never crosses the antimeridian. */
 export interface ChunkPositions extends Pick<
@@ -51,17 +52,17 @@ function flagMatches(
 
 /** Returns the entries of `chunks` in `bbox`. Flagging them by rank orders them without a sort. */
 export function findMatchingEntries(
-  entriesByRank: readonly IndexEntry[],
+  entriesByRank: readonly PlaceEntry[],
   chunks: readonly ChunkPositions[],
   bbox: BoundingBox,
-): IndexEntry[] {
+): PlaceEntry[] {
   const isMatchByRank = new Uint8Array(
     chunks.length > 0 ? entriesByRank.length : 0,
   );
   splitAtAntimeridian(bbox).forEach(half =>
     chunks.forEach(chunk => flagMatches(isMatchByRank, chunk, half)),
   );
-  const matches: IndexEntry[] = [];
+  const matches: PlaceEntry[] = [];
   let matchCount = 0;
   for (
     let rank = isMatchByRank.indexOf(1);

@@ -1,12 +1,7 @@
 import * as z from 'zod';
 
 import type {Place, PlaceEntry} from '../../domain/place/types';
-import {normalizeSearchText} from '../../domain/search/normalizeSearchText';
 import type {JsonFormat} from './jsonDocument';
-
-export interface IndexEntry extends PlaceEntry {
-  normalizedTitle: string;
-}
 
 /** `rank` is the place's index in its region's list, most notable first. */
 export interface RankedPlace {
@@ -14,16 +9,16 @@ export interface RankedPlace {
   place: Place;
 }
 
-type IndexRow = Omit<IndexEntry, 'thumbUrl'> & {rank: number};
+type IndexRow = Omit<PlaceEntry, 'thumbUrl'> & {rank: number};
 
 /** One array per field, which is smaller and parses faster than one object per place. */
 export type IndexChunk = {[Field in keyof IndexRow]: IndexRow[Field][]};
 
-function createColumnSchema<Value>(): z.ZodType<Value[]> {
+/** Cells are not checked one by one, because this runs before the first pins appear. */
+export function createColumnSchema<Value>(): z.ZodType<Value[]> {
   return z.custom<Value[]>(Array.isArray);
 }
 
-// Cells are not checked one by one, because this runs before the first pins appear.
 export const INDEX_CHUNK_FORMAT: JsonFormat<IndexChunk> = {
   schema: z
     .object({
@@ -33,7 +28,6 @@ export const INDEX_CHUNK_FORMAT: JsonFormat<IndexChunk> = {
       lat: createColumnSchema<number>(),
       lon: createColumnSchema<number>(),
       title: createColumnSchema<string>(),
-      normalizedTitle: createColumnSchema<string>(),
       description: createColumnSchema<string | null>(),
       wikidataId: createColumnSchema<string | null>(),
       englishTitle: createColumnSchema<string | null>(),
@@ -56,7 +50,6 @@ export function createIndexChunk(rows: readonly RankedPlace[]): IndexChunk {
     lat: getColumn('lat'),
     lon: getColumn('lon'),
     title: getColumn('title'),
-    normalizedTitle: getColumn('title').map(normalizeSearchText),
     description: getColumn('description'),
     wikidataId: getColumn('wikidataId'),
     englishTitle: getColumn('englishTitle'),
@@ -69,11 +62,10 @@ export function createIndexChunk(rows: readonly RankedPlace[]): IndexChunk {
 /** Stores an entry for each row of `chunk` at its rank in `entriesByRank`. */
 export function unpackChunk(
   chunk: IndexChunk,
-  entriesByRank: IndexEntry[],
+  entriesByRank: PlaceEntry[],
 ): void {
   const {rank, lat, lon, wikidataId, notability, category, pageId} = chunk;
-  const {lang, title, normalizedTitle, description, englishTitle, photoKey} =
-    chunk;
+  const {lang, title, description, englishTitle, photoKey} = chunk;
   const {length} = rank;
   for (let row = 0; row < length; row++) {
     // Hermes stores the first fields inside the object, so those of the pin loops go first.
@@ -86,7 +78,6 @@ export function unpackChunk(
       pageId: pageId[row],
       lang: lang[row],
       title: title[row],
-      normalizedTitle: normalizedTitle[row],
       description: description[row],
       englishTitle: englishTitle[row],
       photoKey: photoKey[row],

@@ -5,53 +5,57 @@ import {
 } from '../../domain/geo/boundingBox';
 import type {BoundingBox} from '../../domain/geo/types';
 import {getPlaceIdentity} from '../../domain/place/identity';
+import type {PlaceEntry} from '../../domain/place/types';
 import {createTimeSlicer} from '../createTimeSlicer';
 import {
   type ChunkPositions,
   containsChunk,
   findMatchingEntries,
 } from './findMatchingEntries';
-import {type IndexEntry, unpackChunk} from './indexChunk';
+import {unpackChunk} from './indexChunk';
 import {
   OVERVIEW_CHUNK_NUMBER,
   readIndexChunk,
   type RegionManifest,
 } from './regionManifest';
-import type {StorageServices} from './types';
+import {readTitleList} from './titleList';
+import type {StorageServices, TitleIndex} from './types';
 
 /** One region's entries, most notable first. Chunks load on first use and stay in memory. */
 export interface RegionIndex {
   manifest: RegionManifest;
-  queryBoundingBox(bbox: BoundingBox): Promise<readonly IndexEntry[]>;
+  queryBoundingBox(bbox: BoundingBox): Promise<readonly PlaceEntry[]>;
   /** Returns null if a chunk that intersects `bbox` is not in memory. */
-  queryLoadedEntries(bbox: BoundingBox): readonly IndexEntry[] | null;
+  queryLoadedEntries(bbox: BoundingBox): readonly PlaceEntry[] | null;
   /** Reads only the chunk of the most notable places. */
-  queryOverview(bbox: BoundingBox): Promise<readonly IndexEntry[]>;
+  queryOverview(bbox: BoundingBox): Promise<readonly PlaceEntry[]>;
   /** Returns the loaded entries in `bbox` that have one of `identities`. */
   findByIdentity(
     bbox: BoundingBox,
     identities: readonly string[],
-  ): IndexEntry[];
-  getAllEntries(): Promise<readonly IndexEntry[]>;
+  ): PlaceEntry[];
+  getAllEntries(): Promise<readonly PlaceEntry[]>;
+  readTitleIndex(): Promise<TitleIndex>;
 }
 
 /** Reading several files at once hides the latency of each. */
 const CONCURRENT_READ_COUNT = 8;
 
 export function openRegionIndex(
-  {files, clock}: StorageServices,
+  services: StorageServices,
   manifest: RegionManifest,
   onDamage: () => void,
 ): RegionIndex {
+  const {files, clock} = services;
   const {chunkBoxes, region} = manifest;
   const chunkNumbers = chunkBoxes.map((_, chunkNumber) => chunkNumber);
-  const entriesByRank = new Array<IndexEntry>(region.placeCount);
+  const entriesByRank = new Array<PlaceEntry>(region.placeCount);
   /** By chunk number, with holes for the chunks that are not loaded. */
   const loadedChunks: ChunkPositions[] = [];
   /** Filled on demand, from the chunks in `identifiedChunks`. */
-  const entriesByIdentity = new Map<string, IndexEntry>();
+  const entriesByIdentity = new Map<string, PlaceEntry>();
   const identifiedChunks = new Set<number>();
-  let allEntries: readonly IndexEntry[] | null = null;
+  let allEntries: readonly PlaceEntry[] | null = null;
 
   function isLoaded(chunkNumber: number): boolean {
     return loadedChunks[chunkNumber] !== undefined;
@@ -92,7 +96,7 @@ export function openRegionIndex(
     );
   }
 
-  function collectAllEntries(): readonly IndexEntry[] {
+  function collectAllEntries(): readonly PlaceEntry[] {
     // A damaged chunk leaves holes.
     allEntries ??= entriesByRank.filter(Boolean);
     return allEntries;
@@ -102,7 +106,7 @@ export function openRegionIndex(
   function collectMatches(
     bbox: BoundingBox,
     numbers: readonly number[],
-  ): readonly IndexEntry[] {
+  ): readonly PlaceEntry[] {
     const chunks = numbers.map(chunkNumber => loadedChunks[chunkNumber]);
     const matchesAll =
       chunks.length === chunkBoxes.length &&
@@ -125,13 +129,31 @@ export function openRegionIndex(
   async function queryChunks(
     bbox: BoundingBox,
     numbers: readonly number[],
-  ): Promise<readonly IndexEntry[]> {
+  ): Promise<readonly PlaceEntry[]> {
     await loadChunks(numbers);
     return collectMatches(bbox, numbers);
   }
 
+  async function readTitleIndex(): Promise<TitleIndex> {
+    const titles = await readTitleList(services, manifest);
+    const getChunkNumbers = (ranks: readonly number[]) =>
+      Array.from(new Set(ranks.map(rank => titles.chunkNumbers[rank])));
+    const getEntries = (ranks: readonly number[]) =>
+      ranks.map(rank => entriesByRank[rank]).filter(Boolean);
+    return {
+      normalizedTitles: titles.normalizedTitles,
+      getLoadedEntries: ranks =>
+        getChunkNumbers(ranks).every(isLoaded) ? getEntries(ranks) : null,
+      async loadEntries(ranks) {
+        await loadChunks(getChunkNumbers(ranks));
+        return getEntries(ranks);
+      },
+    };
+  }
+
   return {
     manifest,
+    readTitleIndex,
     queryBoundingBox: bbox => queryChunks(bbox, findChunks(bbox)),
     queryLoadedEntries(bbox) {
       const numbers = findChunks(bbox);
@@ -147,7 +169,7 @@ export function openRegionIndex(
       return identities
         .map(identity => entriesByIdentity.get(identity))
         .filter(
-          (entry): entry is IndexEntry =>
+          (entry): entry is PlaceEntry =>
             entry !== undefined && containsCoordinate(bbox, entry),
         );
     },

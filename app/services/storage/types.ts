@@ -8,10 +8,14 @@ import type {RegionManifest} from './regionManifest';
 
 export type StorageServices = Pick<Services, 'files' | 'clock'>;
 
-/** Parallel arrays, most notable first. */
+/** One region's titles. A rank is an index into `normalizedTitles`. */
 export interface TitleIndex {
-  entries: readonly PlaceEntry[];
+  /** Most notable first. */
   normalizedTitles: readonly string[];
+  /** Reads only the chunks that hold `ranks`. The places of a damaged chunk are absent. */
+  loadEntries(ranks: readonly number[]): Promise<readonly PlaceEntry[]>;
+  /** Like `loadEntries`, but returns null if it would have to read files. */
+  getLoadedEntries(ranks: readonly number[]): readonly PlaceEntry[] | null;
 }
 
 /**
@@ -39,7 +43,9 @@ export interface StoredPlaces {
     bbox: BoundingBox,
     identities: readonly string[],
   ): PlaceEntry[];
-  getTitleIndex(lang: string): Promise<TitleIndex>;
+  /** Resolves to one index per region. */
+  getTitleIndexes(): Promise<readonly TitleIndex[]>;
+  getAllEntries(lang: string): Promise<readonly PlaceEntry[]>;
   getRegionEntries(regionId: string): Promise<readonly PlaceEntry[]>;
   /** Reads one shard. Resolves to null if no region stores the article. */
   getPlace(reference: PlaceReference): Promise<Place | null>;

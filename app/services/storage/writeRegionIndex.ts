@@ -11,6 +11,12 @@ import {
 } from './indexChunk';
 import {serializeJsonDocument} from './jsonDocument';
 import {getChunkPath, type RegionManifest} from './regionManifest';
+import {
+  addChunkTitles,
+  createEmptyTitleList,
+  getTitleListPath,
+  TITLE_LIST_FORMAT,
+} from './titleList';
 import type {StorageServices} from './types';
 
 const MAX_CHUNK_SIZE = 400;
@@ -68,8 +74,9 @@ async function splitRows(
 }
 
 /**
- * Writes the index of `places` as the overview chunk and chunks of neighbouring
- * places, and returns the manifest. No reader sees the chunks until the manifest is saved.
+ * Writes the index of `places` as the overview chunk, chunks of neighbouring
+ * places and the title list, and returns the manifest. No reader sees these
+ * files until the manifest is saved.
  */
 export async function writeRegionIndex(
   {files, clock}: StorageServices,
@@ -79,6 +86,7 @@ export async function writeRegionIndex(
 ): Promise<RegionManifest> {
   const yieldIfDue = createTimeSlicer(clock);
   const chunkBoxes: BoundingBox[] = [];
+  const titles = createEmptyTitleList(places.length);
   let textBytes = 0;
 
   async function writeChunks(rows: readonly RankedPlace[]): Promise<void> {
@@ -97,6 +105,7 @@ export async function writeRegionIndex(
     const chunk = createIndexChunk(rows);
     const text = serializeJsonDocument(INDEX_CHUNK_FORMAT, chunk);
     await files.writeText(path, text);
+    addChunkTitles(titles, chunk, chunkBoxes.length);
     chunkBoxes.push(extent);
     textBytes += text.length + JSON.stringify(rows).length;
   }
@@ -109,5 +118,9 @@ export async function writeRegionIndex(
   for (const group of groups.filter(({length}) => length > 0)) {
     await writeChunks(group);
   }
+  await yieldIfDue();
+  const titleText = serializeJsonDocument(TITLE_LIST_FORMAT, titles);
+  await files.writeText(getTitleListPath(region.id, jobId), titleText);
+  textBytes += titleText.length;
   return {jobId, region, textBytes, chunkBoxes};
 }
