@@ -13,9 +13,11 @@ describe("West's membership list is damaged, and the overlapping East is deleted
     const {app, server} = await startApp();
     const {id} = await app.downloadRegion('West', WEST);
     await app.downloadRegion('East', EAST);
-    const [indexPath, manifestPath] = app.fake.disk.listFilePaths(
-      `downloads/regions/${id}`,
-    );
+    const directory = `downloads/regions/${id}`;
+    const indexPath = app.fake.disk
+      .listFilePaths(directory)
+      .find(path => path.endsWith('/0.json'))!;
+    const manifestPath = `${directory}/manifest.json`;
     return {app, server, indexPath, manifestPath};
   }
 

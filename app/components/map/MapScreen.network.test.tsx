@@ -1,5 +1,6 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
+import {createDataset} from '../../../dev/server/startFakeServer';
 import {VIEWPORT} from '../../../test/fixtures/mapPlaces';
 import type {RenderedApp} from '../../../test/renderApp';
 import {
@@ -25,6 +26,27 @@ function exhaustRetries(app: RenderedApp) {
 }
 
 describe('online', () => {
+  test("a favourite's pin shows the article's current title", async () => {
+    const church = {pageId: 1, title: 'Old Church', wikidataId: 'Q1'};
+    const app = await renderTown({
+      dataset: createDataset({
+        places: [{...church, ...getCoordinateAt(100, 200)}],
+      }),
+    });
+    fireEvent.press(await findButton('Old Church'));
+    fireEvent.press(await screen.findByLabelText('Favourite'));
+    await waitFor(() =>
+      expect(app.disk.listFilePaths('user/favourites')).toEqual([
+        expect.stringMatching(/\.json$/),
+      ]),
+    );
+    app.server.editArticle('en', church.pageId, {title: 'Old Abbey'});
+
+    await app.restart();
+
+    expect(await findButton('Old Abbey, favourite')).toBeOnTheScreen();
+  });
+
   test('panning back makes no request', async () => {
     const app = await renderTown();
     await findButton('Old Church');

@@ -8,7 +8,11 @@ import {
 } from '../../domain/geo/boundingBox';
 import {containsCircle, getSearchArea} from '../../domain/geo/searchArea';
 import type {BoundingBox, Circle} from '../../domain/geo/types';
-import {addPlaces, type IndexedPlaces} from '../../domain/place/indexedPlaces';
+import {
+  addPlaces,
+  findNewPlaces,
+  type IndexedPlaces,
+} from '../../domain/place/indexedPlaces';
 import type {PlaceEntry} from '../../domain/place/types';
 import {compareNotability} from '../../domain/ranking/compareNotability';
 import {useRevision, useRuntime} from '../../providers/hooks';
@@ -31,7 +35,7 @@ interface PlacesInAreaOptions {
   onRetry?(): void;
 }
 
-/** Stored, saved and online places. */
+/** Stored, online and saved places. Among copies in one language, the first of these sources wins. */
 export interface PlacesInArea extends IndexedPlaces {
   /** `places` may already hold some of the area's places. */
   isLoading: boolean;
@@ -91,15 +95,21 @@ export function usePlacesInArea({
         : NO_PLACES,
     [bbox, isOnline, lang, onlinePlaces, onlineRevision],
   );
-  const localPlaces = useMemo(() => {
-    const savedEntries = savedPlaces.filter(
+  // Most saved places are stored too. Dropping those here saves a lookup per online batch.
+  const savedEntries = useMemo(() => {
+    const candidates = savedPlaces.filter(
       place => bbox && containsCoordinate(bbox, place),
     );
-    return addPlaces(stored.index, savedEntries, lang);
+    return findNewPlaces(stored.index, candidates, lang).newPlaces;
   }, [bbox, lang, savedPlaces, stored.index]);
   const {places, findByIdentity} = useMemo(
-    () => addPlaces(localPlaces, onlineEntries, lang),
-    [lang, localPlaces, onlineEntries],
+    () =>
+      addPlaces(
+        addPlaces(stored.index, onlineEntries, lang),
+        savedEntries,
+        lang,
+      ),
+    [lang, onlineEntries, savedEntries, stored.index],
   );
 
   const coverage = searchQuery.data;

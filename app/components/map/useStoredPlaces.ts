@@ -22,7 +22,7 @@ interface StoredPlacesResult {
 
 /**
  * Returns the stored places in `bbox`, in the same render if their index chunks
- * are in memory. `bbox` must keep its identity while it is unchanged.
+ * are in memory and no regions need merging. `bbox` must keep its identity while it is unchanged.
  */
 export function useStoredPlaces(
   bbox: BoundingBox | undefined,

@@ -134,7 +134,8 @@ export function useRadar(): Radar {
     range,
     hits,
     rows,
-    isCountPartial: isSearchPartial && completeRange.current !== range,
+    isCountPartial:
+      hasFailed || (isSearchPartial && completeRange.current !== range),
     hasFailed,
     isSlow: isSlow && isSearching,
     radiusM,

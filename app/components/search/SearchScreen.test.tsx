@@ -133,6 +133,25 @@ test('offline, a misspelt stored title is found without a request', async () => 
   expect(server.requests).toEqual([]);
 });
 
+test('Retry reads the stored matches after a read error', async () => {
+  const app = await openSearch({
+    ...WITH_REGION,
+    // The map then reads no index chunk.
+    device: {isAirplaneMode: true, position: PARIS},
+  });
+  app.disk.injectFault = ({name}) =>
+    name === 'files.readText' ? 'fail' : undefined;
+  await typeQuery('colos');
+  await screen.findByText("Couldn't read your downloaded regions");
+  app.disk.injectFault = null;
+
+  await pressButton('Retry');
+
+  expect(
+    await screen.findByRole('button', {name: /Colosseum/}),
+  ).toBeOnTheScreen();
+});
+
 test('offline, summary matches have their own section', async () => {
   await openSearch({...WITH_REGION, ...OFFLINE});
   await typeQuery('bernini');

@@ -35,6 +35,10 @@ test('holds back online matches until the stored ones, which precede them, are k
   ).toEqual(['loading']);
 });
 
+test("keeps the previous query's matches while the stored ones load", () => {
+  expect(getRowKeys({local: {...LOCAL, isLoading: true}})).toEqual(['en:1']);
+});
+
 test('lists title matches while the summaries are being scanned', () => {
   expect(
     getRowKeys({

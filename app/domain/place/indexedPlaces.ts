@@ -25,10 +25,32 @@ export function createIndexedPlaces<Entry extends PlaceEntry>(
   };
 }
 
+/** Returns the `candidates` that `base` lacks or has in a less preferred language, and the places that they replace. */
+export function findNewPlaces<Entry extends PlaceEntry>(
+  base: IndexedPlaces<Entry>,
+  candidates: readonly Entry[],
+  lang: string,
+): {newPlaces: Entry[]; replacedPlaces: Set<Entry>} {
+  const identities = candidates.map(getPlaceIdentity);
+  const rivals = findPreferredEntries([base.findByIdentity(identities)], lang);
+  const newPlaces: Entry[] = [];
+  const replacedPlaces = new Set<Entry>();
+  candidates.forEach((candidate, index) => {
+    const rival = rivals.get(identities[index]);
+    if (rival === undefined) {
+      newPlaces.push(candidate);
+    } else if (isPreferred(candidate, rival, lang)) {
+      newPlaces.push(candidate);
+      replacedPlaces.add(rival);
+    }
+  });
+  return {newPlaces, replacedPlaces};
+}
+
 /**
- * Has the result of `mergePlaces([base.places, additions], lang)` without a
- * scan of `base.places`. `additions` must hold one article per identity.
- * Returns `base` itself if they change nothing.
+ * Has the result of `mergePlaces([base.places, additions], lang)`. `additions`
+ * must be sorted most notable first and hold one article per identity. Returns
+ * `base` itself if they change nothing.
  */
 export function addPlaces<Entry extends PlaceEntry>(
   base: IndexedPlaces<Entry>,
@@ -38,19 +60,7 @@ export function addPlaces<Entry extends PlaceEntry>(
   if (additions.length === 0) {
     return base;
   }
-  const identities = additions.map(getPlaceIdentity);
-  const rivals = findPreferredEntries([base.findByIdentity(identities)], lang);
-  const newPlaces: Entry[] = [];
-  const replacedPlaces = new Set<Entry>();
-  additions.forEach((addition, index) => {
-    const rival = rivals.get(identities[index]);
-    if (rival === undefined) {
-      newPlaces.push(addition);
-    } else if (isPreferred(addition, rival, lang)) {
-      newPlaces.push(addition);
-      replacedPlaces.add(rival);
-    }
-  });
+  const {newPlaces, replacedPlaces} = findNewPlaces(base, additions, lang);
   if (newPlaces.length === 0) {
     return base;
   }

@@ -33,7 +33,7 @@ export function createEntryMerger(clock: Clock): EntryMerger {
       : null;
   };
 
-  const mergeLists: EntryMerger['mergeLists'] = async (allLists, lang) => {
+  const mergeInSlices: EntryMerger['mergeLists'] = async (allLists, lang) => {
     const lists = dropEmptyLists(allLists);
     const yieldIfDue = createTimeSlicer(clock);
     let merged = lists[0];
@@ -48,6 +48,6 @@ export function createEntryMerger(clock: Clock): EntryMerger {
   return {
     findMerged,
     mergeLists: async (lists, lang) =>
-      findMerged(lists, lang) ?? mergeLists(lists, lang),
+      findMerged(lists, lang) ?? mergeInSlices(lists, lang),
   };
 }

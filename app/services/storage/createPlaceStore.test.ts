@@ -264,6 +264,18 @@ test('a query that failed on an I/O error succeeds when repeated', async () => {
   expect(await store.queryBoundingBox(CITY, 'en')).toHaveLength(1);
 });
 
+test('a read from a removed region reports no damage', async () => {
+  const {store} = await createStore(CITY_PLACES);
+  const [index] = await store.getTitleIndexes();
+  const listener = jest.fn();
+  store.subscribeToDamage(listener);
+  await store.removeRegion('region-0');
+
+  await index.loadEntries([0]);
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
 test('an invalid index chunk is reported, and the other chunks still answer', async () => {
   const {store, disk} = await createStore(CITY_PLACES);
   disk.writeText('downloads/regions/region-0/index-job/0.json', '{');

@@ -7,7 +7,7 @@ import {createEntryMerger} from './createEntryMerger';
 import {getRegionDirectory, REGIONS_DIRECTORY} from './paths';
 import {createPlaceShards} from './placeShards';
 import {openRegionIndex, type RegionIndex} from './regionIndex';
-import {createManifestFile} from './regionManifest';
+import {createManifestFile, type RegionManifest} from './regionManifest';
 import type {PlaceStore, StorageServices, TitleIndex} from './types';
 import {writeRegionIndex} from './writeRegionIndex';
 
@@ -24,10 +24,18 @@ export function createPlaceStore(services: StorageServices): PlaceStore {
 
   const indexes = createAsyncCache<RegionIndex | null>(async regionId => {
     const result = await createManifestFile(files, regionId).read();
-    return result.status === 'ok'
-      ? openRegionIndex(services, result.value, damage.emit)
-      : null;
+    return result.status === 'ok' ? openIndex(result.value) : null;
   });
+
+  function openIndex(manifest: RegionManifest): RegionIndex {
+    const index = openRegionIndex(services, manifest, async () => {
+      // A query can outlive its index, whose files an update or delete removes.
+      if ((await indexes.get(manifest.region.id)) === index) {
+        damage.emit();
+      }
+    });
+    return index;
+  }
 
   async function listRegionIds(): Promise<string[]> {
     const entries = await files.listDirectory(REGIONS_DIRECTORY);
@@ -124,7 +132,7 @@ export function createPlaceStore(services: StorageServices): PlaceStore {
         places,
       );
       await createManifestFile(files, region.id).write(manifest);
-      replaceIndex(region.id, openRegionIndex(services, manifest, damage.emit));
+      replaceIndex(region.id, openIndex(manifest));
     },
     async removeRegion(regionId) {
       replaceIndex(regionId, null);

@@ -165,7 +165,9 @@ export function openRegionIndex(
         findChunks(bbox).filter(number => number === OVERVIEW_CHUNK_NUMBER),
       ),
     findByIdentity(bbox, identities) {
-      findChunks(bbox).forEach(indexIdentities);
+      if (identities.length > 0) {
+        findChunks(bbox).forEach(indexIdentities);
+      }
       return identities
         .map(identity => entriesByIdentity.get(identity))
         .filter(

@@ -42,8 +42,11 @@ export function createEntryCache(): EntryCache {
     has: (hit, lang) => cache.get(getCacheKey(hit, lang)) !== undefined,
     add(hits, entriesByHitKey, lang) {
       const newEntries: PlaceEntry[] = [];
+      let hasReplacedEntry = false;
       for (const hit of hits) {
         const entry = entriesByHitKey.get(getPlaceKey(hit)) ?? null;
+        hasReplacedEntry ||=
+          entry !== null && Boolean(cache.get(getCacheKey(entry, lang)));
         cache.set(getCacheKey(hit, lang), entry);
         if (entry) {
           // The other wiki's geosearch then finds the linked article cached.
@@ -56,7 +59,7 @@ export function createEntryCache(): EntryCache {
         lang,
         mergeSorted(sortedEntries.get(lang) ?? [], newEntries),
       );
-      if (cache.isFull()) {
+      if (hasReplacedEntry || cache.isFull()) {
         dropEvictedEntries();
       }
     },
