@@ -1,5 +1,5 @@
 import {memo, type ReactElement, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {Coordinate} from '../../domain/geo/types';
 import type {PlaceEntry} from '../../domain/place/types';
@@ -15,6 +15,8 @@ import {PlacePhoto} from './PlacePhoto';
 import {usePlaceCaption} from './usePlaceCaption';
 
 export const ROW_PHOTO_SIZE = 68;
+/** The window's width divided by the font scale, below which a title's words would break beside the photo. */
+const MIN_SCALED_WIDTH_FOR_PHOTO = 180;
 
 interface PlaceRowProps {
   place: PlaceEntry;
@@ -44,6 +46,8 @@ export const PlaceRow = memo(function PlaceRowContent({
 }: PlaceRowProps): ReactElement {
   const dispatch = useAppDispatch();
   const {description, languageName} = usePlaceCaption(place);
+  const {width, fontScale} = useWindowDimensions();
+  const showsPhoto = width / fontScale >= MIN_SCALED_WIDTH_FOR_PHOTO;
   const Container = variant === 'card' ? Card : View;
   return (
     <Container style={styles.row}>
@@ -52,7 +56,7 @@ export const PlaceRow = memo(function PlaceRowContent({
           onPress ? onPress(place) : dispatch(placeSelected(place))
         }
         style={styles.target}>
-        <PlacePhoto place={place} style={styles.photo} />
+        {showsPhoto && <PlacePhoto place={place} style={styles.photo} />}
         <View style={styles.text}>
           <ClampedText variant="bodyStrong" numberOfLines={2}>
             {title}
