@@ -84,3 +84,44 @@ scene('place without a reply', async ({app, page, server, capture}) => {
   await expect(page.getByText(/isn't downloaded/)).toBeVisible();
   await capture('place-offline');
 });
+
+scene(
+  'place whose article was deleted',
+  async ({app, page, server, capture}) => {
+    const title = findTitle(server, getNotablePhotoScore);
+    const {pageId} = server.dataset.places.find(
+      place => place.lang === 'en' && place.title === title,
+    )!;
+    await app.launch();
+    server.setInterceptor(({params}) => {
+      if (params.prop?.includes('extracts')) {
+        server.setInterceptor(undefined);
+        server.deleteArticle('en', pageId);
+      }
+      return undefined;
+    });
+    await openPlace(page, title);
+    await expect(page.getByText(/no longer on Wikipedia/)).toBeVisible();
+    await capture('place-deleted');
+  },
+);
+
+scene(
+  'place in a right-to-left language',
+  async ({app, page, server, capture}) => {
+    const title = 'الجسر القديم';
+    server.addArticle({
+      lang: 'ar',
+      title,
+      description: 'جسر حجري للمشاة',
+      extract:
+        'الجسر القديم جسر حجري للمشاة، بني سنة 1890 ويربط بين ضفتي النهر في وسط المدينة.',
+      photo: true,
+      ...server.dataset.startPosition,
+    });
+    await app.launch({settings: {lang: 'ar'}});
+    const sheet = await openPlace(page, title);
+    await expect(sheet.getByText(/1890/)).toBeVisible();
+    await capture('place-right-to-left');
+  },
+);

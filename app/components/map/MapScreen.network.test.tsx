@@ -26,6 +26,17 @@ function exhaustRetries(app: RenderedApp) {
 }
 
 describe('online', () => {
+  test('the sheet of a deleted article has no link to it', async () => {
+    const app = await renderTown();
+    const pin = await findButton('Old Church');
+    app.server.deleteArticle('en', app.server.dataset.places[0].pageId);
+
+    fireEvent.press(pin);
+
+    await screen.findByText('This article is no longer on Wikipedia.');
+    expect(screen.queryByText('Read full article')).toBeNull();
+  });
+
   test("a favourite's pin shows the article's current title", async () => {
     const church = {pageId: 1, title: 'Old Church', wikidataId: 'Q1'};
     const app = await renderTown({

@@ -37,7 +37,10 @@ export function PlaceContent({
         details={summary.isLoading ? {status: 'loading'} : details}
         summary={summary}
       />
-      <PlaceLinks entry={entry} />
+      <PlaceLinks
+        entry={entry}
+        isArticleDeleted={details.status === 'deleted'}
+      />
     </View>
   );
 }

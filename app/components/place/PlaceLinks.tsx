@@ -24,16 +24,26 @@ function ExternalLink({label, onPress}: Action): ReactElement {
   );
 }
 
-export function PlaceLinks({entry}: {entry: PlaceEntry}): ReactElement {
+interface PlaceLinksProps {
+  entry: PlaceEntry;
+  isArticleDeleted: boolean;
+}
+
+export function PlaceLinks({
+  entry,
+  isArticleDeleted,
+}: PlaceLinksProps): ReactElement {
   const {t} = useTranslation('place');
   const {openUrl, openDirections} = useExternalActions();
   return (
     <View style={styles.container}>
       <View style={styles.links}>
-        <ExternalLink
-          label={t('readArticle')}
-          onPress={() => openUrl(getArticleUrl(entry))}
-        />
+        {!isArticleDeleted && (
+          <ExternalLink
+            label={t('readArticle')}
+            onPress={() => openUrl(getArticleUrl(entry))}
+          />
+        )}
         <ExternalLink
           label={t('directions')}
           onPress={() => openDirections(entry)}
