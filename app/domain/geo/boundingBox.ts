@@ -41,7 +41,7 @@ export function intersectsBoundingBox(
   );
 }
 
-/** Both boxes must span less than 180° of longitude. */
+/** If either box crosses the antimeridian, both must span less than 180° of longitude. */
 export function containsBoundingBox(
   outer: BoundingBox,
   [minLon, minLat, maxLon, maxLat]: BoundingBox,

@@ -2,20 +2,20 @@ import {getPlaceIdentity} from './identity';
 import {findPreferredEntries, isPreferred, mergeSorted} from './mergePlaces';
 import type {PlaceEntry} from './types';
 
-export interface IndexedPlaces<Entry = PlaceEntry> {
+export interface IndexedPlaces {
   /** One article per identity, most notable first. */
-  places: readonly Entry[];
+  places: readonly PlaceEntry[];
   /**
    * Returns, in any order, the items of `places` that have one of `identities`.
    * It may add articles with those identities that lost to a preferred one.
    */
-  findByIdentity(identities: readonly string[]): Entry[];
+  findByIdentity(identities: readonly string[]): PlaceEntry[];
 }
 
 /** Each lookup scans `places`. */
-export function createIndexedPlaces<Entry extends PlaceEntry>(
-  places: readonly Entry[],
-): IndexedPlaces<Entry> {
+export function createIndexedPlaces(
+  places: readonly PlaceEntry[],
+): IndexedPlaces {
   return {
     places,
     findByIdentity(identities) {
@@ -26,15 +26,15 @@ export function createIndexedPlaces<Entry extends PlaceEntry>(
 }
 
 /** Returns the `candidates` that `base` lacks or has in a less preferred language, and the places that they replace. */
-export function findNewPlaces<Entry extends PlaceEntry>(
-  base: IndexedPlaces<Entry>,
-  candidates: readonly Entry[],
+export function findNewPlaces(
+  base: IndexedPlaces,
+  candidates: readonly PlaceEntry[],
   lang: string,
-): {newPlaces: Entry[]; replacedPlaces: Set<Entry>} {
+): {newPlaces: PlaceEntry[]; replacedPlaces: Set<PlaceEntry>} {
   const identities = candidates.map(getPlaceIdentity);
   const rivals = findPreferredEntries([base.findByIdentity(identities)], lang);
-  const newPlaces: Entry[] = [];
-  const replacedPlaces = new Set<Entry>();
+  const newPlaces: PlaceEntry[] = [];
+  const replacedPlaces = new Set<PlaceEntry>();
   candidates.forEach((candidate, index) => {
     const rival = rivals.get(identities[index]);
     if (rival === undefined) {
@@ -52,11 +52,11 @@ export function findNewPlaces<Entry extends PlaceEntry>(
  * must be sorted most notable first and hold one article per identity. Returns
  * `base` itself if they change nothing.
  */
-export function addPlaces<Entry extends PlaceEntry>(
-  base: IndexedPlaces<Entry>,
-  additions: readonly Entry[],
+export function addPlaces(
+  base: IndexedPlaces,
+  additions: readonly PlaceEntry[],
   lang: string,
-): IndexedPlaces<Entry> {
+): IndexedPlaces {
   if (additions.length === 0) {
     return base;
   }

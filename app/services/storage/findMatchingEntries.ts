@@ -1,4 +1,7 @@
-import {splitAtAntimeridian} from '../../domain/geo/boundingBox';
+import {
+  containsBoundingBox,
+  splitAtAntimeridian,
+} from '../../domain/geo/boundingBox';
 import type {BoundingBox} from '../../domain/geo/types';
 import type {PlaceEntry} from '../../domain/place/types';
 import type {IndexChunk} from './indexChunk';
@@ -11,21 +14,13 @@ export interface ChunkPositions extends Pick<
   extent: BoundingBox;
 }
 
-/** Neither box may cross the antimeridian. */
-function containsExtent(box: BoundingBox, extent: BoundingBox): boolean {
-  return (
-    box[0] <= extent[0] &&
-    box[1] <= extent[1] &&
-    box[2] >= extent[2] &&
-    box[3] >= extent[3]
-  );
-}
-
 export function containsChunk(
   bbox: BoundingBox,
   {extent}: ChunkPositions,
 ): boolean {
-  return splitAtAntimeridian(bbox).some(half => containsExtent(half, extent));
+  return splitAtAntimeridian(bbox).some(half =>
+    containsBoundingBox(half, extent),
+  );
 }
 
 /** `box` must not cross the antimeridian. */
@@ -35,7 +30,7 @@ function flagMatches(
   box: BoundingBox,
 ): void {
   const [west, south, east, north] = box;
-  const isContained = containsExtent(box, extent);
+  const isContained = containsBoundingBox(box, extent);
   const {length} = rank;
   for (let row = 0; row < length; row++) {
     if (

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 
-import {getViewportPoint} from '../../../domain/geo/mercator';
+import {createProjection} from '../../../domain/geo/mercator';
 import type {Viewport} from '../../../domain/geo/types';
 import {getPlaceKey} from '../../../domain/place/identity';
 import type {PlaceEntry} from '../../../domain/place/types';
@@ -21,7 +21,7 @@ export function SightMarkers({
 }: SightMarkersProps): ReactElement {
   const dispatch = useAppDispatch();
   const visibleSights = getNonOverlappingIndexes(
-    sights.map(place => getViewportPoint(viewport, place)),
+    sights.map(createProjection(viewport)),
   ).map(index => sights[index]);
   return (
     <>

@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {
+  createProjection,
   getViewportCoordinate,
-  getViewportPoint,
 } from '../../../domain/geo/mercator';
 import type {Viewport} from '../../../domain/geo/types';
 import {getPlaceKey} from '../../../domain/place/identity';
@@ -29,8 +29,9 @@ interface StopMarkersProps {
 export function StopMarkers({stops, viewport}: StopMarkersProps): ReactElement {
   const {t} = useTranslation('route');
   const dispatch = useAppDispatch();
+  const project = createProjection(viewport);
   const layouts = getMarkerLayouts(
-    stops.map(stop => getViewportPoint(viewport, stop.place)),
+    stops.map(stop => project(stop.place)),
     stops.findIndex(stop => stop.isSelected),
   );
   return (
