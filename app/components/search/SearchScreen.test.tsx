@@ -6,6 +6,7 @@ import {
   type RenderAppOptions,
   type RenderedApp,
 } from '../../../test/renderApp';
+import {pressButton} from '../../../test/support/overlays';
 
 const TOWN = {lat: 41.9, lon: 12.5};
 const PARIS = {lat: 48.86, lon: 2.35};
@@ -26,10 +27,6 @@ const WITH_REGION: RenderAppOptions = {
   regions: [{name: 'Town', bbox: [12.49, 41.89, 12.51, 41.91]}],
 };
 const OFFLINE = {device: {isAirplaneMode: true, position: TOWN}};
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', {name}));
-}
 
 async function openSearch(options: RenderAppOptions = {}) {
   const app = await renderApp({dataset, device: {position: TOWN}, ...options});

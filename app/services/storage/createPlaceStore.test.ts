@@ -1,50 +1,16 @@
-import {createFakeServices} from '../../../dev/fakes/createFakeServices';
 import {createPlace} from '../../../test/fixtures/createPlace';
+import {
+  CITY,
+  CITY_PLACES,
+  createStore,
+  getIds,
+} from '../../../test/support/placeStore';
 import {containsCoordinate} from '../../domain/geo/boundingBox';
 import type {BoundingBox} from '../../domain/geo/types';
 import {getPlaceIdentity} from '../../domain/place/identity';
-import type {Place, PlaceEntry} from '../../domain/place/types';
-import {createSeededRandom} from '../../domain/random';
 import {compareNotability} from '../../domain/ranking/compareNotability';
-import {createRegion} from '../../domain/region/transitions';
-import {createPlaceStore} from './createPlaceStore';
 
-const CITY: BoundingBox = [11, 48, 12, 49];
 const STREET: BoundingBox = [11.4, 48.4, 11.5, 48.5];
-
-const getRandom = createSeededRandom(1);
-const CITY_PLACES = Array.from({length: 5000}, (_, index) =>
-  createPlace({
-    pageId: index + 1,
-    lat: 48 + getRandom(),
-    lon: 11 + getRandom(),
-    notability: Math.floor(getRandom() * 300),
-    summary: 'Text. '.repeat(100),
-  }),
-);
-
-function getIds(entries: readonly PlaceEntry[]): number[] {
-  return entries.map(({pageId}) => pageId);
-}
-
-/** Publishes one region per list, and returns a store that has read nothing yet. */
-async function createStore(...placeLists: Place[][]) {
-  const {services, disk} = createFakeServices();
-  const writer = createPlaceStore(services);
-  for (const [index, places] of placeLists.entries()) {
-    const region = createRegion({
-      id: `region-${index}`,
-      name: 'City',
-      bbox: CITY,
-      lang: 'en',
-      createdAt: '2027-01-01T00:00:00.000Z',
-    });
-    await writer.shards.savePlaces(places);
-    await writer.publishRegion(region, 'job', places);
-  }
-  disk.bytesRead = 0;
-  return {store: createPlaceStore(services), disk};
-}
 
 test('a query returns exactly the places in the box, most notable first', async () => {
   const {store} = await createStore(CITY_PLACES);
@@ -136,49 +102,6 @@ test('concurrent queries return the same entry objects', async () => {
   ]);
 
   expect(street.filter(entry => !city.includes(entry))).toEqual([]);
-});
-
-test('the title index lists normalized titles, most notable first', async () => {
-  const {store} = await createStore([
-    createPlace({pageId: 1, title: 'Il Gesù', notability: 1}),
-    createPlace({pageId: 2, title: 'Pantheon', notability: 2}),
-  ]);
-
-  const [{normalizedTitles}] = await store.getTitleIndexes();
-
-  expect(normalizedTitles).toEqual(['pantheon', 'il gesu']);
-});
-
-test('the title index loads the entries at the given ranks', async () => {
-  const {store} = await createStore(CITY_PLACES);
-  const ranked = [...CITY_PLACES].sort(compareNotability);
-  const [index] = await store.getTitleIndexes();
-
-  const entries = await index.loadEntries([3, 4000]);
-
-  expect(getIds(entries)).toEqual(getIds([ranked[3], ranked[4000]]));
-});
-
-test('the title index answers without a read only for loaded chunks', async () => {
-  const {store} = await createStore(CITY_PLACES);
-  const [index] = await store.getTitleIndexes();
-
-  const entries = await index.loadEntries([3]);
-
-  expect([index.getLoadedEntries([3]), index.getLoadedEntries([4000])]).toEqual(
-    [entries, null],
-  );
-});
-
-test('an invalid title list is rebuilt from the chunks', async () => {
-  const {store, disk} = await createStore(CITY_PLACES);
-  const path = 'downloads/regions/region-0/index-job/titles.json';
-  const expected = JSON.parse(disk.readText(path)!).data.normalizedTitles;
-  disk.writeText(path, '{');
-
-  const [{normalizedTitles}] = await store.getTitleIndexes();
-
-  expect(normalizedTitles).toEqual(expected);
 });
 
 test.each([
